@@ -1,0 +1,33 @@
+import { onlineManager, useMutation, type UseMutationOptions } from '@tanstack/react-query';
+
+import { showToast } from '@/components/showToast';
+import { isUnauthorizedError } from '@/lib/api/ApiError';
+import { getErrorMessage } from '@/lib/api/getErrorMessage';
+import { requireSignIn } from '@/lib/auth/requireSignIn';
+import { translate } from '@/lib/i18n/translate';
+
+/**
+ * `useMutation` for a write that needs a connection, such as publish, comment or follow. `mutate`
+ * asks a visitor to sign in first, runs again after a 401 and sign-in, and shows any other error in
+ * a toast. Pass `options.onError` to show those errors elsewhere, such as beside a field.
+ */
+export function useOnlineMutation<Data, Variables = void>(
+  options: UseMutationOptions<Data, Error, Variables>,
+) {
+  const mutation = useMutation({
+    ...options,
+    onError: (error, variables, ...context) => {
+      if (isUnauthorizedError(error)) return submitMutation(variables);
+      if (options.onError) return options.onError(error, variables, ...context);
+      return showToast({ message: getErrorMessage(error) });
+    },
+  });
+
+  function submitMutation(variables: Variables): void {
+    if (onlineManager.isOnline()) requireSignIn(() => mutation.mutate(variables));
+    else showToast({ message: translate('sync.errors.network_error') });
+  }
+
+  const { data, error, isPending, reset, variables } = mutation;
+  return { mutate: submitMutation, data, error, isPending, reset, variables };
+}

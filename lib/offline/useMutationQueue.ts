@@ -1,0 +1,35 @@
+import { useStore } from 'zustand';
+
+import type { QueuedMutation } from './mutationDefinition';
+import { mutationQueueStore } from './mutationQueue';
+
+export type SyncStatus = 'synced' | 'pending' | 'failed';
+
+/** Returns the edits to overlay on server data, oldest first. */
+export function usePendingMutations(): QueuedMutation[] {
+  return useStore(mutationQueueStore, (state) => state.pendingMutations);
+}
+
+export function useFailedMutations(): QueuedMutation[] {
+  return useStore(mutationQueueStore, (state) => state.failedMutations);
+}
+
+export function usePendingMutationCount(): number {
+  return useStore(mutationQueueStore, (state) => state.pendingMutations.length);
+}
+
+/** Counts the pending and failed edits, all of which a sign-out discards. */
+export function useUnsyncedMutationCount(): number {
+  return useStore(
+    mutationQueueStore,
+    (state) => state.pendingMutations.length + state.failedMutations.length,
+  );
+}
+
+/** Returns the status of the mutations that match `predicate`; other edits cause no render. */
+export function useSyncStatus(predicate: (mutation: QueuedMutation) => boolean): SyncStatus {
+  return useStore(mutationQueueStore, (state) => {
+    if (state.pendingMutations.some(predicate)) return 'pending';
+    return state.failedMutations.some(predicate) ? 'failed' : 'synced';
+  });
+}

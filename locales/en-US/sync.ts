@@ -1,0 +1,36 @@
+export const sync = {
+  heading: 'Unsynced changes',
+  pendingCount: {
+    zero: 'No changes waiting to sync',
+    one: '%{count} change waiting to sync',
+    other: '%{count} changes waiting to sync',
+  },
+  failedCount: {
+    zero: 'Every change was saved',
+    one: '%{count} change wasn’t saved',
+    other: '%{count} changes weren’t saved',
+  },
+  hiddenCount: {
+    zero: 'No more changes',
+    one: 'And %{count} more change',
+    other: 'And %{count} more changes',
+  },
+  pendingHint: 'Changes are kept on this phone and sync by themselves when you’re online.',
+  syncedHeading: 'Everything is synced',
+  syncedMessage: 'All your changes are saved to your account.',
+  unknownEdit: 'Change',
+  review: 'Review',
+  retry: 'Retry',
+  discard: 'Discard',
+  typedTextHint: 'Your text is still here. Press and hold to copy it.',
+  discardTypedText: 'Delete this text',
+  keepTypedText: 'Keep it',
+  saveFailed: 'That change wasn’t saved. Free up space on your phone and try again.',
+  errors: {
+    network_error: 'You’re offline. Check your connection and try again.',
+    request_timeout: 'That took too long. Check your connection and try again.',
+    unknown_error: 'Something went wrong. Please try again.',
+    retry_limit_reached: 'Platea couldn’t save this after several tries.',
+    edit_superseded: 'A newer change from another device replaced this one.',
+  },
+} as const;

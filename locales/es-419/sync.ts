@@ -1,0 +1,39 @@
+import type { sync as source } from '../en-US/sync';
+import type { Translation } from '../Translation';
+
+export const sync: Translation<typeof source> = {
+  heading: 'Cambios sin sincronizar',
+  pendingCount: {
+    zero: 'Ningún cambio por sincronizar',
+    one: '%{count} cambio por sincronizar',
+    other: '%{count} cambios por sincronizar',
+  },
+  failedCount: {
+    zero: 'Se guardaron todos los cambios',
+    one: 'No se guardó %{count} cambio',
+    other: 'No se guardaron %{count} cambios',
+  },
+  hiddenCount: {
+    zero: 'No hay más cambios',
+    one: 'Y %{count} cambio más',
+    other: 'Y %{count} cambios más',
+  },
+  pendingHint: 'Los cambios quedan en este celular y se sincronizan solos cuando tienes conexión.',
+  syncedHeading: 'Todo está sincronizado',
+  syncedMessage: 'Todos tus cambios están guardados en tu cuenta.',
+  unknownEdit: 'Cambio',
+  review: 'Revisar',
+  retry: 'Reintentar',
+  discard: 'Descartar',
+  typedTextHint: 'Tu texto sigue aquí. Mantenlo presionado para copiarlo.',
+  discardTypedText: 'Eliminar el texto',
+  keepTypedText: 'Conservarlo',
+  saveFailed: 'No se guardó el cambio. Libera espacio en tu celular e inténtalo de nuevo.',
+  errors: {
+    network_error: 'Estás sin conexión. Revisa tu red e inténtalo de nuevo.',
+    request_timeout: 'Tardó demasiado. Revisa tu conexión e inténtalo de nuevo.',
+    unknown_error: 'Algo salió mal. Inténtalo de nuevo.',
+    retry_limit_reached: 'Platea no pudo guardarlo después de varios intentos.',
+    edit_superseded: 'Un cambio más reciente de otro dispositivo reemplazó este.',
+  },
+};
