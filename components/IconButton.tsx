@@ -1,0 +1,51 @@
+import { View } from 'react-native';
+
+import type { ColorName } from '@/lib/theme/tokens';
+
+import { Icon, type IconName } from './Icon';
+import { Touchable, type TouchableProps } from './Touchable';
+
+const VARIANTS = {
+  surface: { className: 'bg-control', color: 'foreground' },
+  accent: { className: 'bg-accent', color: 'on-accent' },
+  overlay: { className: 'bg-scrim', color: 'foreground' },
+  plain: { className: '', color: 'foreground-muted' },
+} as const;
+
+type IconButtonProps = Omit<TouchableProps, 'children'> & {
+  icon: IconName;
+  /** Read by screen readers; not drawn. */
+  label: string;
+  variant?: keyof typeof VARIANTS;
+  color?: ColorName;
+  hasBadge?: boolean;
+};
+
+export function IconButton({
+  icon,
+  label,
+  variant = 'surface',
+  color = VARIANTS[variant].color,
+  hasBadge = false,
+  disabled,
+  className = '',
+  ...touchableProps
+}: IconButtonProps) {
+  return (
+    <Touchable
+      aria-label={label}
+      disabled={disabled}
+      className={`h-touch w-touch items-center justify-center ${disabled ? 'opacity-40' : ''} ${className}`}
+      {...touchableProps}
+    >
+      <View
+        className={`h-10 w-10 items-center justify-center rounded-full ${VARIANTS[variant].className}`}
+      >
+        <Icon name={icon} color={color} />
+      </View>
+      {hasBadge && (
+        <View className="absolute right-0.5 top-0.5 h-3 w-3 rounded-full border-2 border-background bg-accent" />
+      )}
+    </Touchable>
+  );
+}

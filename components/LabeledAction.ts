@@ -1,0 +1,4 @@
+export type LabeledAction = {
+  label: string;
+  onPress: () => void;
+};

@@ -1,0 +1,46 @@
+import { View } from 'react-native';
+
+import { Icon, type IconName } from './Icon';
+import type { LabeledAction } from './LabeledAction';
+import { Text } from './Text';
+import { TextButton } from './TextButton';
+
+const TONES = {
+  neutral: {
+    className: 'bg-surface-raised',
+    color: 'foreground-muted',
+    icon: 'information-circle-outline',
+  },
+  accent: { className: 'bg-accent/10', color: 'accent', icon: 'information-circle-outline' },
+  danger: { className: 'bg-danger/10', color: 'danger', icon: 'alert-circle-outline' },
+} as const;
+
+type NoticeProps = {
+  message: string;
+  tone?: keyof typeof TONES;
+  icon?: IconName;
+  action?: LabeledAction;
+  className?: string;
+};
+
+export function Notice({
+  message,
+  tone = 'neutral',
+  icon = TONES[tone].icon,
+  action,
+  className = '',
+}: NoticeProps) {
+  return (
+    <View
+      role={tone === 'danger' ? 'alert' : 'status'}
+      aria-live="polite"
+      className={`flex-row items-center gap-2.5 rounded-input px-3.5 ${TONES[tone].className} ${className}`}
+    >
+      <Icon name={icon} size={20} color={TONES[tone].color} />
+      <Text variant="label" weight="regular" className="flex-1 py-3.5">
+        {message}
+      </Text>
+      {action && <TextButton {...action} />}
+    </View>
+  );
+}

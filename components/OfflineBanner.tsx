@@ -1,0 +1,40 @@
+import { router } from 'expo-router';
+import { View } from 'react-native';
+
+import { useIsOnline } from '@/lib/api/useIsOnline';
+import { useTranslation } from '@/lib/i18n/useTranslation';
+import { usePendingMutationCount } from '@/lib/offline/useMutationQueue';
+
+import { Icon } from './Icon';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+/** Renders nothing while online. `ScreenHeader` and `TabHeader` already include it. */
+export function OfflineBanner({ className = '' }: { className?: string }) {
+  const { t } = useTranslation();
+  const isOnline = useIsOnline();
+  const pendingCount = usePendingMutationCount();
+
+  if (isOnline) {
+    return null;
+  }
+
+  const pill = (
+    <View className="my-1 min-h-9 flex-row items-center gap-1.5 rounded-full border border-outline bg-surface-raised px-3">
+      <Icon name="cloud-offline-outline" size={16} />
+      <Text variant="metadata" weight="semibold" color="foreground" className="shrink">
+        {t('common.offlineStatus', { count: pendingCount })}
+      </Text>
+    </View>
+  );
+
+  return (
+    <View role="status" aria-live="polite" className={`max-w-full self-center ${className}`}>
+      {pendingCount > 0 ? (
+        <Touchable onPress={() => router.push('/sheets/pending-edits')}>{pill}</Touchable>
+      ) : (
+        pill
+      )}
+    </View>
+  );
+}

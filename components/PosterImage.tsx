@@ -1,0 +1,34 @@
+import { View } from 'react-native';
+
+import type { Schemas } from '@/lib/api/types';
+import { POSTER_ASPECT_RATIO } from '@/lib/theme/tokens';
+
+import { RemoteImage } from './RemoteImage';
+
+const MAX_SMALL_WIDTH = 80;
+const GRID_CELL_WIDTH = 120;
+
+type PosterImageProps = {
+  title: Pick<Schemas['TitleSummary'], 'posterUrl' | 'dominantColor'>;
+  /** Omit to fill a grid cell. */
+  width?: number;
+};
+
+/** A poster without press handling; `TitlePoster` is the interactive one. */
+export function PosterImage({ title, width }: PosterImageProps) {
+  const displayWidth = width ?? GRID_CELL_WIDTH;
+  const radiusClassName =
+    displayWidth <= MAX_SMALL_WIDTH ? 'rounded-poster-small' : 'rounded-poster';
+
+  return (
+    <View style={{ width: width ?? '100%', aspectRatio: POSTER_ASPECT_RATIO }}>
+      <RemoteImage
+        path={title.posterUrl}
+        displayWidth={displayWidth}
+        placeholderColor={title.dominantColor}
+        className={`absolute inset-0 ${radiusClassName}`}
+      />
+      <View className={`absolute inset-0 border border-divider ${radiusClassName}`} />
+    </View>
+  );
+}

@@ -1,0 +1,47 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { isUnavailableError } from '@/lib/api/ApiError';
+import { useTranslation } from '@/lib/i18n/useTranslation';
+import { useIsOnline } from '@/lib/api/useIsOnline';
+
+import { ErrorView } from './ErrorView';
+import { OfflineView } from './OfflineView';
+import { UnavailableView } from './UnavailableView';
+
+/** The part of a TanStack Query result that selects a screen state. */
+export type QueryState<Data> = {
+  data: Data | undefined;
+  error: unknown;
+  refetch: () => unknown;
+};
+
+type QueryViewProps<Data> = {
+  query: QueryState<Data>;
+  skeleton: ReactNode;
+  children: (data: Data) => ReactNode;
+};
+
+/** Cached data stays on screen after a failed refetch, unless the server has withdrawn it. */
+export function QueryView<Data>({ query, skeleton, children }: QueryViewProps<Data>) {
+  const { t } = useTranslation();
+  const isOnline = useIsOnline();
+
+  if (isUnavailableError(query.error)) {
+    return <UnavailableView />;
+  }
+  if (query.data !== undefined) {
+    return children(query.data);
+  }
+  if (!isOnline) {
+    return <OfflineView />;
+  }
+  if (query.error) {
+    return <ErrorView error={query.error} onRetry={() => query.refetch()} />;
+  }
+  return (
+    <View accessible role="progressbar" aria-label={t('common.loading')} className="grow">
+      {skeleton}
+    </View>
+  );
+}

@@ -1,0 +1,47 @@
+import { Image, type ImageProps } from 'expo-image';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+
+import { resolveImageUrl } from '@/lib/api/mediaUrls';
+import { COLORS } from '@/lib/theme/tokens';
+
+const FADE_DURATION_MS = 200;
+
+type RemoteImageProps = Pick<ImageProps, 'blurRadius' | 'contentFit' | 'onLoad'> & {
+  /** A server-relative media path. */
+  path: string;
+  /** The approximate drawn width in points, which selects the file to download. */
+  displayWidth: number;
+  placeholderColor?: string;
+  /** Omit for a decorative image. */
+  label?: string;
+  className?: string;
+  style?: StyleProp<ViewStyle>;
+};
+
+export function RemoteImage({
+  path,
+  displayWidth,
+  placeholderColor = COLORS['surface-raised'],
+  label = '',
+  className = '',
+  style,
+  ...imageProps
+}: RemoteImageProps) {
+  return (
+    <View
+      className={`overflow-hidden ${className}`}
+      style={[{ backgroundColor: placeholderColor }, style]}
+    >
+      <Image
+        source={{ uri: resolveImageUrl(path, displayWidth) }}
+        accessible={label !== ''}
+        accessibilityLabel={label}
+        recyclingKey={path}
+        cachePolicy="memory-disk"
+        transition={FADE_DURATION_MS}
+        style={StyleSheet.absoluteFill}
+        {...imageProps}
+      />
+    </View>
+  );
+}

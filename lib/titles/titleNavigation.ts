@@ -1,0 +1,20 @@
+import { router } from 'expo-router';
+import { Keyboard } from 'react-native';
+
+import type { Schemas } from '@/lib/api/types';
+import { requireSignIn } from '@/lib/auth/requireSignIn';
+import { playToggleHaptic } from '@/lib/device/haptics';
+
+import { saveOpenedTitle } from './openedTitles';
+
+export function openTitle(title: Schemas['TitleSummary']): void {
+  saveOpenedTitle(title);
+  router.push(`/titles/${title.id}`);
+}
+
+export function openRatingSheet(title: Schemas['TitleSummary']): void {
+  saveOpenedTitle(title);
+  playToggleHaptic();
+  Keyboard.dismiss();
+  requireSignIn(() => router.push(`/sheets/rate/${title.id}`));
+}

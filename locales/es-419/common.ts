@@ -1,0 +1,45 @@
+import type { common as source } from '../en-US/common';
+import type { Translation } from '../Translation';
+
+export const common: Translation<typeof source> = {
+  back: 'Atrás',
+  close: 'Cerrar',
+  closeSheetHint: 'Cierra este panel',
+  cancel: 'Cancelar',
+  done: 'Listo',
+  save: 'Guardar',
+  edit: 'Editar',
+  delete: 'Eliminar',
+  undo: 'Deshacer',
+  share: 'Compartir',
+  moreOptions: 'Más opciones',
+  seeAll: 'Ver todo',
+  retry: 'Reintentar',
+  goBack: 'Volver',
+  signIn: 'Iniciar sesión',
+  clearSearch: 'Borrar búsqueda',
+  loading: 'Cargando',
+  pending: 'Pendiente',
+  failed: 'No se guardó',
+  errorTitle: 'No se pudo cargar',
+  offlineStatus: {
+    zero: 'Sin conexión',
+    one: 'Sin conexión · %{count} pendiente',
+    other: 'Sin conexión · %{count} pendientes',
+  },
+  offlineTitle: 'Necesitas conexión',
+  offlineMessage:
+    'Esto aún no está guardado en tu teléfono. Se cargará en cuanto vuelvas a conectarte.',
+  unavailableTitle: 'Esto no está disponible',
+  unavailableMessage: 'Puede que se haya eliminado, esté oculto o ahora sea privado.',
+  titleKinds: {
+    movie: 'Película',
+    show: 'Serie',
+  },
+  rate: 'Calificar',
+  yourRating: 'Tu calificación',
+  notRated: 'Sin calificar',
+  scoreOutOfFive: '%{score} de 5 estrellas',
+  averageRating: 'Calificación promedio: %{score}',
+  ratingDistribution: 'Gráfico de calificaciones. La más común es %{score} de 5.',
+};

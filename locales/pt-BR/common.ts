@@ -1,0 +1,45 @@
+import type { common as source } from '../en-US/common';
+import type { Translation } from '../Translation';
+
+export const common: Translation<typeof source> = {
+  back: 'Voltar',
+  close: 'Fechar',
+  closeSheetHint: 'Fecha este painel',
+  cancel: 'Cancelar',
+  done: 'Concluir',
+  save: 'Salvar',
+  edit: 'Editar',
+  delete: 'Excluir',
+  undo: 'Desfazer',
+  share: 'Compartilhar',
+  moreOptions: 'Mais opções',
+  seeAll: 'Ver tudo',
+  retry: 'Tentar de novo',
+  goBack: 'Voltar',
+  signIn: 'Entrar',
+  clearSearch: 'Limpar busca',
+  loading: 'Carregando',
+  pending: 'Pendente',
+  failed: 'Não foi salvo',
+  errorTitle: 'Não foi possível carregar',
+  offlineStatus: {
+    zero: 'Sem conexão',
+    one: 'Sem conexão · %{count} pendente',
+    other: 'Sem conexão · %{count} pendentes',
+  },
+  offlineTitle: 'Você precisa de conexão',
+  offlineMessage:
+    'Isto ainda não está salvo no seu celular. Vai carregar assim que a conexão voltar.',
+  unavailableTitle: 'Isto não está disponível',
+  unavailableMessage: 'Pode ter sido excluído, ocultado ou tornado privado.',
+  titleKinds: {
+    movie: 'Filme',
+    show: 'Série',
+  },
+  rate: 'Avaliar',
+  yourRating: 'Sua avaliação',
+  notRated: 'Sem avaliação',
+  scoreOutOfFive: '%{score} de 5 estrelas',
+  averageRating: 'Avaliação média: %{score}',
+  ratingDistribution: 'Gráfico de avaliações. A mais comum é %{score} de 5.',
+};
