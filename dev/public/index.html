@@ -1,0 +1,45 @@
+<!doctype html>
+<html lang="en">
+  <head>
+    <meta charset="utf-8" />
+    <meta name="viewport" content="width=device-width, initial-scale=1, viewport-fit=cover" />
+    <link rel="icon" href="data:," />
+    <title>Platea</title>
+    <style>
+      html,
+      body,
+      #root {
+        height: 100%;
+      }
+      body {
+        overflow: hidden;
+        background: #2a2b31;
+        color-scheme: dark;
+      }
+      #root {
+        display: flex;
+      }
+      #phone-frame {
+        box-sizing: content-box;
+        width: 390px;
+        height: min(800px, 100% - 80px);
+        margin: auto;
+        padding: 24px 0;
+        border: 6px solid #000;
+        border-radius: 44px;
+        background: #0d0e13;
+      }
+      /* Phones draw no scrollbar gutter and no focus ring around a text field. */
+      * {
+        scrollbar-width: none;
+      }
+      input,
+      textarea {
+        outline: none;
+      }
+    </style>
+  </head>
+  <body>
+    <div id="root"></div>
+  </body>
+</html>

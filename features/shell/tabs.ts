@@ -1,0 +1,7 @@
+/** In display order. `routeName` is a file or directory name in app/(tabs)/. */
+export const TABS = [
+  { routeName: 'index', labelKey: 'navigation.tabs.home', icon: 'home' },
+  { routeName: 'explore', labelKey: 'navigation.tabs.explore', icon: 'search' },
+  { routeName: 'lists', labelKey: 'navigation.tabs.lists', icon: 'albums' },
+  { routeName: 'profile', labelKey: 'navigation.tabs.profile', icon: 'person' },
+] as const;

@@ -1,0 +1,12 @@
+import type { ComponentType } from 'react';
+
+import type { DatePickerProps } from './NativeDatePicker';
+import type { SecureStorage } from './secureStorage';
+import type { ShareSheet } from './shareSheet';
+
+/** Platform services that only a phone provides. The entry point supplies the implementations. */
+export interface DeviceAdapters {
+  DatePicker: ComponentType<DatePickerProps>;
+  secureStorage: SecureStorage;
+  shareSheet: ShareSheet;
+}

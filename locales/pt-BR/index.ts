@@ -1,0 +1,14 @@
+export { auth } from './auth';
+export { catalog } from './catalog';
+export { common } from './common';
+export { formats } from './formats';
+export { home } from './home';
+export { lists } from './lists';
+export { navigation } from './navigation';
+export { onboarding } from './onboarding';
+export { profile } from './profile';
+export { ratings } from './ratings';
+export { search } from './search';
+export { settings } from './settings';
+export { sync } from './sync';
+export { titles } from './titles';
