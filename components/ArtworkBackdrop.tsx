@@ -5,7 +5,7 @@ import { ArtworkFade } from './ArtworkFade';
 import { RemoteImage } from './RemoteImage';
 
 type ArtworkBackdropProps = {
-  path: string;
+  path: string | undefined;
   /** Measured from the bottom of the status bar. */
   height: number;
   placeholderColor?: string;

@@ -7,8 +7,8 @@ import { COLORS } from '@/lib/theme/tokens';
 const FADE_DURATION_MS = 200;
 
 type RemoteImageProps = Pick<ImageProps, 'blurRadius' | 'contentFit' | 'onLoad'> & {
-  /** A server-relative media path. */
-  path: string;
+  /** A server-relative media path. While it is undefined, only `placeholderColor` shows. */
+  path: string | undefined;
   /** The approximate drawn width in points, which selects the file to download. */
   displayWidth: number;
   placeholderColor?: string;
@@ -33,7 +33,7 @@ export function RemoteImage({
       style={[{ backgroundColor: placeholderColor }, style]}
     >
       <Image
-        source={{ uri: resolveImageUrl(path, displayWidth) }}
+        source={path ? { uri: resolveImageUrl(path, displayWidth) } : null}
         accessible={label !== ''}
         accessibilityLabel={label}
         recyclingKey={path}

@@ -20,6 +20,8 @@ const TALL_SNAP_POINTS = ['100%'];
 export type SheetPanelProps = {
   children: ReactNode;
   title?: string;
+  /** Pinned above the scrolling content; requires `isTall`. */
+  header?: ReactNode;
   /** Buttons that follow the content. */
   footer?: ReactNode;
   /** Fills the screen instead of fitting the content, for content whose height varies. */
@@ -56,7 +58,14 @@ function SheetHandle() {
 }
 
 /** The sliding part of `Sheet`. Content that exceeds the screen scrolls. */
-export function SheetPanel({ children, title, footer, isTall = false, onClose }: SheetPanelProps) {
+export function SheetPanel({
+  children,
+  title,
+  header,
+  footer,
+  isTall = false,
+  onClose,
+}: SheetPanelProps) {
   const insets = useSafeAreaInsets();
   const sheetRef = useRef<BottomSheet>(null);
   const onClosedRef = useRef<() => void>(undefined);
@@ -91,8 +100,9 @@ export function SheetPanel({ children, title, footer, isTall = false, onClose }:
         handleComponent={SheetHandle}
         onClose={handleClose}
       >
-        <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-          <SheetContext value={{ closeSheet }}>
+        <SheetContext value={{ closeSheet }}>
+          {header ? <View className="px-gutter">{header}</View> : null}
+          <BottomSheetScrollView keyboardShouldPersistTaps="handled">
             <View
               testID="sheet"
               className="px-gutter"
@@ -106,8 +116,8 @@ export function SheetPanel({ children, title, footer, isTall = false, onClose }:
               {children}
               {footer ? <View className="gap-1 pt-gutter">{footer}</View> : null}
             </View>
-          </SheetContext>
-        </BottomSheetScrollView>
+          </BottomSheetScrollView>
+        </SheetContext>
       </BottomSheet>
     </View>
   );

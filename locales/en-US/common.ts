@@ -19,6 +19,7 @@ export const common = {
   pending: 'Pending',
   failed: 'Not saved',
   errorTitle: 'That didn’t load',
+  playbackFailed: 'This video couldn’t play. Check your connection.',
   offlineStatus: {
     zero: "You're offline",
     one: "You're offline · %{count} pending",

@@ -1,1 +1,33 @@
-export const titles = {} as const;
+export const titles = {
+  cast: 'Cast',
+  crew: 'Crew',
+  awards: 'Awards',
+  winner: 'Won',
+  nominee: 'Nominated',
+  details: 'Details',
+  kind: 'Type',
+  country: 'Country',
+  genres: 'Genre',
+  trailer: 'Trailer',
+  similarTitles: 'More like this',
+  ratingCount: {
+    zero: 'No ratings yet',
+    one: '%{count} rating',
+    other: '%{count} ratings',
+  },
+  seasonCount: {
+    zero: 'No seasons',
+    one: '%{count} season',
+    other: '%{count} seasons',
+  },
+  emptyCatalogTitle: 'No titles yet',
+  emptyCatalogMessage: 'Movies and shows appear here as they join the catalog.',
+  collections: {
+    recent: 'Recent releases',
+    popular: 'Popular on Platea',
+    'latin-america': 'From Latin America',
+    shows: 'Shows to binge',
+    'top-rated': 'Top rated',
+    classics: 'Classics',
+  },
+} as const;

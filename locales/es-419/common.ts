@@ -22,6 +22,7 @@ export const common: Translation<typeof source> = {
   pending: 'Pendiente',
   failed: 'No se guardó',
   errorTitle: 'No se pudo cargar',
+  playbackFailed: 'No se pudo reproducir el video. Revisa tu conexión.',
   offlineStatus: {
     zero: 'Sin conexión',
     one: 'Sin conexión · %{count} pendiente',

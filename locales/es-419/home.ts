@@ -1,4 +1,6 @@
 import type { home as source } from '../en-US/home';
 import type { Translation } from '../Translation';
 
-export const home: Translation<typeof source> = {};
+export const home: Translation<typeof source> = {
+  featuredToday: 'Destacado de hoy',
+};

@@ -22,6 +22,7 @@ export const common: Translation<typeof source> = {
   pending: 'Pendente',
   failed: 'Não foi salvo',
   errorTitle: 'Não foi possível carregar',
+  playbackFailed: 'Não foi possível reproduzir o vídeo. Verifique sua conexão.',
   offlineStatus: {
     zero: 'Sem conexão',
     one: 'Sem conexão · %{count} pendente',

@@ -1,0 +1,57 @@
+import { useQuery } from '@tanstack/react-query';
+import { View } from 'react-native';
+
+import { PosterCarouselSkeleton } from '@/components/PosterCarouselSkeleton';
+import { QueryView } from '@/components/QueryView';
+import { ScreenLayout } from '@/components/ScreenLayout';
+import { Skeleton } from '@/components/Skeleton';
+import { TabHeader } from '@/components/TabHeader';
+import { Wordmark } from '@/components/Wordmark';
+import { CollectionCarousel } from '@/features/titles/CollectionCarousel';
+import { EmptyCatalogView } from '@/features/titles/EmptyCatalogView';
+import { titleCollectionsQueryOptions } from '@/features/titles/queries';
+
+import { FeaturedTitleCard } from './FeaturedTitleCard';
+import { selectFeaturedTitle } from './selectFeaturedTitle';
+
+function HomeSkeleton() {
+  return (
+    <View className="gap-4">
+      <Skeleton className="h-56 rounded-card" />
+      <PosterCarouselSkeleton />
+      <PosterCarouselSkeleton />
+    </View>
+  );
+}
+
+export function HomeScreen() {
+  const collectionsQuery = useQuery(titleCollectionsQueryOptions);
+
+  return (
+    <ScreenLayout
+      isScrollable
+      header={<TabHeader title={<Wordmark />} />}
+      onRefresh={() => collectionsQuery.refetch({ throwOnError: true })}
+    >
+      <QueryView query={collectionsQuery} skeleton={<HomeSkeleton />}>
+        {(collections) => {
+          const featuredTitle = selectFeaturedTitle(
+            collections[0]?.titles ?? [],
+            collectionsQuery.dataUpdatedAt,
+          );
+          if (!featuredTitle) {
+            return <EmptyCatalogView onRetry={() => void collectionsQuery.refetch()} />;
+          }
+          return (
+            <View className="gap-4">
+              <FeaturedTitleCard title={featuredTitle} />
+              {collections.map((collection) => (
+                <CollectionCarousel key={collection.key} collection={collection} />
+              ))}
+            </View>
+          );
+        }}
+      </QueryView>
+    </ScreenLayout>
+  );
+}

@@ -1,0 +1,22 @@
+import { router } from 'expo-router';
+import { View } from 'react-native';
+
+import { IconAction } from '@/components/IconAction';
+import type { Schemas } from '@/lib/api/types';
+import { useTranslation } from '@/lib/i18n/useTranslation';
+
+export function TitleActions({ title }: { title: Schemas['Title'] }) {
+  const { t } = useTranslation();
+
+  return (
+    <View className="flex-row gap-2">
+      {title.trailerUrl !== null && (
+        <IconAction
+          icon="play-circle-outline"
+          label={t('titles.trailer')}
+          onPress={() => router.push(`/titles/${title.id}/trailer`)}
+        />
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,30 @@
+import { View } from 'react-native';
+
+import { Text } from '@/components/Text';
+import type { Schemas } from '@/lib/api/types';
+
+import { AwardsSection } from './AwardsSection';
+import { CastSection } from './CastSection';
+import { CrewSection } from './CrewSection';
+import { DetailsSection } from './DetailsSection';
+import { RatingStatsSection } from './RatingStatsSection';
+import { SimilarTitlesSection } from './SimilarTitlesSection';
+import { TitleActions } from './TitleActions';
+
+/** Each section takes the title and renders nothing when it has no content. */
+export function TitleSections({ title }: { title: Schemas['Title'] }) {
+  return (
+    <View className="gap-4">
+      <View className="gap-2">
+        <TitleActions title={title} />
+        {title.synopsis ? <Text color="foreground-muted">{title.synopsis}</Text> : null}
+      </View>
+      <RatingStatsSection title={title} />
+      <CastSection title={title} />
+      <CrewSection title={title} />
+      <AwardsSection title={title} />
+      <DetailsSection title={title} />
+      <SimilarTitlesSection title={title} />
+    </View>
+  );
+}

@@ -1,0 +1,17 @@
+import { View } from 'react-native';
+
+import { PosterCarousel } from '@/components/PosterCarousel';
+import { SectionTitle } from '@/components/SectionTitle';
+import type { Schemas } from '@/lib/api/types';
+import { useTranslation } from '@/lib/i18n/useTranslation';
+
+export function CollectionCarousel({ collection }: { collection: Schemas['TitleCollection'] }) {
+  const { t } = useTranslation();
+
+  return (
+    <View>
+      <SectionTitle title={t(`titles.collections.${collection.key}`)} />
+      <PosterCarousel titles={collection.titles} />
+    </View>
+  );
+}
