@@ -1,6 +1,6 @@
 import type { QueryKey } from '@tanstack/react-query';
 
-export type MutationHeaders = Record<'Idempotency-Key' | 'Client-Id' | 'Edit-Age-Ms', string>;
+export type MutationHeaders = Record<'idempotency-key' | 'client-id' | 'edit-age-ms', string>;
 
 /** One kind of queued write. `Payload` is JSON that sets values; it never toggles or increments. */
 export interface MutationDefinition<Payload = unknown, Result = unknown> {
@@ -33,13 +33,6 @@ export interface QueuedMutation<Payload = unknown> {
   serverErrorCount: number;
   /** The error code that failed this mutation, or null while it is pending. */
   failureCode: string | null;
-}
-
-/** Infers `Payload` and `Result` from `definition.sendRequest`. */
-export function defineMutation<Payload, Result>(
-  definition: MutationDefinition<Payload, Result>,
-): MutationDefinition<Payload, Result> {
-  return definition;
 }
 
 export function isMutationOfKind<Payload>(

@@ -110,6 +110,15 @@ export function removeMutation(mutationId: string): Promise<void> {
   return removeMutations((mutation) => mutation.id === mutationId);
 }
 
+/** Queues a failed mutation again as a new edit, so that it also wins over one that replaced it. */
+export async function retryMutation(
+  mutation: QueuedMutation,
+  definition: MutationDefinition,
+): Promise<void> {
+  await enqueueMutation(definition, mutation.payload);
+  await removeMutation(mutation.id);
+}
+
 /** Does nothing when `mutationId` has left the queue. */
 export function updateMutation(
   mutationId: string,

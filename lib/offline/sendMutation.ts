@@ -68,9 +68,9 @@ export async function sendMutation(
 
   try {
     const result = await definition.sendRequest(mutation.payload, {
-      'Idempotency-Key': mutation.id,
-      'Client-Id': clientId,
-      'Edit-Age-Ms': String(Math.max(0, Date.now() - mutation.createdAt)),
+      'idempotency-key': mutation.id,
+      'client-id': clientId,
+      'edit-age-ms': String(Math.max(0, Date.now() - mutation.createdAt)),
     });
     // The mutation may have been removed, or another user signed in, during the request.
     if (isMutationPending(mutation.id)) await commitResult(mutation, definition, result);

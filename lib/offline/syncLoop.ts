@@ -32,7 +32,9 @@ function refetchInvalidatedQueries(): void {
 }
 
 /** Sends pending mutations one at a time, oldest first. Returns the function that stops it. */
-export function startSyncLoop(definitions: MutationDefinition[]): () => void {
+export function startSyncLoop(
+  findDefinition: (kind: string) => MutationDefinition | undefined,
+): () => void {
   let isSending = false;
   let isStopped = false;
   let attemptCount = 0;
@@ -51,10 +53,9 @@ export function startSyncLoop(definitions: MutationDefinition[]): () => void {
     try {
       let mutation = getSendableMutation();
       while (mutation && !isStopped) {
-        const { id, kind } = mutation;
-        const definition = definitions.find((candidate) => candidate.kind === kind);
+        const definition = findDefinition(mutation.kind);
         if (definition) await sendMutation(mutation, definition);
-        else await updateMutation(id, { failureCode: 'unknown_error' });
+        else await updateMutation(mutation.id, { failureCode: 'unknown_error' });
 
         attemptCount = 0;
         mutation = getSendableMutation();

@@ -1,13 +1,19 @@
 import { useStore } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
 
 import type { QueuedMutation } from './mutationDefinition';
 import { mutationQueueStore } from './mutationQueue';
 
-export type SyncStatus = 'synced' | 'pending' | 'failed';
+type SyncStatus = 'synced' | 'pending' | 'failed';
 
-/** Returns the edits to overlay on server data, oldest first. */
-export function usePendingMutations(): QueuedMutation[] {
-  return useStore(mutationQueueStore, (state) => state.pendingMutations);
+type MutationPredicate = (mutation: QueuedMutation) => boolean;
+
+/** Returns the edits to overlay on server data, oldest first. Other edits cause no render. */
+export function usePendingMutations(predicate: MutationPredicate = () => true): QueuedMutation[] {
+  return useStore(
+    mutationQueueStore,
+    useShallow((state) => state.pendingMutations.filter(predicate)),
+  );
 }
 
 export function useFailedMutations(): QueuedMutation[] {
@@ -27,7 +33,7 @@ export function useUnsyncedMutationCount(): number {
 }
 
 /** Returns the status of the mutations that match `predicate`; other edits cause no render. */
-export function useSyncStatus(predicate: (mutation: QueuedMutation) => boolean): SyncStatus {
+export function useSyncStatus(predicate: MutationPredicate): SyncStatus {
   return useStore(mutationQueueStore, (state) => {
     if (state.pendingMutations.some(predicate)) return 'pending';
     return state.failedMutations.some(predicate) ? 'failed' : 'synced';

@@ -1,10 +1,5 @@
 export const sync = {
   heading: 'Unsynced changes',
-  pendingCount: {
-    zero: 'No changes waiting to sync',
-    one: '%{count} change waiting to sync',
-    other: '%{count} changes waiting to sync',
-  },
   failedCount: {
     zero: 'Every change was saved',
     one: '%{count} change wasn’t saved',

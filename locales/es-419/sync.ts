@@ -3,11 +3,6 @@ import type { Translation } from '../Translation';
 
 export const sync: Translation<typeof source> = {
   heading: 'Cambios sin sincronizar',
-  pendingCount: {
-    zero: 'Ningún cambio por sincronizar',
-    one: '%{count} cambio por sincronizar',
-    other: '%{count} cambios por sincronizar',
-  },
   failedCount: {
     zero: 'Se guardaron todos los cambios',
     one: 'No se guardó %{count} cambio',

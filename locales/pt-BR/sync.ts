@@ -3,11 +3,6 @@ import type { Translation } from '../Translation';
 
 export const sync: Translation<typeof source> = {
   heading: 'Alterações não sincronizadas',
-  pendingCount: {
-    zero: 'Nenhuma alteração para sincronizar',
-    one: '%{count} alteração para sincronizar',
-    other: '%{count} alterações para sincronizar',
-  },
   failedCount: {
     zero: 'Todas as alterações foram salvas',
     one: '%{count} alteração não foi salva',

@@ -1,0 +1,1 @@
+export { PendingEditsSheet as default } from '@/features/sync/PendingEditsSheet';

@@ -1,0 +1,65 @@
+import { FlashList, type ListRenderItemInfo } from '@shopify/flash-list';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { PosterGrid } from '@/components/PosterGrid';
+import { useRefreshControl } from '@/components/useRefreshControl';
+import { useScrollPadding } from '@/components/useScrollPadding';
+import type { Schemas } from '@/lib/api/types';
+
+import { ListItemCaption } from './ListItemCaption';
+import { ListItemRow } from './ListItemRow';
+import type { ListPreferences } from './listPreferences';
+
+type ListItem = Schemas['ListItem'];
+
+interface ListItemsViewProps {
+  items: ListItem[];
+  layout: ListPreferences['layout'];
+  showsAverage: boolean;
+  header: ReactElement;
+  emptyView: ReactElement;
+  onRefresh: () => unknown;
+}
+
+function renderRow({ item }: ListRenderItemInfo<ListItem>) {
+  return <ListItemRow item={item} />;
+}
+
+export function ListItemsView({
+  items,
+  layout,
+  showsAverage,
+  header,
+  emptyView,
+  onRefresh,
+}: ListItemsViewProps) {
+  const scrollPadding = useScrollPadding();
+  const refreshControl = useRefreshControl(onRefresh);
+  const listProps = { ListHeaderComponent: header, ListEmptyComponent: emptyView, refreshControl };
+
+  if (layout === 'grid') {
+    return (
+      <PosterGrid
+        items={items}
+        getTitle={(item) => item.title}
+        renderCaption={(item) => <ListItemCaption item={item} showsAverage={showsAverage} />}
+        {...listProps}
+      />
+    );
+  }
+  return (
+    <View className="-mx-gutter flex-1">
+      <FlashList
+        data={items}
+        renderItem={renderRow}
+        keyExtractor={(item) => item.titleId}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
+        maintainVisibleContentPosition={{ disabled: true }}
+        contentContainerStyle={scrollPadding}
+        {...listProps}
+      />
+    </View>
+  );
+}

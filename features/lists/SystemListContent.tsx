@@ -1,0 +1,105 @@
+import { router } from 'expo-router';
+import { useDeferredValue, useMemo, useState } from 'react';
+import { View } from 'react-native';
+
+import { ChipRow } from '@/components/ChipRow';
+import { EmptyView } from '@/components/EmptyView';
+import type { Schemas } from '@/lib/api/types';
+import { useFormatter } from '@/lib/i18n/useFormatter';
+import { useTranslation } from '@/lib/i18n/useTranslation';
+
+import { EMPTY_FILTERS, filterListItems, searchListItems } from './filterListItems';
+import { ListFilterChips } from './ListFilterChips';
+import { ListItemsView } from './ListItemsView';
+import { updateListPreferences, useListPreferencesStore } from './listPreferences';
+import { RandomPickButton } from './RandomPickButton';
+import { SortChip } from './SortChip';
+import { sortListItems } from './sortListItems';
+import { SystemListHeading } from './SystemListHeading';
+import { SYSTEM_LISTS, type SystemTemplate } from './systemLists';
+
+interface SystemListContentProps {
+  listId: string;
+  template: SystemTemplate;
+  items: Schemas['ListItem'][];
+  searchText: string;
+  onClearSearch: () => void;
+  onRefresh: () => unknown;
+}
+
+export function SystemListContent({
+  listId,
+  template,
+  items,
+  searchText,
+  onClearSearch,
+  onRefresh,
+}: SystemListContentProps) {
+  const { t } = useTranslation();
+  const { compareText } = useFormatter();
+  const { layout, sort } = useListPreferencesStore((state) => state[template]);
+  const [filters, setFilters] = useState(EMPTY_FILTERS);
+  const query = useDeferredValue(searchText);
+
+  const sortedItems = useMemo(
+    () => sortListItems(items, sort, compareText),
+    [items, sort, compareText],
+  );
+  const visibleItems = useMemo(
+    () => searchListItems(filterListItems(sortedItems, filters), query),
+    [sortedItems, filters, query],
+  );
+
+  function clearFilters() {
+    setFilters(EMPTY_FILTERS);
+    onClearSearch();
+  }
+
+  const hasItems = items.length > 0;
+  const header = (
+    <View className="pb-2.5">
+      <SystemListHeading listId={listId} template={template} items={items} />
+      {hasItems && (
+        <ChipRow>
+          <SortChip
+            fields={SYSTEM_LISTS[template].sortFields}
+            sort={sort}
+            onChange={(newSort) => updateListPreferences(template, { sort: newSort })}
+          />
+          <ListFilterChips
+            template={template}
+            items={items}
+            filters={filters}
+            onChange={setFilters}
+          />
+        </ChipRow>
+      )}
+      {hasItems && template === 'want' && <RandomPickButton items={visibleItems} />}
+    </View>
+  );
+  const emptyView = hasItems ? (
+    <EmptyView
+      icon="funnel-outline"
+      title={t('lists.noMatchTitle')}
+      message={t('lists.noMatchMessage')}
+      action={{ label: t('lists.filters.clear'), onPress: clearFilters }}
+    />
+  ) : (
+    <EmptyView
+      title={t(`lists.${template}.emptyTitle`)}
+      message={t(`lists.${template}.emptyMessage`)}
+      action={{ label: t('lists.findTitles'), onPress: () => router.navigate('/explore') }}
+    />
+  );
+
+  return (
+    <ListItemsView
+      items={visibleItems}
+      layout={layout}
+      showsAverage={sort.field === 'average' || (template === 'want' && sort.field !== 'score')}
+      header={header}
+      emptyView={emptyView}
+      onRefresh={onRefresh}
+    />
+  );
+}

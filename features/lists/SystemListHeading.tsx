@@ -1,0 +1,39 @@
+import { View } from 'react-native';
+
+import { joinMetadata } from '@/components/joinMetadata';
+import { PageHeading } from '@/components/PageHeading';
+import type { Schemas } from '@/lib/api/types';
+import { useTranslation } from '@/lib/i18n/useTranslation';
+
+import { ListSharingButton } from './ListSharingButton';
+import type { SystemTemplate } from './systemLists';
+
+interface SystemListHeadingProps {
+  listId: string;
+  template: SystemTemplate;
+  /** Undefined while the list loads. */
+  items?: Schemas['ListItem'][];
+}
+
+function countWatchedThisYear(items: Schemas['ListItem'][]): number {
+  const currentYear = String(new Date().getFullYear());
+  return items.filter((item) => item.watchedOn?.startsWith(currentYear)).length;
+}
+
+export function SystemListHeading({ listId, template, items }: SystemListHeadingProps) {
+  const { t } = useTranslation();
+  const thisYearCount = countWatchedThisYear(items ?? []);
+  const subtitle = joinMetadata([
+    items ? t('lists.titleCount', { count: items.length }) : t('common.loading'),
+    thisYearCount > 0 ? t('lists.thisYearCount', { count: thisYearCount }) : null,
+  ]);
+
+  return (
+    <View className="flex-row items-start gap-2">
+      <View className="flex-1">
+        <PageHeading title={t(`lists.${template}.name`)} subtitle={subtitle} />
+      </View>
+      <ListSharingButton listId={listId} />
+    </View>
+  );
+}

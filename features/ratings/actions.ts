@@ -1,0 +1,65 @@
+import { showToast } from '@/components/showToast';
+import { removeListItem, restoreListItem, saveListItem } from '@/features/lists/actions';
+import { clearRatingMutation, setRatingMutation } from '@/features/lists/mutations';
+import { toTitleSummary } from '@/features/lists/toTitleSummary';
+import { saveEdit } from '@/features/mutations/saveEdit';
+import type { Schemas } from '@/lib/api/types';
+import { requireSignIn } from '@/lib/auth/requireSignIn';
+import { translate } from '@/lib/i18n/translate';
+
+type ListItem = Schemas['ListItem'];
+type TitleSummary = Schemas['TitleSummary'];
+
+function showUndoToast(message: string, onUndo: () => void): void {
+  showToast({ message, action: { label: translate('common.undo'), onPress: onUndo } });
+}
+
+export function rateTitle(title: TitleSummary, score: number): void {
+  requireSignIn(() => saveEdit(setRatingMutation, { title: toTitleSummary(title), score }));
+}
+
+export function clearRating(title: TitleSummary): void {
+  requireSignIn(() => saveEdit(clearRatingMutation, { title: toTitleSummary(title) }));
+}
+
+export function markWatched(title: TitleSummary): void {
+  requireSignIn((user) => saveListItem(user.watchedListId, title));
+}
+
+/** Also clears the rating. Undo restores it, and `watchlistItem` if a rewatch was planned. */
+export function unmarkWatched(item: ListItem, watchlistItem: ListItem | null): void {
+  requireSignIn((user) => {
+    removeListItem(user.watchedListId, item);
+    const messageKey = item.score === null ? 'ratings.unwatched' : 'ratings.unwatchedAndCleared';
+    showUndoToast(translate(messageKey), () => {
+      restoreListItem(user.watchedListId, item);
+      if (item.score !== null) rateTitle(item.title, item.score);
+      if (watchlistItem) restoreListItem(user.watchlistId, watchlistItem);
+    });
+  });
+}
+
+/** Any write to Watched takes the title off the watchlist, so a planned rewatch is put back. */
+export function setWatchDate(
+  title: TitleSummary,
+  watchedOn: string | null,
+  rewatchItem: ListItem | null,
+): void {
+  requireSignIn((user) => {
+    saveListItem(user.watchedListId, title, { watchedOn });
+    if (rewatchItem) restoreListItem(user.watchlistId, rewatchItem);
+  });
+}
+
+export function addToWatchlist(title: TitleSummary): void {
+  requireSignIn((user) => saveListItem(user.watchlistId, title));
+}
+
+export function removeFromWatchlist(item: ListItem): void {
+  requireSignIn((user) => {
+    removeListItem(user.watchlistId, item);
+    showUndoToast(translate('ratings.removedFromWatchlist'), () =>
+      restoreListItem(user.watchlistId, item),
+    );
+  });
+}
