@@ -26,7 +26,7 @@ export const ListItemCaption = memo(function ListItemCaption({
         {title.name}
       </Text>
       <View className="min-h-3.5 items-start">
-        {showsAverage && <AverageRating avgRating={title.avgRating} />}
+        {showsAverage && <AverageRating average={title.avgRating} />}
         {!showsAverage && score !== null && <RatingStars score={score} />}
       </View>
       <TitleSyncMarker titleId={title.id} />

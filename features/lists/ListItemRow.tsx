@@ -15,7 +15,7 @@ export const ListItemRow = memo(function ListItemRow({ item }: { item: Schemas['
   const { title, score, watchedOn } = item;
 
   return (
-    <TitleRow title={title} trailing={<AverageRating avgRating={title.avgRating} />}>
+    <TitleRow title={title} trailing={<AverageRating average={title.avgRating} />}>
       <View className="flex-row flex-wrap items-center gap-x-2">
         {score !== null && <RatingStars score={score} />}
         {watchedOn !== null && (

@@ -40,7 +40,7 @@ function PickedTitle({ title, onPickAgain }: PickedTitleProps) {
         <Text variant="metadata" className="text-center">
           {joinMetadata([title.year, ...title.genres.map(getGenreLabel)])}
         </Text>
-        <AverageRating avgRating={title.avgRating} />
+        <AverageRating average={title.avgRating} />
       </View>
       <Button label={t('lists.pick.open')} onPress={() => closeSheet(() => openTitle(title))} />
       {onPickAgain && (

@@ -42,13 +42,15 @@ const sessionMiddleware: Middleware = {
 export const api = createClient<paths>({ Request: ApiRequest, fetch: fetchWithTimeout });
 api.use(sessionMiddleware);
 
-type ApiResult<Data> =
-  | { data: Data; error?: never; response: Response }
-  | { data?: never; error: { code?: string; detail?: string } | undefined; response: Response };
+interface ApiResult<Data> {
+  data?: Data;
+  error?: { code?: string; detail?: string };
+  response: Response;
+}
 
 function isSuccessResult<Data>(
   result: ApiResult<Data>,
-): result is { data: Data; response: Response } {
+): result is ApiResult<Data> & { data: Data } {
   return result.response.ok;
 }
 

@@ -1,6 +1,10 @@
 import type { QueryKey } from '@tanstack/react-query';
 
-export type MutationHeaders = Record<'idempotency-key' | 'client-id' | 'edit-age-ms', string>;
+interface MutationHeaders {
+  'idempotency-key': string;
+  'client-id': string;
+  'edit-age-ms': number;
+}
 
 /** One kind of queued write. `Payload` is JSON that sets values; it never toggles or increments. */
 export interface MutationDefinition<Payload = unknown, Result = unknown> {

@@ -70,7 +70,7 @@ export async function sendMutation(
     const result = await definition.sendRequest(mutation.payload, {
       'idempotency-key': mutation.id,
       'client-id': clientId,
-      'edit-age-ms': String(Math.max(0, Date.now() - mutation.createdAt)),
+      'edit-age-ms': Math.max(0, Date.now() - mutation.createdAt),
     });
     // The mutation may have been removed, or another user signed in, during the request.
     if (isMutationPending(mutation.id)) await commitResult(mutation, definition, result);
