@@ -1,0 +1,104 @@
+CREATE TABLE titles (
+  id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
+  source text NOT NULL CHECK (source IN ('curated', 'wikidata', 'member')),
+  -- Hash of the imported record; an import skips a record whose hash is unchanged.
+  source_hash text,
+  slug text UNIQUE,
+  imdb_id text UNIQUE,
+  wikidata_id text UNIQUE,
+  is_approved boolean NOT NULL DEFAULT true,
+  kind text NOT NULL CHECK (kind IN ('movie', 'show')),
+  original_name text NOT NULL CHECK (char_length(original_name) BETWEEN 1 AND 200),
+  original_language text,
+  year integer,
+  countries text[] NOT NULL DEFAULT '{}',
+  genres text[] NOT NULL DEFAULT '{}',
+  runtime_minutes integer CHECK (runtime_minutes > 0),
+  season_count integer CHECK (season_count > 0),
+  popularity integer NOT NULL DEFAULT 0,
+  -- NULL when the artwork is derived from the genres and the id.
+  artwork jsonb,
+  -- Storage keys of an operator's licensed media.
+  poster_key text,
+  backdrop_key text,
+  trailer_key text,
+  -- Maintained by refresh_titles().
+  artwork_version text NOT NULL DEFAULT '0',
+  director_name text,
+  -- Maintained by the trigger on ratings. Element n of the distribution counts n half stars.
+  rating_count integer NOT NULL DEFAULT 0 CHECK (rating_count >= 0),
+  half_star_sum integer NOT NULL DEFAULT 0,
+  rating_distribution integer[] NOT NULL DEFAULT '{0,0,0,0,0,0,0,0,0,0}',
+  average_rating numeric GENERATED ALWAYS AS (
+    round(half_star_sum / (2.0 * nullif(rating_count, 0)), 1)
+  ) STORED,
+  created_at timestamptz NOT NULL DEFAULT now()
+-- Free space in each page lets a rating update the row without touching the indexes.
+) WITH (fillfactor = 85);
+CREATE INDEX ON titles (popularity, id) WHERE is_approved;
+CREATE INDEX ON titles USING gin (genres);
+CREATE INDEX ON titles USING gin (countries);
+
+CREATE TABLE title_translations (
+  title_id uuid NOT NULL REFERENCES titles ON DELETE CASCADE,
+  locale locale_code NOT NULL,
+  name text CHECK (char_length(name) BETWEEN 1 AND 200),
+  synopsis text,
+  trailer_caption text,
+  PRIMARY KEY (title_id, locale)
+);
+
+CREATE TABLE people (
+  id uuid PRIMARY KEY,
+  name text NOT NULL
+);
+
+CREATE TABLE credits (
+  title_id uuid NOT NULL REFERENCES titles ON DELETE CASCADE,
+  position integer NOT NULL,
+  person_id uuid NOT NULL REFERENCES people,
+  role text NOT NULL,
+  character_name text,
+  PRIMARY KEY (title_id, position)
+);
+CREATE INDEX ON credits (person_id);
+
+CREATE TABLE awards (
+  title_id uuid NOT NULL REFERENCES titles ON DELETE CASCADE,
+  position integer NOT NULL,
+  event text NOT NULL,
+  category text NOT NULL,
+  year integer NOT NULL,
+  result text NOT NULL CHECK (result IN ('won', 'nominated')),
+  PRIMARY KEY (title_id, position)
+);
+
+-- Each title's name for reader_locale, and its TitleSummary as the API returns it.
+-- PostgreSQL inlines this function, so it joins like a view.
+CREATE FUNCTION localized_titles(reader_locale text)
+RETURNS TABLE (id uuid, name text, summary json)
+LANGUAGE sql STABLE AS $$
+  SELECT titles.id,
+         localized.name,
+         json_build_object(
+           'id', titles.id,
+           'kind', titles.kind,
+           'name', localized.name,
+           'originalName', titles.original_name,
+           'year', titles.year,
+           'genres', titles.genres,
+           'directorName', titles.director_name,
+           'posterUrl', format('/posters/%s/%s/%s.webp', titles.id, titles.artwork_version, reader_locale),
+           'backdropUrl', format('/backdrops/%s/%s.webp', titles.id, titles.artwork_version),
+           'dominantColor', coalesce(titles.artwork #>> '{colors,0}', '#1D212B'),
+           'avgRating', titles.average_rating,
+           'ratingCount', titles.rating_count
+         )
+    FROM titles,
+         LATERAL (SELECT coalesce(
+           (SELECT name FROM title_translations WHERE title_id = titles.id AND locale = reader_locale),
+           CASE WHEN titles.original_language = left(reader_locale, 2) THEN titles.original_name END,
+           (SELECT name FROM title_translations WHERE title_id = titles.id AND locale = 'en-US'),
+           titles.original_name
+         ) AS name) AS localized
+$$;

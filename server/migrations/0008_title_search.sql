@@ -1,0 +1,85 @@
+-- Holds its own copy of popularity and is_approved so that a search reads one narrow table.
+CREATE TABLE title_search (
+  title_id uuid PRIMARY KEY REFERENCES titles ON DELETE CASCADE,
+  -- Every name of the title, normalized.
+  names text[] NOT NULL,
+  -- Every prefix of every word of those names, and of the year.
+  prefixes tsvector NOT NULL,
+  popularity integer NOT NULL,
+  is_approved boolean NOT NULL
+);
+-- Detailed statistics let the planner choose the popularity index for a common prefix, and the
+-- GIN index for a rare one.
+ALTER TABLE title_search ALTER COLUMN prefixes SET STATISTICS 1000;
+CREATE INDEX ON title_search USING gin (prefixes);
+CREATE INDEX ON title_search USING gin (names);
+CREATE INDEX ON title_search (popularity, title_id);
+
+-- The words that a misspelled search word may be corrected to.
+CREATE TABLE search_vocabulary (
+  word text COLLATE "C" PRIMARY KEY
+);
+
+-- An unapproved title is found only by those who have it in a list.
+CREATE FUNCTION searchable_titles(viewer_id uuid) RETURNS SETOF title_search
+LANGUAGE sql STABLE AS $$
+  SELECT *
+    FROM title_search
+   WHERE is_approved OR EXISTS (
+     SELECT FROM list_items JOIN lists ON lists.id = list_items.list_id
+      WHERE list_items.title_id = title_search.title_id AND is_present AND lists.user_id = viewer_id
+   )
+$$;
+
+-- Recomputes everything derived from the given titles, their translations and their credits.
+CREATE FUNCTION refresh_titles(title_ids uuid[]) RETURNS void
+LANGUAGE sql AS $$
+  UPDATE titles
+     SET artwork_version = left(md5(concat_ws('|',
+           original_name, original_language, year, genres, artwork, poster_key, backdrop_key,
+           ARRAY(SELECT locale || name FROM title_translations WHERE title_id = titles.id ORDER BY locale)
+         )), 8),
+         director_name = (
+           SELECT people.name
+             FROM credits JOIN people ON people.id = credits.person_id
+            WHERE title_id = titles.id AND role IN ('director', 'creator')
+            ORDER BY position
+            LIMIT 1
+         )
+   WHERE id = ANY (title_ids);
+
+  WITH named_titles AS MATERIALIZED (
+    SELECT id, year, popularity, is_approved,
+           ARRAY(SELECT original_name
+                  UNION
+                 SELECT name FROM title_translations WHERE title_id = titles.id AND name IS NOT NULL
+           ) AS names
+      FROM titles
+     WHERE id = ANY (title_ids)
+  ), tokenized_titles AS (
+    -- The second spelling lets "spiderman" match "Spider-Man", and "and", "y" or "e" match "&".
+    SELECT named_titles.*,
+           ARRAY(SELECT DISTINCT string_to_table(normalize_search_text(concat_ws(' ',
+             joined_names, replace(translate(joined_names, '-.·', ''), '&', ' and y e '), year
+           )), ' ')) AS words
+      FROM named_titles, array_to_string(names, ' ') AS joined_names
+  ), vocabulary_insert AS (
+    INSERT INTO search_vocabulary
+    SELECT DISTINCT word FROM tokenized_titles, unnest(words) AS word ORDER BY word
+    ON CONFLICT DO NOTHING
+  )
+  INSERT INTO title_search (title_id, names, prefixes, popularity, is_approved)
+  SELECT id,
+         ARRAY(SELECT DISTINCT normalize_search_text(unnest(names))),
+         array_to_tsvector(ARRAY(
+           SELECT left(word, generate_series(1, char_length(word))) FROM unnest(words) AS word
+         )),
+         popularity,
+         is_approved
+    FROM tokenized_titles
+  ON CONFLICT (title_id) DO UPDATE
+     SET names = excluded.names,
+         prefixes = excluded.prefixes,
+         popularity = excluded.popularity,
+         is_approved = excluded.is_approved;
+$$;
