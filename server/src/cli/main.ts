@@ -1,0 +1,9 @@
+import { Command } from 'commander';
+
+import { exitWithError } from '../processLifecycle.ts';
+import { migrateCommand } from './migrateCommand.ts';
+
+const program = new Command('npm run cli --').description('Operator commands for a Platea server');
+program.addCommand(migrateCommand);
+
+program.parseAsync().catch(exitWithError);

@@ -1,0 +1,65 @@
+import { once } from 'node:events';
+import { createServer as createHttpServer } from 'node:http';
+
+import express, { type Express, type RequestHandler } from 'express';
+import helmet from 'helmet';
+
+import { authenticateRequest } from './features/auth/authenticateRequest.ts';
+import { handleError, handleUnknownRoute } from './http/errorHandlers.ts';
+import { limitWriteRate } from './http/limitWriteRate.ts';
+import { createRequestLogger } from './http/requestLogger.ts';
+import { LIMITS } from './limits.ts';
+import { routers } from './routers.ts';
+import type { Services } from './services.ts';
+
+interface ServerOptions {
+  /** 0 selects a free port. */
+  port: number;
+  /** How many proxies in front of the server append to `X-Forwarded-For`. */
+  trustedProxyCount?: number;
+  /** Runs before the API's own middleware. */
+  middleware?: RequestHandler[];
+}
+
+interface RunningServer {
+  port: number;
+  /** Stops accepting connections and resolves once the requests in flight have finished. */
+  close: () => Promise<void>;
+}
+
+function createApp(services: Services, options: ServerOptions): Express {
+  const app = express();
+  app.locals.services = services;
+  app.set('trust proxy', options.trustedProxyCount ?? 0);
+  // The app keeps its own cache and sends no conditional requests for JSON.
+  app.set('etag', false);
+
+  app.use([
+    ...(options.middleware ?? []),
+    createRequestLogger(services.logger),
+    helmet({ crossOriginResourcePolicy: { policy: 'cross-origin' } }),
+    authenticateRequest,
+    limitWriteRate,
+    express.json({ limit: LIMITS.jsonBody.maxBytes }),
+    ...routers,
+    handleUnknownRoute,
+  ]);
+  app.use(handleError);
+  return app;
+}
+
+export async function createServer(
+  services: Services,
+  options: ServerOptions,
+): Promise<RunningServer> {
+  const httpServer = createHttpServer(createApp(services, options));
+  await once(httpServer.listen(options.port), 'listening');
+
+  const address = httpServer.address();
+  return {
+    port: typeof address === 'object' && address ? address.port : options.port,
+    close: async () => {
+      await once(httpServer.close(), 'close');
+    },
+  };
+}

@@ -1,0 +1,40 @@
+import pg, { type Pool } from 'pg';
+
+const CONNECTION_TIMEOUT_MS = 10_000;
+
+const { builtins } = pg.types;
+pg.types.setTypeParser(builtins.INT8, Number);
+pg.types.setTypeParser(builtins.NUMERIC, Number);
+// `Date` would shift a calendar date by the time zone, and drop the microseconds that cursors and
+// edit times depend on. Both types stay ISO 8601 strings.
+pg.types.setTypeParser(builtins.DATE, String);
+pg.types.setTypeParser(builtins.TIMESTAMPTZ, (text) => text.replace(' ', 'T').replace('+00', 'Z'));
+
+function ignoreConnectionError(): void {
+  // The query in flight rejects with the same error and the pool discards the connection.
+  // Without a listener, the `error` event would end the process.
+}
+
+/** Returns a pool that has answered one query, or throws an error that names the host. */
+export async function connectToDatabase(databaseUrl: string): Promise<Pool> {
+  const pool = new pg.Pool({
+    connectionString: databaseUrl,
+    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    // JIT compilation takes longer than any of this server's queries.
+    options: '-c timezone=UTC -c jit=off',
+  });
+  pool.on('error', ignoreConnectionError);
+  pool.on('connect', (client) => client.on('error', ignoreConnectionError));
+
+  try {
+    await pool.query('SELECT 1');
+    return pool;
+  } catch (cause) {
+    await pool.end();
+    const reason = cause instanceof pg.DatabaseError ? cause.message : 'no server answered';
+    const { host } = new URL(databaseUrl);
+    throw new Error(`Cannot connect to PostgreSQL at ${host} (${reason}). Check DATABASE_URL.`, {
+      cause,
+    });
+  }
+}

@@ -1,0 +1,19 @@
+import { z } from 'zod';
+
+import { idSchema, timestampSchema } from '../../http/schemas.ts';
+import { localeSchema } from '../../locales.ts';
+import { userSummarySchema } from '../users/schemas.ts';
+
+/** The fields that every list, review, article, video and post has: see `CONTENT_COLUMNS`. */
+export const contentSchema = z.object({
+  id: idSchema,
+  userId: idSchema,
+  author: userSummarySchema,
+  language: localeSchema,
+  isHidden: z.boolean().meta({ description: 'Hidden by moderation; only its author sees it.' }),
+  isLiked: z.boolean(),
+  likeCount: z.int(),
+  commentCount: z.int(),
+  createdAt: timestampSchema,
+  publishedAt: timestampSchema.nullable(),
+});

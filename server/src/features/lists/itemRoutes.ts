@@ -1,0 +1,82 @@
+import { Router } from 'express';
+
+import { MEMBER_ACCESS, PUBLIC_ACCESS } from '../../http/access.ts';
+import { defineOperation } from '../../http/defineOperation.ts';
+import { requireFound } from '../../http/HttpError.ts';
+import { createPageSchema } from '../../http/pagination.ts';
+import { idParamsSchema } from '../../http/schemas.ts';
+import { getTitleState } from '../ratings/queries.ts';
+import { titleStateSchema } from '../ratings/schemas.ts';
+import { editHeadersSchema } from '../sync/schemas.ts';
+import { applyEdit } from '../sync/service.ts';
+import { resolveTitleId } from '../titles/service.ts';
+import { findOwnItem, listItems } from './itemQueries.ts';
+import { findListRecord } from './queries.ts';
+import {
+  itemPageQuerySchema,
+  listItemChangesSchema,
+  listItemParamsSchema,
+  listItemSchema,
+} from './schemas.ts';
+import { removeListItem, saveListItem } from './service.ts';
+
+export const listItemRouter = Router();
+
+listItemRouter.get(
+  '/lists/:id/items',
+  defineOperation(
+    {
+      summary: 'List the items of a list in order',
+      access: PUBLIC_ACCESS,
+      request: { params: idParamsSchema, query: itemPageQuerySchema },
+      response: createPageSchema(listItemSchema),
+    },
+    async ({ params, query, viewer }, { db }) => {
+      const list = await findListRecord(db, viewer.id, params.id);
+      return listItems(db, viewer, requireFound(list, `listId=${params.id}`), query);
+    },
+  ),
+);
+
+listItemRouter.put(
+  '/lists/:id/items/:titleId',
+  defineOperation(
+    {
+      summary: 'Add a title to a list or change its fields; `item` is null if a later removal won',
+      access: MEMBER_ACCESS,
+      request: {
+        params: listItemParamsSchema,
+        headers: editHeadersSchema,
+        body: listItemChangesSchema,
+      },
+      response: titleStateSchema.extend({ item: listItemSchema.nullable() }),
+    },
+    async ({ params, headers, body, user, viewer }, { db }) => {
+      const titleId = await resolveTitleId(db, params.titleId);
+      await applyEdit(db, user.id, headers, (transaction, edit) =>
+        saveListItem(transaction, edit, { listId: params.id, titleId }, body),
+      );
+      const item = await findOwnItem(db, params.id, titleId, viewer.locale);
+      return { ...(await getTitleState(db, viewer, titleId)), item };
+    },
+  ),
+);
+
+listItemRouter.delete(
+  '/lists/:id/items/:titleId',
+  defineOperation(
+    {
+      summary: 'Remove a title from a list',
+      access: MEMBER_ACCESS,
+      request: { params: listItemParamsSchema, headers: editHeadersSchema },
+      response: titleStateSchema,
+    },
+    async ({ params, headers, user, viewer }, { db }) => {
+      const titleId = await resolveTitleId(db, params.titleId);
+      await applyEdit(db, user.id, headers, (transaction, edit) =>
+        removeListItem(transaction, edit, { listId: params.id, titleId }),
+      );
+      return getTitleState(db, viewer, titleId);
+    },
+  ),
+);

@@ -1,0 +1,72 @@
+import type { Queryable } from '../../db/query.ts';
+import type { Viewer } from '../../http/access.ts';
+import { createLastPage, createPage, type Page } from '../../http/pagination.ts';
+import { listTitleSummaries } from '../titles/queries.ts';
+import type { TitleSummary } from '../titles/schemas.ts';
+import { listSingleEdits } from './listSingleEdits.ts';
+import {
+  filterKnownWords,
+  listTitleMatches,
+  splitIntoSearchWords,
+  type SearchTerms,
+} from './queries.ts';
+import type { SearchCursor, TitleSearch } from './schemas.ts';
+
+/** With fewer matches than this and no exact one, the query may hold a typo. */
+const MIN_MATCH_COUNT = 5;
+const CORRECTABLE_WORD_PATTERN = /^[a-z0-9]{4,24}$/;
+
+/** Returns null if no word is one edit away from a word of the catalog. */
+async function correctSpelling(db: Queryable, words: string[]): Promise<SearchTerms | null> {
+  const candidates = words.map((word) => ({
+    word,
+    edits: CORRECTABLE_WORD_PATTERN.test(word) ? listSingleEdits(word) : [],
+  }));
+  const knownWords = await filterKnownWords(
+    db,
+    candidates.flatMap(({ edits }) => edits),
+  );
+  if (knownWords.size === 0) return null;
+
+  const spellingsByWord = candidates.map(({ word, edits }) => [
+    word,
+    ...edits.filter((edit) => knownWords.has(edit)),
+  ]);
+  const exactNames = spellingsByWord.flatMap((spellings, index) =>
+    spellings.map((spelling) => words.with(index, spelling).join(' ')),
+  );
+  return { spellingsByWord, exactNames };
+}
+
+async function findMatches(
+  db: Queryable,
+  viewer: Viewer,
+  search: TitleSearch,
+): Promise<Page<SearchCursor>> {
+  const words = await splitIntoSearchWords(db, search.query);
+  if (words.length === 0) return createLastPage([]);
+
+  const terms = { spellingsByWord: words.map((word) => [word]), exactNames: [words.join(' ')] };
+  const matches = await listTitleMatches(db, viewer, terms, search);
+  const page = createPage(matches, search.limit, (match) => match);
+
+  const isOnlyPage = !search.cursor && !page.nextCursor;
+  const mayHoldTypo = isOnlyPage && matches.length < MIN_MATCH_COUNT && !matches[0]?.isExact;
+  const correctedTerms = mayHoldTypo ? await correctSpelling(db, words) : null;
+  if (!correctedTerms) return page;
+
+  const correctedMatches = await listTitleMatches(db, viewer, correctedTerms, search);
+  const matchedIds = matches.map((match) => match.id);
+  const addedMatches = correctedMatches.filter((match) => !matchedIds.includes(match.id));
+  return createLastPage([...matches, ...addedMatches].slice(0, search.limit));
+}
+
+export async function searchTitles(
+  db: Queryable,
+  viewer: Viewer,
+  search: TitleSearch,
+): Promise<Page<TitleSummary>> {
+  const { items, nextCursor } = await findMatches(db, viewer, search);
+  const titleIds = items.map((match) => match.id);
+  return { items: await listTitleSummaries(db, titleIds, viewer.locale), nextCursor };
+}

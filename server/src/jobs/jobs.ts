@@ -1,0 +1,5 @@
+import { deleteExpiredCredentialsJob } from '../features/auth/jobs.ts';
+import { deleteExpiredIdempotencyKeysJob } from '../features/sync/jobs.ts';
+import type { Job } from './job.ts';
+
+export const jobs: Job[] = [deleteExpiredCredentialsJob, deleteExpiredIdempotencyKeysJob];

@@ -1,0 +1,24 @@
+import type { Router } from 'express';
+
+import { artworkRouter } from './features/artwork/routes.ts';
+import { authRouter } from './features/auth/routes.ts';
+import { healthRouter } from './features/health/routes.ts';
+import { listItemRouter } from './features/lists/itemRoutes.ts';
+import { listRouter } from './features/lists/routes.ts';
+import { ratingRouter } from './features/ratings/routes.ts';
+import { titleSearchRouter } from './features/title-search/routes.ts';
+import { titleRouter } from './features/titles/routes.ts';
+import { userRouter } from './features/users/routes.ts';
+
+/** Express tries these in order, so the most requested come first. */
+export const routers: Router[] = [
+  titleRouter,
+  titleSearchRouter,
+  listItemRouter,
+  listRouter,
+  ratingRouter,
+  artworkRouter,
+  healthRouter,
+  authRouter,
+  userRouter,
+];

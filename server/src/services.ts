@@ -1,0 +1,17 @@
+import type { Pool } from 'pg';
+import type { Logger } from 'pino';
+
+import type { Mailer } from './adapters/mail.ts';
+import type { MediaStorage } from './adapters/storage.ts';
+import type { RateLimiter } from './http/rateLimiter.ts';
+
+/** Everything that routes and jobs depend on. Each entry point assembles its own. */
+export interface Services {
+  db: Pool;
+  logger: Logger;
+  mailer: Mailer;
+  storage: MediaStorage;
+  rateLimiter: RateLimiter;
+  /** The key of every HMAC. */
+  secret: string;
+}
