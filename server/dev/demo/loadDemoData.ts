@@ -1,0 +1,18 @@
+import { runInTransaction } from '../../src/db/transactions.ts';
+import type { Services } from '../../src/services.ts';
+import { loadDemoHistories } from './loadDemoHistories.ts';
+import { loadDemoTrailers } from './loadDemoTrailers.ts';
+import { loadDemoUsers } from './loadDemoUsers.ts';
+
+/** Loads the demo members and their activity, unless the database already has members. */
+export async function loadDemoData({ db: pool, storage }: Services): Promise<void> {
+  const { rowCount } = await pool.query('SELECT FROM users LIMIT 1');
+  if (rowCount !== 0) return;
+
+  await runInTransaction(pool, async (db) => {
+    const context = { db, storage, users: await loadDemoUsers(db) };
+    await loadDemoHistories(context);
+    await loadDemoTrailers(context);
+  });
+  await pool.query('VACUUM ANALYZE');
+}

@@ -1,0 +1,31 @@
+import type { Pool } from 'pg';
+
+import { createDiskStorage } from '../src/adapters/storage.ts';
+import { createRateLimiter, type RateLimiter } from '../src/http/rateLimiter.ts';
+import { createLogger } from '../src/logger.ts';
+import type { Services } from '../src/services.ts';
+import { createMailbox, type Mailbox } from './mailbox.ts';
+
+const RATE_LIMIT_MULTIPLIER = 1000;
+
+function createRaisedRateLimiter(db: Pool): RateLimiter {
+  const { consumePoints } = createRateLimiter(db);
+  return {
+    consumePoints: (limit, key, points) =>
+      consumePoints({ ...limit, maxPoints: limit.maxPoints * RATE_LIMIT_MULTIPLIER }, key, points),
+  };
+}
+
+export function createDevServices(
+  db: Pool,
+  mediaDirectory: string,
+): Services & { mailer: Mailbox } {
+  return {
+    db,
+    logger: createLogger('warn'),
+    mailer: createMailbox(),
+    storage: createDiskStorage(mediaDirectory),
+    rateLimiter: createRaisedRateLimiter(db),
+    secret: 'development-only-secret',
+  };
+}
