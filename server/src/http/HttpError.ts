@@ -4,6 +4,7 @@ export const COMMON_ERROR_CODES = {
   401: ['unauthenticated'],
   403: ['forbidden'],
   404: ['not_found'],
+  410: ['content_deleted'],
   413: ['payload_too_large'],
   429: ['rate_limited'],
   500: ['internal_error'],
