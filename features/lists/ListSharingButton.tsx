@@ -1,4 +1,3 @@
-import { createURL } from 'expo-linking';
 import { useState } from 'react';
 
 import { Button } from '@/components/Button';
@@ -8,6 +7,7 @@ import { showToast } from '@/components/showToast';
 import { SwitchRow } from '@/components/SwitchRow';
 import { saveEdit } from '@/features/mutations/saveEdit';
 import { getErrorMessage } from '@/lib/api/getErrorMessage';
+import { getShareUrl } from '@/lib/api/getShareUrl';
 import { useDeviceAdapters } from '@/lib/device/DeviceAdaptersContext';
 import { useTranslation } from '@/lib/i18n/useTranslation';
 import { isMutationOfKind } from '@/lib/offline/mutationDefinition';
@@ -43,7 +43,7 @@ export function ListSharingButton({ listId }: { listId: string }) {
   function shareList() {
     if (!isPublic) setIsPublic(true);
     shareSheet
-      .shareLink({ message, url: createURL(`lists/${listId}`) })
+      .shareLink({ message, url: getShareUrl(`/lists/${listId}`) })
       .catch((error: unknown) => showToast({ message: getErrorMessage(error) }));
   }
 

@@ -4,6 +4,7 @@ import { showToast } from '@/components/showToast';
 import { isUnauthorizedError } from '@/lib/api/ApiError';
 import { getErrorMessage } from '@/lib/api/getErrorMessage';
 import { requireSignIn } from '@/lib/auth/requireSignIn';
+import { sessionStore } from '@/lib/auth/session';
 import { translate } from '@/lib/i18n/translate';
 
 /**
@@ -17,7 +18,7 @@ export function useOnlineMutation<Data, Variables = void>(
   const mutation = useMutation({
     ...options,
     onError: (error, variables, ...context) => {
-      if (isUnauthorizedError(error)) return submitMutation(variables);
+      if (isUnauthorizedError(error)) return resubmitAfterSignIn(variables);
       if (options.onError) return options.onError(error, variables, ...context);
       return showToast({ message: getErrorMessage(error) });
     },
@@ -28,6 +29,15 @@ export function useOnlineMutation<Data, Variables = void>(
     else showToast({ message: translate('sync.errors.network_error') });
   }
 
-  const { data, error, isPending, reset, variables } = mutation;
-  return { mutate: submitMutation, data, error, isPending, reset, variables };
+  function resubmitAfterSignIn(variables: Variables): void {
+    const refusedUserId = sessionStore.getState().user?.id;
+    requireSignIn((user) => {
+      // Another account may sign in at the prompt, and must not inherit this user's write.
+      if (user.id === refusedUserId) mutation.mutate(variables);
+    });
+  }
+
+  // `mutateAsync` is left out: its promise could not wait for a sign-in that may never happen.
+  const { mutateAsync, ...result } = mutation;
+  return { ...result, mutate: submitMutation };
 }
