@@ -13,11 +13,13 @@ const SCRIM_COLORS = [
   applyOpacity(COLORS.background, 0.72),
   applyOpacity(COLORS.background, 0.92),
 ] as const;
-const SCRIM_LOCATIONS = [0.2, 0.62, 1] as const;
+const SCRIM_LOCATIONS = [0.25, 0.66, 1] as const;
 
 type ArtworkCardProps = Omit<TouchableProps, 'children' | 'className'> & {
   path: string;
   placeholderColor?: string;
+  /** Moves the centered glyph of a title's backdrop to the upper right, clear of `children`. */
+  isTitleBackdrop?: boolean;
   children: ReactNode;
 };
 
@@ -25,6 +27,7 @@ type ArtworkCardProps = Omit<TouchableProps, 'children' | 'className'> & {
 export function ArtworkCard({
   path,
   placeholderColor,
+  isTitleBackdrop = false,
   children,
   ...touchableProps
 }: ArtworkCardProps) {
@@ -36,7 +39,7 @@ export function ArtworkCard({
         path={path}
         displayWidth={width}
         placeholderColor={placeholderColor}
-        className="absolute inset-0"
+        className={`absolute ${isTitleBackdrop ? 'bottom-0 left-0 h-[132%] w-[146%]' : 'inset-0'}`}
       />
       <LinearGradient
         colors={SCRIM_COLORS}

@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 
+import { LIMITS } from '@/lib/api/generated/limits';
 import { useTranslation } from '@/lib/i18n/useTranslation';
 
 import { Icon } from './Icon';
@@ -27,6 +28,7 @@ export function SearchField(inputProps: SearchFieldProps) {
         autoComplete="off"
         autoCorrect={false}
         enterKeyHint="search"
+        maxLength={LIMITS.searchQuery.maxLength}
         {...inputProps}
       />
       {value !== '' && (

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { View } from 'react-native';
 
 import type { Schemas } from '@/lib/api/types';
@@ -19,7 +20,7 @@ type TitlePosterProps = {
 };
 
 /** A press opens the title page and a long press opens the rating sheet. */
-export function TitlePoster({
+export const TitlePoster = memo(function TitlePoster({
   title,
   width,
   onPress = () => openTitle(title),
@@ -46,4 +47,4 @@ export function TitlePoster({
       )}
     </Touchable>
   );
-}
+});

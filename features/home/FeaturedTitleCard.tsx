@@ -15,13 +15,14 @@ export function FeaturedTitleCard({ title }: { title: Schemas['TitleSummary'] })
 
   return (
     <ArtworkCard
+      isTitleBackdrop
       path={title.backdropUrl}
       placeholderColor={title.dominantColor}
       onPress={() => openTitle(title)}
       {...ratingShortcut}
     >
       <Text variant="overline">{t('home.featuredToday')}</Text>
-      <Text variant="articleHeadline" numberOfLines={2} className="pt-1">
+      <Text variant="articleTitle" numberOfLines={2} className="pt-1">
         {title.name}
       </Text>
       <View className="flex-row items-center gap-gap">

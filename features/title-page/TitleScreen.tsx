@@ -8,6 +8,7 @@ import { TitleRatingPanel } from '@/features/ratings/TitleRatingPanel';
 import { getTitleQueryOptions } from '@/features/titles/queries';
 import { useTitleSummary } from '@/features/titles/useTitleSummary';
 
+import { ShareTitleButton } from './ShareTitleButton';
 import { TitleHero } from './TitleHero';
 import { TitlePageSkeleton, TitleSectionsSkeleton } from './TitlePageSkeleton';
 import { TitleSections } from './TitleSections';
@@ -23,6 +24,7 @@ export function TitleScreen({ titleId }: { titleId: string }) {
   return (
     <ArtworkLayout
       title={summary?.name}
+      actions={summary && <ShareTitleButton title={summary} />}
       backdrop={
         summary && (
           <ArtworkBackdrop

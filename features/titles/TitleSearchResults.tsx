@@ -1,9 +1,9 @@
 import { Fragment, type ReactElement } from 'react';
 
 import { EmptyView } from '@/components/EmptyView';
-import { Notice } from '@/components/Notice';
 import { QueryView } from '@/components/QueryView';
 import { RowListSkeleton } from '@/components/RowListSkeleton';
+import { Text } from '@/components/Text';
 import type { Schemas } from '@/lib/api/types';
 import { useTranslation } from '@/lib/i18n/useTranslation';
 
@@ -23,7 +23,11 @@ export function TitleSearchResults({ searchText, renderTitle }: TitleSearchResul
     <QueryView query={search} skeleton={<RowListSkeleton />}>
       {(titles) => (
         <>
-          {search.isLocal && <Notice message={t('search.localResults')} className="mb-2" />}
+          {search.isLocal && (
+            <Text variant="metadata" className="py-1">
+              {t('search.localResults')}
+            </Text>
+          )}
           {titles.map((title) => (
             <Fragment key={title.id}>{renderTitle(title)}</Fragment>
           ))}

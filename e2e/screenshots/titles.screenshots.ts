@@ -1,0 +1,44 @@
+import { test } from '../support/fixtures';
+import { saveScreenshot } from '../support/saveScreenshot';
+import { findTitle } from '../support/titles';
+
+test('home', async ({ page, messages }) => {
+  await page.goto('/');
+  await page.getByText(messages.home.featuredToday).waitFor();
+  await saveScreenshot(page, 'home');
+});
+
+test('explore', async ({ page, context, messages }) => {
+  await page.goto('/explore');
+  await page.locator('img').first().waitFor();
+  await saveScreenshot(page, 'explore');
+
+  await page.getByRole('searchbox').fill('the');
+  await page.getByText(messages.common.titleKinds.movie).first().waitFor();
+  await saveScreenshot(page, 'search');
+
+  await context.setOffline(true);
+  await page.getByRole('searchbox').fill('zzzz');
+  await page.getByText(messages.search.emptyTitle).waitFor();
+  await saveScreenshot(page, 'search-offline');
+});
+
+test('title', async ({ page, user, messages }) => {
+  const title = await findTitle('Cidade de Deus');
+  await user.api.PUT('/ratings/{titleId}', {
+    params: { path: { titleId: title.id } },
+    body: { score: 4.5 },
+  });
+  await page.goto(`/titles/${title.id}`);
+  await page.getByText(messages.titles.similarTitles).waitFor();
+  await saveScreenshot(page, 'title');
+
+  await page
+    .getByRole('heading', { name: messages.titles.awards })
+    .evaluate((heading) => heading.scrollIntoView({ block: 'center' }));
+  await saveScreenshot(page, 'title-credits');
+
+  await page.getByRole('button', { name: messages.titles.trailer }).click();
+  await page.locator('video').waitFor();
+  await saveScreenshot(page, 'title-trailer');
+});

@@ -1,0 +1,23 @@
+import { expect, test } from './support/fixtures';
+import { createApiClient, readBody } from './support/users';
+
+test('opens a title found by its original name', async ({ page }) => {
+  await page.goto('/explore');
+
+  await page.getByRole('searchbox').fill('cidade de deus');
+  await page.getByRole('button', { name: /^City of God 2002/ }).click();
+
+  await expect(page.getByRole('heading', { name: 'City of God' })).toBeVisible();
+});
+
+test('finds a cached title while offline', async ({ page, context }) => {
+  const { items } = await readBody(createApiClient().GET('/starter-titles'));
+  const name = items[0]?.name ?? '';
+  await page.goto('/explore');
+  await page.getByRole('button', { name, exact: true }).waitFor();
+  await context.setOffline(true);
+
+  await page.getByRole('searchbox').fill(name);
+
+  await expect(page.getByText(name, { exact: true })).toBeVisible();
+});
