@@ -1,0 +1,47 @@
+import path from 'node:path';
+
+import { test, type Page } from '@playwright/test';
+
+import { REPOSITORY_DIRECTORY } from './servers';
+
+const MAX_CAPTURE_COUNT = 8;
+
+/** Hides the dev panel's handle and marks the status bar and the home indicator. */
+const PHONE_CHROME_STYLE = `
+  [data-testid='dev-panel-handle'] { display: none !important; }
+  html::before, html::after { position: fixed; z-index: 10000; }
+  html::before {
+    content: '9:41'; top: 0; left: 36px; color: white;
+    font: 15px/env(safe-area-inset-top) Inter_600SemiBold;
+  }
+  html::after {
+    content: ''; bottom: calc(env(safe-area-inset-bottom) - 26px); left: calc(50% - 67px);
+    width: 134px; height: 5px; border-radius: 3px; background: #ccc;
+  }`;
+
+function areVisibleImagesLoaded(): boolean {
+  return [...document.images].every((image) => {
+    const { top, left, width } = image.getBoundingClientRect();
+    return image.complete || width === 0 || top >= innerHeight || left >= innerWidth;
+  });
+}
+
+/** Writes `output/screenshots/<project>/<name>.png` once images have loaded and motion has ended. */
+export async function saveScreenshot(page: Page, name: string): Promise<void> {
+  const outputDirectory = path.join(REPOSITORY_DIRECTORY, 'output/screenshots');
+  const options = {
+    path: path.join(outputDirectory, test.info().project.name, `${name}.png`),
+    style: PHONE_CHROME_STYLE,
+  };
+
+  let previousImage: Buffer | undefined;
+  // A spinner never stops, so the number of captures is limited.
+  for (let captureCount = 0; captureCount < MAX_CAPTURE_COUNT; captureCount += 1) {
+    await page.waitForFunction(areVisibleImagesLoaded);
+    const image = await page.screenshot({ ...options, animations: 'disabled' });
+    if (previousImage?.equals(image)) {
+      return;
+    }
+    previousImage = image;
+  }
+}

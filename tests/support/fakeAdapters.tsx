@@ -1,0 +1,27 @@
+import { View } from 'react-native';
+
+import type { DeviceAdapters } from '@/lib/device/DeviceAdapters';
+import type { DatePickerProps } from '@/lib/device/NativeDatePicker';
+import type { SecureStorage } from '@/lib/device/secureStorage';
+
+function createFakeSecureStorage(): SecureStorage {
+  const valuesByKey = new Map<string, string>();
+  return {
+    getItem: async (key) => valuesByKey.get(key) ?? null,
+    setItem: async (key, value) => void valuesByKey.set(key, value),
+    removeItem: async (key) => void valuesByKey.delete(key),
+  };
+}
+
+/** Select a date with `fireEvent(screen.getByTestId('date-picker'), 'change', date)`. */
+function FakeDatePicker(props: DatePickerProps) {
+  return <View testID="date-picker" {...props} />;
+}
+
+export function createFakeAdapters(): DeviceAdapters {
+  return {
+    DatePicker: FakeDatePicker,
+    secureStorage: createFakeSecureStorage(),
+    shareSheet: { shareLink: jest.fn(async () => {}), shareFile: jest.fn(async () => {}) },
+  };
+}
