@@ -1,0 +1,1 @@
+export { TastePickerScreen as default } from '@/features/onboarding/TastePickerScreen';

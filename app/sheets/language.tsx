@@ -1,0 +1,1 @@
+export { LanguageSheet as default } from '@/features/settings/LanguageSheet';

@@ -1,0 +1,1 @@
+export { SignInSheet as default } from '@/features/auth/SignInSheet';

@@ -1,0 +1,1 @@
+export { SignOutSheet as default } from '@/features/settings/SignOutSheet';

@@ -1,0 +1,71 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+
+import { ProfileSetupScreen } from '@/features/onboarding/ProfileSetupScreen';
+import { createCurrentUser } from '@/tests/support/factories';
+import { createErrorResponse, getApiRequests, mockApiRoute } from '@/tests/support/fakeApi';
+import { renderScreen } from '@/tests/support/renderScreen';
+
+const user = createCurrentUser({ isOnboarded: false });
+
+function enterName(displayName: string) {
+  fireEvent.changeText(screen.getByLabelText('Name'), displayName);
+}
+
+function pressContinue() {
+  fireEvent.press(screen.getByRole('button', { name: 'Continue' }));
+}
+
+beforeEach(() => renderScreen(<ProfileSetupScreen />, { user }));
+
+it('derives a handle from the name', () => {
+  enterName('João D’Ávila');
+
+  expect(screen.getByLabelText('Username')).toHaveDisplayValue('joao_davila');
+});
+
+it('keeps a typed handle when the name changes', () => {
+  fireEvent.changeText(screen.getByLabelText('Username'), 'third_row');
+
+  enterName('Ana');
+
+  expect(screen.getByLabelText('Username')).toHaveDisplayValue('third_row');
+});
+
+it.each([
+  [true, /is available/],
+  [false, /is taken/],
+])('shows the result while typing when isAvailable is %s', async (isAvailable, expectedText) => {
+  mockApiRoute('GET /handles/{handle}', { isAvailable });
+
+  enterName('Ana');
+
+  expect(await screen.findByText(expectedText)).toBeVisible();
+});
+
+it('requires a name', () => {
+  pressContinue();
+
+  expect(screen.getByText('Enter a name of up to 50 characters.')).toBeVisible();
+});
+
+it('flags a handle that was taken after its check', async () => {
+  mockApiRoute('GET /handles/{handle}', { isAvailable: true });
+  mockApiRoute('PATCH /me', createErrorResponse(409, 'handle_taken'));
+  enterName('Ana');
+
+  pressContinue();
+
+  expect(await screen.findByText(/is taken/)).toBeVisible();
+});
+
+it('saves the profile before opening the taste picker', async () => {
+  mockApiRoute('PATCH /me', ({ body }) => ({ ...user, ...body }));
+  enterName('Ana');
+
+  pressContinue();
+
+  await waitFor(() => expect(screen).toHavePathname('/onboarding/taste'));
+  expect(getApiRequests('PATCH /me')).toMatchObject([
+    { body: { displayName: 'Ana', handle: 'ana', isOnboarded: true } },
+  ]);
+});
