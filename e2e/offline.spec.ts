@@ -1,0 +1,90 @@
+import type { Page } from '@playwright/test';
+
+import { expect, test } from './support/fixtures';
+import { readListItems, tapScore } from './support/lists';
+import { getServerUrl } from './support/servers';
+import { findTitle } from './support/titles';
+
+async function openTitlePage(page: Page, name: string) {
+  const title = await findTitle(name);
+  await page.goto(`/titles/${title.id}`);
+  await expect(page.getByRole('heading', { name: 'Cast' })).toBeVisible();
+  return title;
+}
+
+/** Unlike `context.setOffline`, this leaves the app's own files reachable for a reload. */
+async function blockApi(page: Page): Promise<void> {
+  await page.route(`${getServerUrl('E2E_API_URL')}/**`, (route) => route.abort());
+}
+
+function countStorageKeys(page: Page, substring: string): Promise<number> {
+  return page.evaluate(
+    (text) => Object.keys(localStorage).filter((key) => key.includes(text)).length,
+    substring,
+  );
+}
+
+async function waitForEmptyQueue(page: Page): Promise<void> {
+  await expect.poll(() => countStorageKeys(page, 'platea:queue:')).toBe(0);
+}
+
+test('shows an offline list edit as pending and syncs it once', async ({ page, context, user }) => {
+  const title = await openTitlePage(page, 'Coco');
+  await context.setOffline(true);
+  await page.getByRole('checkbox', { name: 'Want to watch' }).click();
+  await expect(page.getByText('Pending', { exact: true })).toBeVisible();
+
+  await context.setOffline(false);
+
+  await expect(page.getByText('Pending', { exact: true })).toBeHidden();
+  expect(await readListItems(user, user.watchlistId)).toMatchObject([{ titleId: title.id }]);
+});
+
+test('shows a pending rating after a restart without a connection', async ({ page, user }) => {
+  await openTitlePage(page, 'Coco');
+  await expect.poll(() => countStorageKeys(page, user.watchedListId)).toBeGreaterThan(0);
+  await blockApi(page);
+  await tapScore(page, 4);
+  await expect(page.getByText('Your rating: 4.0')).toBeVisible();
+
+  await page.goto('/lists/watched');
+
+  await expect(page.getByRole('button', { name: 'Coco' })).toBeVisible();
+  await expect(page.getByText("You're offline · 1 pending")).toBeVisible();
+});
+
+test('sends a pending rating after a restart', async ({ page, user }) => {
+  await openTitlePage(page, 'Coco');
+  await blockApi(page);
+  await tapScore(page, 4);
+  await expect(page.getByText('Your rating: 4.0')).toBeVisible();
+
+  await page.goto('about:blank');
+  await page.unrouteAll();
+  await page.goto('/lists');
+
+  await expect.poll(() => readListItems(user, user.watchedListId)).toMatchObject([{ score: 4 }]);
+});
+
+test('does not apply an edit again after its response is lost', async ({ page, user }) => {
+  const title = await openTitlePage(page, 'Coco');
+  await page.route(
+    '**/ratings/*',
+    async (route) => {
+      await route.fetch();
+      // A second application of the first edit would overwrite this one from another device.
+      await user.api.PUT('/ratings/{titleId}', {
+        params: { path: { titleId: title.id } },
+        body: { score: 2 },
+      });
+      await route.abort();
+    },
+    { times: 1 },
+  );
+
+  await tapScore(page, 4);
+
+  await expect(page.getByText('Your rating: 2.0')).toBeVisible();
+  await waitForEmptyQueue(page);
+  expect(await readListItems(user, user.watchedListId)).toMatchObject([{ score: 2 }]);
+});

@@ -1,0 +1,90 @@
+import fc from 'fast-check';
+
+import { applyPendingMutations } from '@/features/lists/applyPendingMutations';
+import {
+  clearRatingMutation,
+  removeListItemMutation,
+  saveListItemMutation,
+  setRatingMutation,
+} from '@/features/lists/mutations';
+import type { Schemas } from '@/lib/api/types';
+import type { MutationDefinition, QueuedMutation } from '@/lib/offline/mutationDefinition';
+import { createCurrentUser } from '@/tests/support/factories';
+
+import { createListItem } from './factories';
+
+const user = createCurrentUser();
+const { watchedListId, watchlistId } = user;
+const item = createListItem({}, { score: 3 });
+const { title } = item;
+
+function createMutation<Payload>(
+  { kind }: MutationDefinition<Payload>,
+  payload: Payload,
+): QueuedMutation {
+  return {
+    id: 'id',
+    userId: user.id,
+    sequenceNumber: 1,
+    kind,
+    payload,
+    createdAt: 0,
+    serverErrorCount: 0,
+    failureCode: null,
+  };
+}
+
+function applyToList(listId: string, items: Schemas['ListItem'][], mutations: QueuedMutation[]) {
+  return applyPendingMutations(items, mutations, { listId, user });
+}
+
+const MUTATIONS = {
+  rate: createMutation(setRatingMutation, { title, score: 4 }),
+  clearRating: createMutation(clearRatingMutation, { title }),
+  markWatched: createMutation(saveListItemMutation, { listId: watchedListId, title, changes: {} }),
+  unmarkWatched: createMutation(removeListItemMutation, { listId: watchedListId, title }),
+  addToWatchlist: createMutation(saveListItemMutation, { listId: watchlistId, title, changes: {} }),
+  removeFromWatchlist: createMutation(removeListItemMutation, { listId: watchlistId, title }),
+};
+
+it('puts a rated title first in Watched', () => {
+  const items = applyToList(watchedListId, [createListItem()], [MUTATIONS.rate]);
+
+  expect(items[0]).toMatchObject({ titleId: title.id, score: 4 });
+});
+
+it.each(['rate', 'markWatched'] as const)('takes a title off the watchlist on %s', (name) => {
+  expect(applyToList(watchlistId, [item], [MUTATIONS[name]])).toEqual([]);
+});
+
+it('keeps a title in Watched when its rating is cleared', () => {
+  expect(applyToList(watchedListId, [item], [MUTATIONS.clearRating])).toEqual([
+    { ...item, score: null },
+  ]);
+});
+
+it('keeps a title in Watched when it goes back on the watchlist', () => {
+  expect(applyToList(watchedListId, [item], [MUTATIONS.addToWatchlist])).toEqual([item]);
+});
+
+it('clears the rating of a title that is unwatched and watched again', () => {
+  const items = applyToList(
+    watchedListId,
+    [item],
+    [MUTATIONS.unmarkWatched, MUTATIONS.markWatched],
+  );
+
+  expect(items).toMatchObject([{ score: null }]);
+});
+
+it('changes nothing when the same mutations are applied again', () => {
+  const listIds = fc.constantFrom(watchedListId, watchlistId);
+  const mutationLists = fc.array(fc.constantFrom(...Object.values(MUTATIONS)));
+
+  fc.assert(
+    fc.property(listIds, mutationLists, (listId, mutations) => {
+      const items = applyToList(listId, [createListItem(), item], mutations);
+      expect(applyToList(listId, items, mutations)).toEqual(items);
+    }),
+  );
+});
