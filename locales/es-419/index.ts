@@ -1,6 +1,7 @@
 export { auth } from './auth';
 export { catalog } from './catalog';
 export { common } from './common';
+export { drafts } from './drafts';
 export { formats } from './formats';
 export { home } from './home';
 export { lists } from './lists';
