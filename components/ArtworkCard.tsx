@@ -39,7 +39,7 @@ export function ArtworkCard({
         path={path}
         displayWidth={width}
         placeholderColor={placeholderColor}
-        className={`absolute ${isTitleBackdrop ? 'bottom-0 left-0 h-[132%] w-[146%]' : 'inset-0'}`}
+        className={`absolute ${isTitleBackdrop ? 'bottom-0 left-0 h-[126%] w-[146%]' : 'inset-0'}`}
       />
       <LinearGradient
         colors={SCRIM_COLORS}

@@ -17,6 +17,7 @@ import { MAX_SCORE, SCORE_STEP, StarRow } from './StarRow';
 
 const STAR_GAP = 10;
 const PAN_THRESHOLD = 6;
+const SCROLL_THRESHOLD = 12;
 const PULSE_SCALE = 1.08;
 const PULSE_DURATION_MS = 80;
 const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
@@ -70,6 +71,7 @@ export function RatingInput({ score, onChange, onPreview, starSize = 38 }: Ratin
   const tapGesture = Gesture.Tap()
     .withTestId('rating-tap')
     .runOnJS(true)
+    .maxDistance(SCROLL_THRESHOLD)
     .onStart((event) => commitScore(getScoreAtOffset(event.x)));
 
   // A vertical drag fails this gesture, which leaves it to the enclosing scroll view or sheet.
@@ -77,7 +79,7 @@ export function RatingInput({ score, onChange, onPreview, starSize = 38 }: Ratin
     .withTestId('rating-pan')
     .runOnJS(true)
     .activeOffsetX([-PAN_THRESHOLD, PAN_THRESHOLD])
-    .failOffsetY([-PAN_THRESHOLD * 2, PAN_THRESHOLD * 2])
+    .failOffsetY([-SCROLL_THRESHOLD, SCROLL_THRESHOLD])
     .onUpdate((event) => updatePreview(getScoreAtOffset(event.x)))
     .onEnd((event, isCompleted) => {
       if (isCompleted) {

@@ -22,7 +22,7 @@ export function FeaturedTitleCard({ title }: { title: Schemas['TitleSummary'] })
       {...ratingShortcut}
     >
       <Text variant="overline">{t('home.featuredToday')}</Text>
-      <Text variant="articleTitle" numberOfLines={2} className="pt-1">
+      <Text variant="articleTitle" numberOfLines={3} className="pt-1">
         {title.name}
       </Text>
       <View className="flex-row items-center gap-gap">

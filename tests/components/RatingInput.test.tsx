@@ -30,7 +30,7 @@ it.each([
 ])('rates $expected for a tap at x=$x', async ({ x, expected }) => {
   const onChange = await renderRatingInput(null);
 
-  act(() => fireGestureHandler(getByGestureTestId('rating-tap'), [{ x }]));
+  act(() => fireGestureHandler(getByGestureTestId('rating-tap'), [{ state: State.ACTIVE, x }]));
 
   expect(onChange.mock.calls).toEqual([[expected]]);
 });
