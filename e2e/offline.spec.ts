@@ -1,7 +1,9 @@
+import { randomUUID } from 'node:crypto';
+
 import type { Page } from '@playwright/test';
 
 import { expect, test } from './support/fixtures';
-import { readListItems, tapScore } from './support/lists';
+import { addListItem, readListItems, tapScore } from './support/lists';
 import { getServerUrl } from './support/servers';
 import { findTitle } from './support/titles';
 
@@ -50,7 +52,7 @@ test('shows a pending rating after a restart without a connection', async ({ pag
   await page.goto('/lists/watched');
 
   await expect(page.getByRole('button', { name: 'Coco' })).toBeVisible();
-  await expect(page.getByText("You're offline · 1 pending")).toBeVisible();
+  await expect(page.getByRole('button', { name: "You're offline · 1 pending" })).toBeVisible();
 });
 
 test('sends a pending rating after a restart', async ({ page, user }) => {
@@ -87,4 +89,29 @@ test('does not apply an edit again after its response is lost', async ({ page, u
   await expect(page.getByText('Your rating: 2.0')).toBeVisible();
   await waitForEmptyQueue(page);
   expect(await readListItems(user, user.watchedListId)).toMatchObject([{ score: 2 }]);
+});
+
+test('searches 5,000 watched titles after a restart without a connection', async ({
+  page,
+  user,
+}) => {
+  // The seeded catalog is smaller than this list, so one real item is served 5,000 times.
+  await addListItem(user, user.watchedListId, (await findTitle('Coco')).id);
+  const [item] = await readListItems(user, user.watchedListId);
+  const items = Array.from({ length: 5_000 }, (_, index) => {
+    const id = randomUUID();
+    return { ...item, titleId: id, title: { ...item?.title, id, name: `Sequel ${index + 1}` } };
+  });
+  await page.route(`**/lists/${user.watchedListId}/items?*`, (route) =>
+    route.fulfill({ json: { items, nextCursor: null } }),
+  );
+  await page.goto('/lists/watched');
+  await expect.poll(() => countStorageKeys(page, user.watchedListId)).toBeGreaterThan(0);
+  await blockApi(page);
+  await page.reload();
+
+  await page.getByRole('button', { name: 'Search this list' }).click();
+  await page.getByPlaceholder('Search this list').fill('5000');
+
+  await expect(page.getByRole('button', { name: 'Sequel 5000' })).toBeVisible();
 });

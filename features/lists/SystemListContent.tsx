@@ -5,7 +5,6 @@ import { View } from 'react-native';
 import { ChipRow } from '@/components/ChipRow';
 import { EmptyView } from '@/components/EmptyView';
 import type { Schemas } from '@/lib/api/types';
-import { useFormatter } from '@/lib/i18n/useFormatter';
 import { useTranslation } from '@/lib/i18n/useTranslation';
 
 import { EMPTY_FILTERS, filterListItems, searchListItems } from './filterListItems';
@@ -36,15 +35,11 @@ export function SystemListContent({
   onRefresh,
 }: SystemListContentProps) {
   const { t } = useTranslation();
-  const { compareText } = useFormatter();
   const { layout, sort } = useListPreferencesStore((state) => state[template]);
   const [filters, setFilters] = useState(EMPTY_FILTERS);
   const query = useDeferredValue(searchText);
 
-  const sortedItems = useMemo(
-    () => sortListItems(items, sort, compareText),
-    [items, sort, compareText],
-  );
+  const sortedItems = useMemo(() => sortListItems(items, sort), [items, sort]);
   const visibleItems = useMemo(
     () => searchListItems(filterListItems(sortedItems, filters), query),
     [sortedItems, filters, query],

@@ -1,6 +1,8 @@
 import type { Schemas } from '@/lib/api/types';
 import { normalizeSearchText } from '@/lib/text/normalizeSearchText';
 
+import { getNormalizedNames } from './getNormalizedNames';
+
 type ListItem = Schemas['ListItem'];
 type TitleSummary = Schemas['TitleSummary'];
 
@@ -39,23 +41,14 @@ export function filterListItems(items: ListItem[], filters: ListFilters): ListIt
   );
 }
 
-// Normalizing thousands of names on every keystroke would drop frames.
-const searchTextByTitle = new WeakMap<TitleSummary, string>();
-
-function getSearchText(title: TitleSummary): string {
-  let searchText = searchTextByTitle.get(title);
-  if (searchText === undefined) {
-    searchText = normalizeSearchText(`${title.name} ${title.originalName}`);
-    searchTextByTitle.set(title, searchText);
-  }
-  return searchText;
-}
-
 /** Keeps the items whose translated or original name contains every word of `query`. */
 export function searchListItems(items: ListItem[], query: string): ListItem[] {
   const normalizedQuery = normalizeSearchText(query);
   if (normalizedQuery === '') return items;
 
   const words = normalizedQuery.split(' ');
-  return items.filter((item) => words.every((word) => getSearchText(item.title).includes(word)));
+  return items.filter((item) => {
+    const { name, originalName } = getNormalizedNames(item.title);
+    return words.every((word) => name.includes(word) || originalName.includes(word));
+  });
 }

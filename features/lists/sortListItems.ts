@@ -1,5 +1,7 @@
 import type { Schemas } from '@/lib/api/types';
 
+import { getNormalizedNames } from './getNormalizedNames';
+
 type ListItem = Schemas['ListItem'];
 
 export type SortField = 'added' | 'watchDate' | 'name' | 'year' | 'score' | 'average';
@@ -10,35 +12,28 @@ export interface ListSort {
   isReversed: boolean;
 }
 
-const SORT_VALUE_GETTERS: Record<Exclude<SortField, 'name'>, (item: ListItem) => number | null> = {
-  added: (item) => Date.parse(item.addedAt),
-  watchDate: (item) => (item.watchedOn === null ? null : Date.parse(item.watchedOn)),
+const SORT_VALUE_GETTERS: Record<SortField, (item: ListItem) => string | number | null> = {
+  added: (item) => item.addedAt,
+  watchDate: (item) => item.watchedOn,
+  // Hermes runs each `Intl.Collator` comparison in platform code; 5,000 names need about 55,000.
+  name: (item) => getNormalizedNames(item.title).name,
   year: (item) => item.title.year,
   score: (item) => item.score,
   average: (item) => item.title.avgRating,
 };
 
-/** Items that have no value for `sort.field` come last in both directions. */
-export function sortListItems(
-  items: ListItem[],
-  sort: ListSort,
-  compareText: (left: string, right: string) => number,
-): ListItem[] {
-  const direction = sort.isReversed ? -1 : 1;
-  if (sort.field === 'name') {
-    return [...items].sort(
-      (left, right) => direction * compareText(left.title.name, right.title.name),
-    );
-  }
+/** Items that have no value for `field` come last in both directions. */
+export function sortListItems(items: ListItem[], { field, isReversed }: ListSort): ListItem[] {
+  const isAscending = field === 'name' ? !isReversed : isReversed;
+  const direction = isAscending ? 1 : -1;
 
-  const getSortValue = SORT_VALUE_GETTERS[sort.field];
   return items
-    .map((item) => ({ item, value: getSortValue(item) }))
+    .map((item) => ({ item, value: SORT_VALUE_GETTERS[field](item) }))
     .sort((left, right) => {
-      if (left.value === null || right.value === null) {
-        return Number(left.value === null) - Number(right.value === null);
-      }
-      return direction * (right.value - left.value);
+      if (left.value === right.value) return 0;
+      if (left.value === null) return 1;
+      if (right.value === null) return -1;
+      return left.value > right.value ? direction : -direction;
     })
     .map(({ item }) => item);
 }

@@ -14,7 +14,7 @@ export function FailedEditsNotice() {
     <Notice
       tone="danger"
       message={t('sync.failedCount', { count })}
-      action={{ label: t('sync.review'), onPress: () => router.push('/sheets/pending-edits') }}
+      action={{ label: t('sync.details'), onPress: () => router.push('/sheets/pending-edits') }}
     />
   );
 }

@@ -16,6 +16,7 @@ import { useFormatter } from '@/lib/i18n/useFormatter';
 import { useTranslation } from '@/lib/i18n/useTranslation';
 
 import { clearRating, rateTitle } from './actions';
+import { useAverageRating } from './useRatingStats';
 import { useTitleScore } from './useTitleState';
 import { WatchDateRow } from './WatchDateRow';
 import { WatchToggles } from './WatchToggles';
@@ -29,7 +30,8 @@ interface TitleProps {
 
 function TitleHeading({ title }: TitleProps) {
   const format = useFormatter();
-  const average = title.avgRating === null ? null : `★ ${format.formatScore(title.avgRating)}`;
+  const avgRating = useAverageRating(title);
+  const average = avgRating === null ? null : `★ ${format.formatScore(avgRating)}`;
 
   return (
     <View className="flex-row items-center gap-3.5">

@@ -2,7 +2,7 @@ import { useOwnListItem, useOwnListItems } from '@/features/lists/useOwnLists';
 import type { Schemas } from '@/lib/api/types';
 import { useCurrentUser } from '@/lib/auth/useCurrentUser';
 
-type TitleState = Pick<Schemas['TitleState'], 'score' | 'watchedItem' | 'watchlistItem'> & {
+export type TitleState = Pick<Schemas['TitleState'], 'score' | 'watchedItem' | 'watchlistItem'> & {
   /** False for a visitor, and for a member until Watched has loaded. */
   isLoaded: boolean;
 };

@@ -12,7 +12,7 @@ export function startFailureToasts(): () => void {
     showToast({
       message: translate('sync.failedCount', { count: failedMutations.length }),
       action: {
-        label: translate('sync.review'),
+        label: translate('sync.details'),
         onPress: () => router.navigate('/sheets/pending-edits'),
       },
     });

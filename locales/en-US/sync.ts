@@ -14,7 +14,7 @@ export const sync = {
   syncedHeading: 'Everything is synced',
   syncedMessage: 'All your changes are saved to your account.',
   unknownEdit: 'Change',
-  review: 'Review',
+  details: 'Details',
   retry: 'Retry',
   discard: 'Discard',
   typedTextHint: 'Your text is still here. Press and hold to copy it.',

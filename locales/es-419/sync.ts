@@ -17,7 +17,7 @@ export const sync: Translation<typeof source> = {
   syncedHeading: 'Todo está sincronizado',
   syncedMessage: 'Todos tus cambios están guardados en tu cuenta.',
   unknownEdit: 'Cambio',
-  review: 'Revisar',
+  details: 'Detalles',
   retry: 'Reintentar',
   discard: 'Descartar',
   typedTextHint: 'Tu texto sigue aquí. Mantenlo presionado para copiarlo.',

@@ -17,7 +17,7 @@ export const sync: Translation<typeof source> = {
   syncedHeading: 'Tudo sincronizado',
   syncedMessage: 'Todas as suas alterações estão salvas na sua conta.',
   unknownEdit: 'Alteração',
-  review: 'Revisar',
+  details: 'Detalhes',
   retry: 'Tentar de novo',
   discard: 'Descartar',
   typedTextHint: 'Seu texto continua aqui. Toque e segure para copiar.',

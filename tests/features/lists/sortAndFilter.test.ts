@@ -6,7 +6,6 @@ import {
 } from '@/features/lists/filterListItems';
 import { sortListItems, type ListSort } from '@/features/lists/sortListItems';
 import type { Schemas } from '@/lib/api/types';
-import { getFormatter } from '@/lib/i18n/formatter';
 
 import { createListItem } from './factories';
 
@@ -58,7 +57,7 @@ it.each<ListSort & { expected: string[] }>([
   { field: 'average', isReversed: false, expected: ['Pan’s Labyrinth', 'Roma', 'Élite'] },
   { field: 'score', isReversed: true, expected: ['Roma', 'Pan’s Labyrinth', 'Élite'] },
 ])('sorts by $field with isReversed=$isReversed', ({ expected, ...sort }) => {
-  expect(getNames(sortListItems(ITEMS, sort, getFormatter('en-US').compareText))).toEqual(expected);
+  expect(getNames(sortListItems(ITEMS, sort))).toEqual(expected);
 });
 
 it.each<{ filters: Partial<ListFilters>; expected: string[] }>([
