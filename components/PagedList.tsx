@@ -1,6 +1,6 @@
-import { FlashList, type FlashListProps } from '@shopify/flash-list';
+import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
 import type { UseInfiniteQueryResult } from '@tanstack/react-query';
-import type { ReactNode } from 'react';
+import type { ReactNode, Ref } from 'react';
 import { ActivityIndicator, View } from 'react-native';
 
 import { isUnavailableError } from '@/lib/api/ApiError';
@@ -19,6 +19,7 @@ const NEXT_PAGE_THRESHOLD = 1;
 type PagedQuery<Item> = UseInfiniteQueryResult<Item[]>;
 
 type PagedListProps<Item> = Omit<FlashListProps<Item>, 'data'> & {
+  ref?: Ref<FlashListRef<Item>>;
   query: PagedQuery<Item>;
   /** Defaults to `query.data`. Pass it to filter the items or overlay pending edits. */
   items?: readonly Item[];
