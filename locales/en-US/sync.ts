@@ -29,6 +29,7 @@ export const sync = {
     unauthenticated: 'Sign in to continue.',
     forbidden: 'You don’t have permission to do that.',
     not_found: 'This is no longer available.',
+    content_deleted: 'This was deleted.',
     payload_too_large: 'That’s too large to send.',
     rate_limited: 'Too many tries. Wait a little and try again.',
     retry_limit_reached: 'Platea couldn’t save this after several tries.',

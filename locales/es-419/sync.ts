@@ -32,6 +32,7 @@ export const sync: Translation<typeof source> = {
     unauthenticated: 'Inicia sesión para continuar.',
     forbidden: 'No tienes permiso para hacer eso.',
     not_found: 'Esto ya no está disponible.',
+    content_deleted: 'Esto se eliminó.',
     payload_too_large: 'Es demasiado grande para enviarlo.',
     rate_limited: 'Demasiados intentos. Espera un poco e inténtalo de nuevo.',
     retry_limit_reached: 'Platea no pudo guardarlo después de varios intentos.',

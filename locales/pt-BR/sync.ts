@@ -32,6 +32,7 @@ export const sync: Translation<typeof source> = {
     unauthenticated: 'Entre para continuar.',
     forbidden: 'Você não tem permissão para fazer isso.',
     not_found: 'Isso não está mais disponível.',
+    content_deleted: 'Isso foi excluído.',
     payload_too_large: 'É grande demais para enviar.',
     rate_limited: 'Muitas tentativas. Espere um pouco e tente de novo.',
     retry_limit_reached: 'O Platea não conseguiu salvar depois de várias tentativas.',
