@@ -37,6 +37,14 @@
       textarea {
         outline: none;
       }
+      /* react-native-web ignores `thumbColor` while a switch is on. */
+      div:has(> input[role='switch']) > div:nth-child(2) {
+        background-color: #f3f2ef !important;
+      }
+      /* A browser scrolls hidden overflow to reveal a focused input, which displaces a sheet. */
+      div[style*='overflow: hidden'] {
+        overflow: clip !important;
+      }
     </style>
   </head>
   <body>
