@@ -26,7 +26,7 @@ type PosterStackProps = {
 /** Fans out the first three `titles`, with a blank frame for each missing one. */
 export function PosterStack({ titles }: PosterStackProps) {
   return (
-    <View aria-hidden className="h-[102px] w-full max-w-36 items-center self-center">
+    <View aria-hidden className="h-[108px] w-full max-w-36 items-center self-center">
       {SLOTS.map(({ titleIndex, style }) => {
         const title = titles[titleIndex];
         return (

@@ -16,8 +16,6 @@ import { useTranslation } from '@/lib/i18n/useTranslation';
 import { SimilarTitlesSection } from './SimilarTitlesSection';
 
 function TrailerContent({ title }: { title: Schemas['Title'] }) {
-  const { t } = useTranslation();
-
   if (title.trailerUrl === null) {
     return <UnavailableView />;
   }
