@@ -1,6 +1,8 @@
 export { auth } from './auth';
 export { catalog } from './catalog';
+export { comments } from './comments';
 export { common } from './common';
+export { contents } from './contents';
 export { drafts } from './drafts';
 export { formats } from './formats';
 export { home } from './home';

@@ -2,7 +2,9 @@ import type { Router } from 'express';
 
 import { artworkRouter } from './features/artwork/routes.ts';
 import { authRouter } from './features/auth/routes.ts';
+import { commentRouter } from './features/comments/routes.ts';
 import { healthRouter } from './features/health/routes.ts';
+import { likeRouter } from './features/likes/routes.ts';
 import { listItemRouter } from './features/lists/itemRoutes.ts';
 import { listRouter } from './features/lists/routes.ts';
 import { ratingRouter } from './features/ratings/routes.ts';
@@ -20,5 +22,7 @@ export const routers: Router[] = [
   artworkRouter,
   healthRouter,
   authRouter,
+  commentRouter,
+  likeRouter,
   userRouter,
 ];

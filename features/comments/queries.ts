@@ -1,0 +1,25 @@
+import { queryOptions } from '@tanstack/react-query';
+
+import { api, unwrapResponse } from '@/lib/api/client';
+import { createPagedQueryOptions } from '@/lib/api/pagination';
+
+export function getThreadsQueryOptions(contentId: string) {
+  return createPagedQueryOptions(['comments', contentId, 'threads'], (cursor, signal) =>
+    unwrapResponse(
+      api.GET('/contents/{id}/comments', {
+        params: { path: { id: contentId }, query: { cursor } },
+        signal,
+      }),
+    ),
+  );
+}
+
+export function getEngagementQueryOptions(contentId: string) {
+  return queryOptions({
+    queryKey: ['comments', contentId, 'engagement'],
+    queryFn: ({ signal }) =>
+      unwrapResponse(
+        api.GET('/contents/{id}/engagement', { params: { path: { id: contentId } }, signal }),
+      ),
+  });
+}

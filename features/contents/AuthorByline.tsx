@@ -1,0 +1,57 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { Icon } from '@/components/Icon';
+import { Text } from '@/components/Text';
+import { UserAvatar } from '@/components/UserAvatar';
+import type { Schemas } from '@/lib/api/types';
+import { useTranslation } from '@/lib/i18n/useTranslation';
+
+const SIZES = {
+  small: {
+    avatarSize: 28,
+    nameVariant: 'label',
+    textClassName: 'flex-row flex-wrap items-baseline gap-x-2',
+  },
+  large: { avatarSize: 38, nameVariant: 'rowTitle', textClassName: '' },
+} as const;
+
+type AuthorBylineProps = {
+  /** Null for a deleted account. */
+  author: Schemas['UserSummary'] | null;
+  /** Beside the name when small, below it when large. */
+  subtitle?: string | null;
+  size?: keyof typeof SIZES;
+  trailing?: ReactNode;
+};
+
+export function AuthorByline({ author, subtitle, size = 'large', trailing }: AuthorBylineProps) {
+  const { t } = useTranslation();
+  const { avatarSize, nameVariant, textClassName } = SIZES[size];
+
+  return (
+    <View className="flex-row items-center gap-2.5">
+      {author ? (
+        <UserAvatar user={author} size={avatarSize} />
+      ) : (
+        <View
+          className="items-center justify-center rounded-full bg-control"
+          style={{ width: avatarSize, height: avatarSize }}
+        >
+          <Icon name="person" size={avatarSize / 2} color="foreground-subtle" />
+        </View>
+      )}
+      <View className={`flex-1 ${textClassName}`}>
+        <Text
+          variant={nameVariant}
+          color={author ? 'foreground' : 'foreground-subtle'}
+          numberOfLines={1}
+        >
+          {author?.displayName ?? t('contents.deletedUser')}
+        </Text>
+        {subtitle ? <Text variant="metadata">{subtitle}</Text> : null}
+      </View>
+      {trailing}
+    </View>
+  );
+}

@@ -1,0 +1,28 @@
+export const comments = {
+  like: { zero: 'Like', one: 'Like, 1 like', other: 'Like, %{count} likes' },
+  unlike: { zero: 'Unlike', one: 'Unlike, 1 like', other: 'Unlike, %{count} likes' },
+  count: { zero: 'Comments', one: '1 comment', other: '%{count} comments' },
+  parentAuthor: 'Author',
+  reply: 'Reply',
+  replyingTo: 'Replying to %{name}',
+  cancelReply: 'Cancel reply',
+  moreReplies: {
+    zero: 'No more replies',
+    one: 'View 1 more reply',
+    other: 'View %{count} more replies',
+  },
+  placeholder: 'Add a comment',
+  replyPlaceholder: 'Write a reply',
+  send: 'Send',
+  sending: 'Sending',
+  unavailable: 'This comment is no longer available.',
+  emptyTitle: 'No comments yet',
+  emptyMessage: 'Say what you think and get the conversation going.',
+  deleteTitle: 'Delete your comment?',
+  deleteMessage: 'This can’t be undone. Any replies to it will stay.',
+  deleteConfirm: 'Delete comment',
+  errors: {
+    content_not_published: 'Likes and comments are off while this isn’t public.',
+    reply_target_not_found: 'The comment you’re replying to is no longer available.',
+  },
+} as const;

@@ -1,0 +1,15 @@
+import type { contents as source } from '../en-US/contents';
+import type { Translation } from '../Translation';
+
+export const contents: Translation<typeof source> = {
+  deletedUser: 'usuario eliminado',
+  hiddenNotice: 'Este contenido se ocultó porque fue reportado. Solo tú puedes verlo.',
+  types: {
+    review: 'Reseña',
+    article: 'Artículo',
+    video: 'Video',
+    list: 'Lista',
+    post: 'Publicación',
+    comment: 'Comentario',
+  },
+};
