@@ -1,5 +1,6 @@
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { FullWindowOverlay } from 'react-native-screens';
 import Toast, { type ToastConfigParams } from 'react-native-toast-message';
 
 import { SHADOWS } from '@/lib/theme/tokens';
@@ -41,7 +42,17 @@ const TOAST_CONFIG = {
 
 export function ToastHost() {
   const insets = useSafeAreaInsets();
-  return (
+  const toast = (
     <Toast config={TOAST_CONFIG} position="bottom" bottomOffset={insets.bottom + BOTTOM_OFFSET} />
+  );
+
+  if (Platform.OS !== 'ios') {
+    return toast;
+  }
+  // iOS presents sheets in a view controller above the root view, where they would cover the toast.
+  return (
+    <FullWindowOverlay unstable_accessibilityContainerViewIsModal={false}>
+      {toast}
+    </FullWindowOverlay>
   );
 }
