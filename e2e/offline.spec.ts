@@ -38,6 +38,7 @@ test('shows an offline list edit as pending and syncs it once', async ({ page, c
 
   await context.setOffline(false);
 
+  await waitForEmptyQueue(page);
   await expect(page.getByText('Pending', { exact: true })).toBeHidden();
   expect(await readListItems(user, user.watchlistId)).toMatchObject([{ titleId: title.id }]);
 });
