@@ -11,6 +11,7 @@ export { navigation } from './navigation';
 export { onboarding } from './onboarding';
 export { profile } from './profile';
 export { ratings } from './ratings';
+export { reviews } from './reviews';
 export { search } from './search';
 export { settings } from './settings';
 export { sync } from './sync';

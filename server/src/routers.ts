@@ -8,6 +8,8 @@ import { likeRouter } from './features/likes/routes.ts';
 import { listItemRouter } from './features/lists/itemRoutes.ts';
 import { listRouter } from './features/lists/routes.ts';
 import { ratingRouter } from './features/ratings/routes.ts';
+import { reviewDraftRouter } from './features/reviews/draftRoutes.ts';
+import { reviewRouter } from './features/reviews/routes.ts';
 import { titleSearchRouter } from './features/title-search/routes.ts';
 import { titleRouter } from './features/titles/routes.ts';
 import { userRouter } from './features/users/routes.ts';
@@ -24,5 +26,7 @@ export const routers: Router[] = [
   authRouter,
   commentRouter,
   likeRouter,
+  reviewDraftRouter,
+  reviewRouter,
   userRouter,
 ];

@@ -43,6 +43,7 @@ ratingRouter.delete(
       access: MEMBER_ACCESS,
       request: { params: ratingParamsSchema, headers: editHeadersSchema },
       response: titleStateSchema,
+      errors: { 409: ['review_requires_rating'] },
     },
     async ({ params, headers, user, viewer }, { db }) => {
       const titleId = await resolveTitleId(db, params.titleId);

@@ -1,4 +1,5 @@
-import type { Queryable } from '../../db/query.ts';
+import { isConstraintViolation, type Queryable } from '../../db/query.ts';
+import { HttpError } from '../../http/HttpError.ts';
 import { setItemAbsent, setItemPresent } from '../lists/itemQueries.ts';
 import { getSystemListIds } from '../lists/queries.ts';
 import type { Edit } from '../sync/schemas.ts';
@@ -20,7 +21,12 @@ export async function rateTitle(
   await upsertRating(db, edit, titleId, score);
 }
 
-/** The title stays in Watched. */
+/** The title stays in Watched. Throws a 409 if a published review depends on the rating. */
 export async function clearRating(db: Queryable, edit: Edit, titleId: string): Promise<void> {
-  await upsertRating(db, edit, titleId, null);
+  try {
+    await upsertRating(db, edit, titleId, null);
+  } catch (error) {
+    if (!isConstraintViolation(error, 'review_requires_rating')) throw error;
+    throw new HttpError(409, 'review_requires_rating', `titleId=${titleId} has a published review`);
+  }
 }
