@@ -1,3 +1,4 @@
+export { articles } from './articles';
 export { auth } from './auth';
 export { catalog } from './catalog';
 export { comments } from './comments';
@@ -6,6 +7,7 @@ export { contents } from './contents';
 export { drafts } from './drafts';
 export { formats } from './formats';
 export { home } from './home';
+export { images } from './images';
 export { lists } from './lists';
 export { navigation } from './navigation';
 export { onboarding } from './onboarding';

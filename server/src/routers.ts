@@ -1,9 +1,12 @@
 import type { Router } from 'express';
 
+import { articleAuthorRouter } from './features/articles/authorRoutes.ts';
+import { articleRouter } from './features/articles/routes.ts';
 import { artworkRouter } from './features/artwork/routes.ts';
 import { authRouter } from './features/auth/routes.ts';
 import { commentRouter } from './features/comments/routes.ts';
 import { healthRouter } from './features/health/routes.ts';
+import { imageRouter } from './features/images/routes.ts';
 import { likeRouter } from './features/likes/routes.ts';
 import { listItemRouter } from './features/lists/itemRoutes.ts';
 import { listRouter } from './features/lists/routes.ts';
@@ -23,8 +26,11 @@ export const routers: Router[] = [
   listRouter,
   artworkRouter,
   healthRouter,
+  articleAuthorRouter,
+  articleRouter,
   authRouter,
   commentRouter,
+  imageRouter,
   likeRouter,
   reviewDraftRouter,
   reviewRouter,

@@ -1,5 +1,10 @@
 import { deleteExpiredCredentialsJob } from '../features/auth/jobs.ts';
+import { removeUnreferencedImagesJob } from '../features/images/jobs.ts';
 import { deleteExpiredIdempotencyKeysJob } from '../features/sync/jobs.ts';
 import type { Job } from './job.ts';
 
-export const jobs: Job[] = [deleteExpiredCredentialsJob, deleteExpiredIdempotencyKeysJob];
+export const jobs: Job[] = [
+  deleteExpiredCredentialsJob,
+  deleteExpiredIdempotencyKeysJob,
+  removeUnreferencedImagesJob,
+];
