@@ -13,6 +13,9 @@ import type { ListPreferences } from './listPreferences';
 
 type ListItem = Schemas['ListItem'];
 
+/** In points. Every cell within this distance of the screen renders again on a sort or filter. */
+const DRAW_DISTANCE = 150;
+
 interface ListItemsViewProps {
   items: ListItem[];
   layout: ListPreferences['layout'];
@@ -36,7 +39,12 @@ export function ListItemsView({
 }: ListItemsViewProps) {
   const scrollPadding = useScrollPadding();
   const refreshControl = useRefreshControl(onRefresh);
-  const listProps = { ListHeaderComponent: header, ListEmptyComponent: emptyView, refreshControl };
+  const listProps = {
+    ListHeaderComponent: header,
+    ListEmptyComponent: emptyView,
+    refreshControl,
+    drawDistance: DRAW_DISTANCE,
+  };
 
   if (layout === 'grid') {
     return (

@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { useDeferredValue, useMemo, useState } from 'react';
+import { useState } from 'react';
 import { View } from 'react-native';
 
 import { ChipRow } from '@/components/ChipRow';
@@ -7,15 +7,15 @@ import { EmptyView } from '@/components/EmptyView';
 import type { Schemas } from '@/lib/api/types';
 import { useTranslation } from '@/lib/i18n/useTranslation';
 
-import { EMPTY_FILTERS, filterListItems, searchListItems } from './filterListItems';
+import { EMPTY_FILTERS } from './filterListItems';
 import { ListFilterChips } from './ListFilterChips';
 import { ListItemsView } from './ListItemsView';
 import { updateListPreferences, useListPreferencesStore } from './listPreferences';
 import { RandomPickButton } from './RandomPickButton';
 import { SortChip } from './SortChip';
-import { sortListItems } from './sortListItems';
 import { SystemListHeading } from './SystemListHeading';
 import { SYSTEM_LISTS, type SystemTemplate } from './systemLists';
+import { useVisibleItems } from './useVisibleItems';
 
 interface SystemListContentProps {
   listId: string;
@@ -37,13 +37,7 @@ export function SystemListContent({
   const { t } = useTranslation();
   const { layout, sort } = useListPreferencesStore((state) => state[template]);
   const [filters, setFilters] = useState(EMPTY_FILTERS);
-  const query = useDeferredValue(searchText);
-
-  const sortedItems = useMemo(() => sortListItems(items, sort), [items, sort]);
-  const visibleItems = useMemo(
-    () => searchListItems(filterListItems(sortedItems, filters), query),
-    [sortedItems, filters, query],
-  );
+  const visibleItems = useVisibleItems(items, sort, filters, searchText);
 
   function clearFilters() {
     setFilters(EMPTY_FILTERS);
