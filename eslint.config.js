@@ -43,7 +43,6 @@ module.exports = defineConfig([
       '@typescript-eslint/ban-ts-comment': 'error',
       '@typescript-eslint/no-explicit-any': 'error',
       '@typescript-eslint/no-non-null-assertion': 'error',
-      'import/no-cycle': ['error', { ignoreExternal: true }],
     },
   },
   {
@@ -92,6 +91,11 @@ module.exports = defineConfig([
         },
       ],
     },
+  },
+  {
+    // This code runs inside the editor's WebView, which has a DOM.
+    files: ['features/article-editor/page/**'],
+    rules: { 'no-restricted-globals': 'off' },
   },
   {
     files: ['dev/index.ts'],

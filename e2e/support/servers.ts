@@ -19,7 +19,7 @@ export async function listenOnFreePort(server: Server): Promise<number> {
 }
 
 export function getServerUrl(variableName: 'E2E_API_URL' | 'E2E_APP_URL'): string {
-  const { [variableName]: url } = process.env;
+  const url = variableName === 'E2E_API_URL' ? process.env.E2E_API_URL : process.env.E2E_APP_URL;
   if (!url) {
     throw new Error(`${variableName} is not set: globalSetup did not run`);
   }
