@@ -25,6 +25,7 @@ export const LIMITS = {
   articleBody: { minLength: 100, maxLength: 20_000 },
   reviewBody: { minLength: 20, maxLength: 5000 },
   commentBody: { minLength: 1, maxLength: 1000 },
+  commentSubscriptions: { maxCount: 20 },
   radar: { minRatingCount: 10 },
   communityName: { minLength: 1, maxLength: 50 },
   communityDescription: { maxLength: 500 },
