@@ -1,11 +1,14 @@
 CREATE TABLE titles (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
-  source text NOT NULL CHECK (source IN ('curated', 'wikidata', 'member')),
+  source text NOT NULL CHECK (source IN ('operator', 'curated', 'wikidata', 'member')),
   -- Hash of the imported record; an import skips a record whose hash is unchanged.
   source_hash text,
   slug text UNIQUE,
   imdb_id text UNIQUE,
   wikidata_id text UNIQUE,
+  -- Ids from a user's file. They may be wrong, so they identify a title only together with its year.
+  claimed_imdb_id text,
+  claimed_letterboxd_uri text,
   is_approved boolean NOT NULL DEFAULT true,
   kind text NOT NULL CHECK (kind IN ('movie', 'show')),
   original_name text NOT NULL CHECK (char_length(original_name) BETWEEN 1 AND 200),
@@ -32,12 +35,26 @@ CREATE TABLE titles (
   average_rating numeric GENERATED ALWAYS AS (
     round(half_star_sum / (2.0 * nullif(rating_count, 0)), 1)
   ) STORED,
+  -- Unlike rating_count, this rarely changes, so an index on it costs a rating nothing.
+  is_widely_rated boolean GENERATED ALWAYS AS (rating_count >= 10) STORED,
   created_at timestamptz NOT NULL DEFAULT now()
 -- Free space in each page lets a rating update the row without touching the indexes.
 ) WITH (fillfactor = 85);
 CREATE INDEX ON titles (popularity, id) WHERE is_approved;
+CREATE INDEX ON titles (coalesce(year, 0), popularity, id) WHERE is_approved;
+CREATE INDEX ON titles (id) WHERE is_widely_rated;
+CREATE INDEX ON titles (claimed_imdb_id) WHERE claimed_imdb_id IS NOT NULL;
+CREATE INDEX ON titles (claimed_letterboxd_uri) WHERE claimed_letterboxd_uri IS NOT NULL;
 CREATE INDEX ON titles USING gin (genres);
 CREATE INDEX ON titles USING gin (countries);
+
+-- The users who added each title while it was unapproved.
+CREATE TABLE title_submissions (
+  title_id uuid NOT NULL REFERENCES titles ON DELETE CASCADE,
+  user_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
+  PRIMARY KEY (title_id, user_id)
+);
+CREATE INDEX ON title_submissions (user_id);
 
 CREATE TABLE title_translations (
   title_id uuid NOT NULL REFERENCES titles ON DELETE CASCADE,
@@ -50,7 +67,9 @@ CREATE TABLE title_translations (
 
 CREATE TABLE people (
   id uuid PRIMARY KEY,
-  name text NOT NULL
+  name text NOT NULL,
+  -- Maintained by the catalog import.
+  title_count integer NOT NULL DEFAULT 0
 );
 
 CREATE TABLE credits (

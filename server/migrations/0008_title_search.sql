@@ -1,7 +1,18 @@
+-- Equal for two spellings of one name. A name that is all punctuation is its own key.
+CREATE FUNCTION get_name_key(name text) RETURNS text
+LANGUAGE sql IMMUTABLE PARALLEL SAFE
+RETURN coalesce(nullif(normalize_search_text(name), ''), name);
+
+CREATE FUNCTION get_word_prefixes(words text[]) RETURNS tsvector
+LANGUAGE sql IMMUTABLE PARALLEL SAFE
+RETURN array_to_tsvector(ARRAY(
+  SELECT left(word, generate_series(1, char_length(word))) FROM unnest(words) AS word
+));
+
 -- Holds its own copy of popularity and is_approved so that a search reads one narrow table.
 CREATE TABLE title_search (
   title_id uuid PRIMARY KEY REFERENCES titles ON DELETE CASCADE,
-  -- Every name of the title, normalized.
+  -- The key of every name of the title.
   names text[] NOT NULL,
   -- Every prefix of every word of those names, and of the year.
   prefixes tsvector NOT NULL,
@@ -12,7 +23,8 @@ CREATE TABLE title_search (
 -- GIN index for a rare one.
 ALTER TABLE title_search ALTER COLUMN prefixes SET STATISTICS 1000;
 CREATE INDEX ON title_search USING gin (prefixes);
-CREATE INDEX ON title_search USING gin (names);
+-- An import looks up thousands of names between writes, and each lookup would scan a pending list.
+CREATE INDEX ON title_search USING gin (names) WITH (fastupdate = off);
 CREATE INDEX ON title_search (popularity, title_id);
 
 -- The words that a misspelled search word may be corrected to.
@@ -20,12 +32,21 @@ CREATE TABLE search_vocabulary (
   word text COLLATE "C" PRIMARY KEY
 );
 
--- An unapproved title is found only by those who have it in a list.
+-- The kinds, genres, decades and countries that approved titles have had.
+CREATE TABLE title_facets (
+  facet text NOT NULL,
+  value text NOT NULL,
+  PRIMARY KEY (facet, value)
+);
+
+-- An unapproved title is found only by those who added it or have it in a list.
 CREATE FUNCTION searchable_titles(viewer_id uuid) RETURNS SETOF title_search
 LANGUAGE sql STABLE AS $$
   SELECT *
     FROM title_search
    WHERE is_approved OR EXISTS (
+     SELECT FROM title_submissions WHERE title_id = title_search.title_id AND user_id = viewer_id
+   ) OR EXISTS (
      SELECT FROM list_items JOIN lists ON lists.id = list_items.list_id
       WHERE list_items.title_id = title_search.title_id AND is_present AND lists.user_id = viewer_id
    )
@@ -47,6 +68,17 @@ LANGUAGE sql AS $$
             LIMIT 1
          )
    WHERE id = ANY (title_ids);
+
+  INSERT INTO title_facets (facet, value)
+  SELECT DISTINCT facet, value
+    FROM titles,
+         LATERAL (SELECT 'kind', kind
+                  UNION ALL SELECT 'genre', unnest(genres)
+                  UNION ALL SELECT 'decade', (year / 10 * 10)::text
+                  UNION ALL SELECT 'country', unnest(countries)) AS facets (facet, value)
+   WHERE id = ANY (title_ids) AND is_approved AND value IS NOT NULL
+   ORDER BY facet, value
+  ON CONFLICT DO NOTHING;
 
   WITH named_titles AS MATERIALIZED (
     SELECT id, year, popularity, is_approved,
@@ -70,10 +102,8 @@ LANGUAGE sql AS $$
   )
   INSERT INTO title_search (title_id, names, prefixes, popularity, is_approved)
   SELECT id,
-         ARRAY(SELECT DISTINCT normalize_search_text(unnest(names))),
-         array_to_tsvector(ARRAY(
-           SELECT left(word, generate_series(1, char_length(word))) FROM unnest(words) AS word
-         )),
+         ARRAY(SELECT DISTINCT get_name_key(name) FROM unnest(names) AS name),
+         get_word_prefixes(words),
          popularity,
          is_approved
     FROM tokenized_titles

@@ -1,5 +1,6 @@
 import type { Router } from 'express';
 
+import { addedTitleRouter } from './features/added-titles/routes.ts';
 import { articleAuthorRouter } from './features/articles/authorRoutes.ts';
 import { articleRouter } from './features/articles/routes.ts';
 import { artworkRouter } from './features/artwork/routes.ts';
@@ -10,9 +11,11 @@ import { imageRouter } from './features/images/routes.ts';
 import { likeRouter } from './features/likes/routes.ts';
 import { listItemRouter } from './features/lists/itemRoutes.ts';
 import { listRouter } from './features/lists/routes.ts';
+import { personRouter } from './features/people/routes.ts';
 import { ratingRouter } from './features/ratings/routes.ts';
 import { reviewDraftRouter } from './features/reviews/draftRoutes.ts';
 import { reviewRouter } from './features/reviews/routes.ts';
+import { titleBrowseRouter } from './features/title-browse/routes.ts';
 import { titleSearchRouter } from './features/title-search/routes.ts';
 import { titleRouter } from './features/titles/routes.ts';
 import { userRouter } from './features/users/routes.ts';
@@ -26,13 +29,16 @@ export const routers: Router[] = [
   listRouter,
   artworkRouter,
   healthRouter,
+  addedTitleRouter,
   articleAuthorRouter,
   articleRouter,
   authRouter,
   commentRouter,
   imageRouter,
   likeRouter,
+  personRouter,
   reviewDraftRouter,
   reviewRouter,
+  titleBrowseRouter,
   userRouter,
 ];

@@ -1,9 +1,17 @@
 import { Command } from 'commander';
 
 import { exitWithError } from '../processLifecycle.ts';
+import {
+  attachMediaCommand,
+  importTitlesCommand,
+  importWikidataCommand,
+} from './catalogCommands.ts';
 import { migrateCommand } from './migrateCommand.ts';
 
 const program = new Command('npm run cli --').description('Operator commands for a Platea server');
+program.addCommand(attachMediaCommand);
+program.addCommand(importTitlesCommand);
+program.addCommand(importWikidataCommand);
 program.addCommand(migrateCommand);
 
 program.parseAsync().catch(exitWithError);

@@ -1,7 +1,9 @@
 import { beforeAll, expect, it } from 'vitest';
 
+import { seedCatalog } from '../../src/features/catalog/service.ts';
 import { prepareDatabase } from '../../src/prepareDatabase.ts';
 import { db } from '../support/testServer.ts';
+import { collectReport } from './importFiles.ts';
 
 beforeAll(() => prepareDatabase(db));
 
@@ -11,6 +13,12 @@ it('gives at least 600 titles a name and a synopsis in three languages', async (
   );
 
   expect(rowCount).toBeGreaterThanOrEqual(600);
+});
+
+it('has no bad row', async () => {
+  const { badRows } = await collectReport((listener) => seedCatalog(db, listener));
+
+  expect(badRows).toEqual([]);
 });
 
 it('rewrites no title on a second run', async () => {

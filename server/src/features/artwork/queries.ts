@@ -25,7 +25,7 @@ export function findArtworkSource(
             poster_key AS "posterKey",
             backdrop_key AS "backdropKey"
        FROM titles JOIN localized_titles($2) USING (id)
-      WHERE id = $1`,
+      WHERE id = (SELECT resolve_title_id($1))`,
     [titleId, locale],
   );
 }

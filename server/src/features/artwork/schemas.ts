@@ -13,3 +13,6 @@ export const artworkSchema = z.object({
 });
 
 export type Artwork = z.infer<typeof artworkSchema>;
+
+export const mediaTypeSchema = z.enum(['poster', 'backdrop', 'trailer']);
+export type MediaType = z.infer<typeof mediaTypeSchema>;

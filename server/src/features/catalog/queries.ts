@@ -1,17 +1,20 @@
-import { executeStatement, queryRows, type Queryable } from '../../db/query.ts';
+import { executeStatement, type Queryable } from '../../db/query.ts';
 import { localeSchema } from '../../locales.ts';
-import type { CatalogEntry } from './schemas.ts';
+import type { StoredTitle } from './lookupQueries.ts';
+import type { ImportedEntry } from './schemas.ts';
 import { getPersonId } from './stableIds.ts';
 
-export type CatalogRecord = CatalogEntry & { id: string; sourceHash: string };
+export type CatalogRecord = Omit<ImportedEntry, keyof StoredTitle> & StoredTitle;
 
-export async function listSourceHashes(db: Queryable, titleIds: string[]): Promise<Set<string>> {
-  const rows = await queryRows<{ sourceHash: string }>(
+export async function updateTitleIds(db: Queryable, titles: StoredTitle[]): Promise<void> {
+  await executeStatement(
     db,
-    'SELECT source_hash AS "sourceHash" FROM titles WHERE id = ANY ($1)',
-    [titleIds],
+    `UPDATE titles
+        SET slug = records.slug, imdb_id = "imdbId", wikidata_id = "wikidataId"
+       FROM json_to_recordset($1) AS records (id uuid, slug text, "imdbId" text, "wikidataId" text)
+      WHERE titles.id = records.id`,
+    [JSON.stringify(titles)],
   );
-  return new Set(rows.map((row) => row.sourceHash));
 }
 
 export async function upsertTitles(db: Queryable, records: CatalogRecord[]): Promise<void> {
@@ -20,15 +23,17 @@ export async function upsertTitles(db: Queryable, records: CatalogRecord[]): Pro
     `INSERT INTO titles (id, source, source_hash, slug, kind, year, original_name, original_language,
                          countries, genres, runtime_minutes, season_count, popularity, artwork,
                          imdb_id, wikidata_id)
-     SELECT id, 'curated', "sourceHash", slug, kind, year, "originalName", "originalLanguage",
-            countries, genres, "runtimeMinutes", "seasonCount", popularity, artwork,
-            "externalIds" ->> 'imdb', "externalIds" ->> 'wikidata'
+     SELECT *
        FROM json_to_recordset($1) AS records (
-              id uuid, "sourceHash" text, slug text, kind text, year int, "originalName" text,
-              "originalLanguage" text, countries text[], genres text[], "runtimeMinutes" int,
-              "seasonCount" int, popularity int, artwork jsonb, "externalIds" json)
+              id uuid, source text, "sourceHash" text, slug text, kind text, year int,
+              "originalName" text, "originalLanguage" text, countries text[], genres text[],
+              "runtimeMinutes" int, "seasonCount" int, popularity int, artwork jsonb,
+              "imdbId" text, "wikidataId" text)
      ON CONFLICT (id) DO UPDATE
-        SET source_hash = excluded.source_hash,
+        SET is_approved = true,
+            source = excluded.source,
+            source_hash = excluded.source_hash,
+            slug = excluded.slug,
             kind = excluded.kind,
             year = excluded.year,
             original_name = excluded.original_name,
@@ -68,14 +73,16 @@ export async function replaceCredits(db: Queryable, records: CatalogRecord[]): P
       ...credit,
       id,
       position,
-      personId: getPersonId(credit.personName),
+      personId: getPersonId(credit.personName, credit.personKey),
     })),
   );
   const creditsJson = JSON.stringify(credits);
 
-  await executeStatement(db, 'DELETE FROM credits WHERE title_id = ANY ($1)', [
-    records.map((record) => record.id),
-  ]);
+  // Statements that search a table are not prepared: a plan made for a new catalog scans all of it.
+  const { rows: removedCredits } = await db.query<{ personId: string }>(
+    'DELETE FROM credits WHERE title_id = ANY ($1) RETURNING person_id AS "personId"',
+    [records.map((record) => record.id)],
+  );
   await executeStatement(
     db,
     `INSERT INTO people (id, name)
@@ -90,13 +97,19 @@ export async function replaceCredits(db: Queryable, records: CatalogRecord[]): P
          AS records (id uuid, position int, "personId" uuid, role text, "character" text)`,
     [creditsJson],
   );
+  await db.query(
+    `UPDATE people
+        SET title_count = (SELECT count(DISTINCT title_id) FROM credits WHERE person_id = people.id)
+      WHERE id = ANY ($1)`,
+    [[...removedCredits, ...credits].map((credit) => credit.personId)],
+  );
 }
 
 export async function replaceAwards(db: Queryable, records: CatalogRecord[]): Promise<void> {
   const awards = records.flatMap((record) =>
     record.awards.map((award, position) => ({ ...award, id: record.id, position })),
   );
-  await executeStatement(db, 'DELETE FROM awards WHERE title_id = ANY ($1)', [
+  await db.query('DELETE FROM awards WHERE title_id = ANY ($1)', [
     records.map((record) => record.id),
   ]);
   await executeStatement(
@@ -105,5 +118,12 @@ export async function replaceAwards(db: Queryable, records: CatalogRecord[]): Pr
      SELECT * FROM json_to_recordset($1)
          AS records (id uuid, position int, event text, category text, year int, result text)`,
     [JSON.stringify(awards)],
+  );
+}
+
+/** Updates the statistics and flushes the index pending lists that search plans depend on. */
+export async function vacuumCatalog(db: Queryable): Promise<void> {
+  await db.query(
+    'VACUUM ANALYZE titles, title_translations, title_search, search_vocabulary, people, credits',
   );
 }

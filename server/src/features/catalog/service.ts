@@ -1,54 +1,45 @@
-import { readdir, readFile } from 'node:fs/promises';
+import { readdir } from 'node:fs/promises';
+import path from 'node:path';
+import { fileURLToPath } from 'node:url';
 
 import type { Pool } from 'pg';
 
-import { runInTransaction } from '../../db/transactions.ts';
-import { computeSha256 } from '../../hashing.ts';
-import { refreshTitles } from '../titles/queries.ts';
-import {
-  listSourceHashes,
-  replaceAwards,
-  replaceCredits,
-  upsertTitles,
-  upsertTranslations,
-} from './queries.ts';
+import type { ImportCounts, ImportListener } from './importReport.ts';
+import { saveEntries } from './saveEntries.ts';
 import { catalogEntrySchema, type CatalogEntry } from './schemas.ts';
-import { getCatalogTitleId } from './stableIds.ts';
+import { readStagedBatches, runImportSession, saveRows, stageFile } from './stagedImport.ts';
 
-const SEED_DIRECTORY = new URL('../../../seed/catalog/', import.meta.url);
+const SEED_DIRECTORY = fileURLToPath(new URL('../../../seed/catalog/', import.meta.url));
+
+/** Exports from databases and spreadsheets write a missing value as null or ''. */
+function omitEmptyValue(_key: string, value: unknown): unknown {
+  return value === null || value === '' ? undefined : value;
+}
+
+function parseCatalogEntry(json: string): CatalogEntry {
+  return catalogEntrySchema.parse(JSON.parse(json, omitEmptyValue));
+}
 
 /** Adds or updates the entries that differ from what is stored. */
 export async function saveCatalogEntries(pool: Pool, entries: CatalogEntry[]): Promise<void> {
-  const records = entries.map((entry) => ({
-    ...entry,
-    id: getCatalogTitleId(entry.slug),
-    sourceHash: computeSha256(JSON.stringify(entry)),
-  }));
-  const storedHashes = await listSourceHashes(
-    pool,
-    records.map((record) => record.id),
-  );
-  const changedRecords = records.filter((record) => !storedHashes.has(record.sourceHash));
+  await saveEntries(pool, entries, 'curated');
+}
 
-  await runInTransaction(pool, async (transaction) => {
-    await upsertTitles(transaction, changedRecords);
-    await upsertTranslations(transaction, changedRecords);
-    await replaceCredits(transaction, changedRecords);
-    await replaceAwards(transaction, changedRecords);
-    await refreshTitles(
-      transaction,
-      changedRecords.map((record) => record.id),
-    );
+export function importCatalogFile(
+  pool: Pool,
+  filePath: string,
+  source: 'curated' | 'operator',
+  listener: ImportListener,
+): Promise<ImportCounts> {
+  return runImportSession(pool, listener, async (session) => {
+    await stageFile(session, filePath, parseCatalogEntry);
+    for await (const rows of readStagedBatches(session)) await saveRows(session, rows, source);
   });
 }
 
-export async function seedCatalog(pool: Pool): Promise<void> {
+/** Skips a seed title whose external id an operator has already imported under another slug. */
+export async function seedCatalog(pool: Pool, listener: ImportListener = {}): Promise<void> {
   for (const fileName of await readdir(SEED_DIRECTORY)) {
-    const text = await readFile(new URL(fileName, SEED_DIRECTORY), 'utf8');
-    const lines = text.trim().split('\n');
-    await saveCatalogEntries(
-      pool,
-      lines.map((line) => catalogEntrySchema.parse(JSON.parse(line))),
-    );
+    await importCatalogFile(pool, path.join(SEED_DIRECTORY, fileName), 'curated', listener);
   }
 }

@@ -93,7 +93,11 @@ export async function replaceLinkedTitles(
   await executeStatement(
     db,
     `INSERT INTO content_titles (content_id, title_id, position)
-     SELECT $1, id, array_position($2::uuid[], id) FROM titles WHERE id = ANY ($2)`,
+     SELECT $1, title_id, min(position)
+       FROM unnest($2::uuid[]) WITH ORDINALITY AS requested (id, position),
+            resolve_title_id(requested.id) AS title_id
+      WHERE title_id IS NOT NULL
+      GROUP BY title_id`,
     [contentId, titleIds],
   );
 }

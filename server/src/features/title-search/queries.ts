@@ -30,7 +30,7 @@ export async function filterKnownWords(db: Queryable, candidates: string[]): Pro
 }
 
 /** Normalized words hold no quote or backslash, so quoting makes each a literal lexeme. */
-function formatTsQuery(spellingsByWord: string[][]): string {
+export function formatTsQuery(spellingsByWord: string[][]): string {
   return spellingsByWord.map((spellings) => `('${spellings.join("' | '")}')`).join(' & ');
 }
 

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 export const titleKindSchema = z.enum(['movie', 'show']).meta({ id: 'TitleKind' });
+export type TitleKind = z.infer<typeof titleKindSchema>;
 
 export const genreSchema = z
   .enum([
@@ -25,6 +26,7 @@ export const genreSchema = z
     'western',
   ])
   .meta({ id: 'Genre' });
+export type Genre = z.infer<typeof genreSchema>;
 
 export const creditRoleSchema = z
   .enum([
@@ -38,6 +40,7 @@ export const creditRoleSchema = z
     'producer',
   ])
   .meta({ id: 'CreditRole' });
+export type CreditRole = z.infer<typeof creditRoleSchema>;
 
 export const awardEventSchema = z
   .enum([
@@ -92,6 +95,10 @@ export const awardCategorySchema = z
     'jury-prize',
   ])
   .meta({ id: 'AwardCategory' });
+
+export const collectionKeySchema = z
+  .enum(['recent', 'popular', 'latin-america', 'shows', 'top-rated', 'classics'])
+  .meta({ id: 'CollectionKey' });
 
 /** ISO 3166-1 alpha-2. */
 export const countryCodeSchema = z.string().regex(/^[A-Z]{2}$/);

@@ -1,50 +1,47 @@
 import { queryRows, type Queryable } from '../../db/query.ts';
 import type { Locale } from '../../locales.ts';
-import { LATIN_AMERICAN_COUNTRIES } from './codes.ts';
+import { collectionKeySchema, LATIN_AMERICAN_COUNTRIES } from './codes.ts';
 import type { TitleCollection, TitleSummary } from './schemas.ts';
 
 const CAROUSEL_TITLE_COUNT = 15;
 const STARTER_TITLE_COUNT = 60;
 /** Rankings consider this many of the most popular titles, whatever the size of the catalog. */
 const CANDIDATE_COUNT = 400;
-const MIN_TOP_RATED_RATING_COUNT = 10;
 const RECENT_YEAR_COUNT = 4;
 const LAST_CLASSIC_YEAR = 1979;
 
-/** Returns the collections that have titles, in display order. */
+/** Whether a row of `titles` is in the collection `collections.key`. A NULL key holds every title. */
+export const COLLECTION_CONDITION = `
+  is_approved AND CASE collections.key
+    WHEN 'recent' THEN year >= extract(year FROM now())::int - ${RECENT_YEAR_COUNT}
+    WHEN 'popular' THEN kind = 'movie'
+    WHEN 'latin-america' THEN countries[1] = ANY ('{${LATIN_AMERICAN_COUNTRIES.join()}}')
+    WHEN 'shows' THEN kind = 'show'
+    WHEN 'top-rated' THEN is_widely_rated
+    WHEN 'classics' THEN kind = 'movie' AND year <= ${LAST_CLASSIC_YEAR}
+    ELSE true
+  END`;
+
+/** Returns the first titles of the collections that have any, in display order. */
 export function listTitleCollections(db: Queryable, locale: Locale): Promise<TitleCollection[]> {
   return queryRows(
     db,
-    `WITH ranked AS NOT MATERIALIZED (
-       SELECT * FROM titles WHERE is_approved ORDER BY popularity DESC, id DESC
-     ), collections (position, key, title_ids) AS (
-       VALUES
-         (1, 'recent', ARRAY(SELECT id FROM ranked WHERE year >= extract(year FROM now())::int - $3 LIMIT $2)),
-         (2, 'popular', ARRAY(SELECT id FROM ranked WHERE kind = 'movie' LIMIT $2)),
-         (3, 'latin-america', ARRAY(SELECT id FROM ranked WHERE countries[1] = ANY ($4) LIMIT $2)),
-         (4, 'shows', ARRAY(SELECT id FROM ranked WHERE kind = 'show' LIMIT $2)),
-         (5, 'top-rated', ARRAY(
-               SELECT id FROM (SELECT * FROM ranked LIMIT $5) AS candidates
-                WHERE rating_count >= $6
-                ORDER BY average_rating DESC, rating_count DESC, id
-                LIMIT $2)),
-         (6, 'classics', ARRAY(SELECT id FROM ranked WHERE kind = 'movie' AND year <= $7 LIMIT $2))
-     )
-     SELECT collections.key, json_agg(localized.summary ORDER BY entries.position) AS titles
-       FROM collections
-      CROSS JOIN unnest(title_ids) WITH ORDINALITY AS entries (title_id, position)
+    `SELECT collections.key, json_agg(localized.summary ORDER BY entries.position) AS titles
+       FROM unnest($2::text[]) WITH ORDINALITY AS collections (key, position)
+      CROSS JOIN unnest(CASE collections.key
+              WHEN 'top-rated' THEN ARRAY(
+                SELECT id
+                  FROM (SELECT * FROM titles WHERE is_approved ORDER BY popularity DESC, id DESC LIMIT $4) AS titles
+                 WHERE ${COLLECTION_CONDITION}
+                 ORDER BY average_rating DESC, popularity DESC, id DESC
+                 LIMIT $3)
+              ELSE ARRAY(
+                SELECT id FROM titles WHERE ${COLLECTION_CONDITION} ORDER BY popularity DESC, id DESC LIMIT $3)
+            END) WITH ORDINALITY AS entries (title_id, position)
        JOIN localized_titles($1) AS localized ON localized.id = entries.title_id
       GROUP BY collections.position, collections.key
       ORDER BY collections.position`,
-    [
-      locale,
-      CAROUSEL_TITLE_COUNT,
-      RECENT_YEAR_COUNT,
-      LATIN_AMERICAN_COUNTRIES,
-      CANDIDATE_COUNT,
-      MIN_TOP_RATED_RATING_COUNT,
-      LAST_CLASSIC_YEAR,
-    ],
+    [locale, collectionKeySchema.options, CAROUSEL_TITLE_COUNT, CANDIDATE_COUNT],
   );
 }
 

@@ -1,4 +1,10 @@
-import { executeStatement, queryOptionalRow, queryRows, type Queryable } from '../../db/query.ts';
+import {
+  executeStatement,
+  queryOptionalRow,
+  queryRows,
+  querySingleRow,
+  type Queryable,
+} from '../../db/query.ts';
 import type { Viewer } from '../../http/access.ts';
 import type { Locale } from '../../locales.ts';
 import type { Title, TitleSummary } from './schemas.ts';
@@ -12,13 +18,15 @@ export async function findTitle(
 ): Promise<Title | null> {
   const row = await queryOptionalRow<TitleRow>(
     db,
-    `WITH title_credits AS (
+    `WITH resolved AS MATERIALIZED (
+       SELECT resolve_title_id($1) AS id
+     ), title_credits AS (
        SELECT person_id AS "personId",
               (SELECT name FROM people WHERE id = person_id) AS "personName",
               role,
               character_name AS character
          FROM credits
-        WHERE title_id = $1
+        WHERE title_id = (SELECT id FROM resolved)
         ORDER BY position
      )
      SELECT localized.summary,
@@ -35,13 +43,13 @@ export async function findTitle(
             json_strip_nulls(json_build_object('imdb', imdb_id, 'wikidata', wikidata_id)) AS "externalIds",
             (SELECT coalesce(json_agg(title_credits), '[]') FROM title_credits WHERE role = 'actor') AS "cast",
             (SELECT coalesce(json_agg(title_credits), '[]') FROM title_credits WHERE role <> 'actor') AS crew,
-            (SELECT coalesce(json_agg(awards ORDER BY position), '[]') FROM awards WHERE title_id = $1) AS awards,
-            (SELECT score FROM ratings WHERE user_id = $2 AND title_id = $1) AS "viewerScore"
+            (SELECT coalesce(json_agg(awards ORDER BY position), '[]') FROM awards WHERE title_id = titles.id) AS awards,
+            (SELECT score FROM ratings WHERE user_id = $2 AND title_id = titles.id) AS "viewerScore"
        FROM titles
        JOIN localized_titles($3) AS localized ON localized.id = titles.id
-       LEFT JOIN title_translations AS translation ON translation.title_id = $1 AND translation.locale = $3
-       LEFT JOIN title_translations AS english ON english.title_id = $1 AND english.locale = 'en-US'
-      WHERE titles.id = $1`,
+       LEFT JOIN title_translations AS translation ON translation.title_id = titles.id AND translation.locale = $3
+       LEFT JOIN title_translations AS english ON english.title_id = titles.id AND english.locale = 'en-US'
+      WHERE titles.id = (SELECT id FROM resolved)`,
     [titleId, viewer.id, viewer.locale],
   );
   return row && { ...row.summary, ...row };
@@ -65,10 +73,10 @@ export async function listTitleSummaries(
 }
 
 export async function findTitleId(db: Queryable, titleId: string): Promise<string | null> {
-  const row = await queryOptionalRow<{ id: string }>(db, 'SELECT id FROM titles WHERE id = $1', [
+  const row = await querySingleRow<{ id: string | null }>(db, 'SELECT resolve_title_id($1) AS id', [
     titleId,
   ]);
-  return row?.id ?? null;
+  return row.id;
 }
 
 /** Call after changing titles, their translations or their credits: updates search and artwork. */

@@ -5,6 +5,7 @@ import { LIMITS } from '../../limits.ts';
 import {
   awardCategorySchema,
   awardEventSchema,
+  collectionKeySchema,
   countryCodeSchema,
   creditRoleSchema,
   genreSchema,
@@ -77,7 +78,7 @@ export type Title = z.infer<typeof titleSchema>;
 
 export const titleCollectionSchema = z
   .object({
-    key: z.enum(['recent', 'popular', 'latin-america', 'shows', 'top-rated', 'classics']),
+    key: collectionKeySchema,
     titles: z.array(titleSummarySchema),
   })
   .meta({ id: 'TitleCollection' });

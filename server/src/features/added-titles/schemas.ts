@@ -1,0 +1,24 @@
+import { z } from 'zod';
+
+import { nameSchema } from '../catalog/schemas.ts';
+import { titleKindSchema, type TitleKind } from '../titles/codes.ts';
+import { yearSchema } from '../titles/schemas.ts';
+
+export const newTitleSchema = z
+  .object({
+    name: nameSchema.refine((name) => /[^\p{C}\s]/u.test(name), 'must have a visible character'),
+    kind: titleKindSchema,
+    year: yearSchema.nullish(),
+  })
+  .meta({ id: 'NewTitle' });
+
+/** A title as a user typed it or a user's file names it. `name` and `year` are already validated. */
+export interface TitleReference {
+  name: string;
+  /** Omit when the file does not say: either kind then matches, and a new title is a movie. */
+  kind?: TitleKind;
+  year?: number | null;
+  imdbId?: string | null;
+  /** The URI of the film, not that of a diary entry or a review. */
+  letterboxdUri?: string | null;
+}
