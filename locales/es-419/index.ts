@@ -7,6 +7,7 @@ export { contents } from './contents';
 export { drafts } from './drafts';
 export { formats } from './formats';
 export { home } from './home';
+export { imageSharing } from './imageSharing';
 export { images } from './images';
 export { lists } from './lists';
 export { navigation } from './navigation';
