@@ -1,8 +1,9 @@
 import { listMutations } from '@/features/lists/mutations';
+import { reviewMutations } from '@/features/reviews/mutations';
 import type { MutationDefinition } from '@/lib/offline/mutationDefinition';
 
 /** Every kind of queued write. Each feature with a `mutations.ts` has one entry. */
-const MUTATION_DEFINITIONS: MutationDefinition[] = [...listMutations];
+const MUTATION_DEFINITIONS: MutationDefinition[] = [...listMutations, ...reviewMutations];
 
 /** Returns undefined for a `kind` that another version of the app stored. */
 export function findMutationDefinition(kind: string): MutationDefinition | undefined {

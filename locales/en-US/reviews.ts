@@ -5,6 +5,7 @@ export const reviews = {
   yourReview: 'Your review',
   reviewed: 'reviewed',
   edited: 'Edited',
+  shareMessage: '%{author}’s review of %{name}',
   revealSpoiler: 'Spoilers · Tap to read',
   sort: { helpful: 'Helpful', new: 'New' },
   emptyTitle: 'No reviews yet',
@@ -39,7 +40,6 @@ export const reviews = {
   draft: {
     status: 'Draft',
     label: 'Review',
-    noText: 'No text yet',
     discard: 'Discard draft',
     discardTitle: 'Discard this draft?',
     discardMessage: 'What you haven’t published about %{name} will be lost.',

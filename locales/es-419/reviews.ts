@@ -8,6 +8,7 @@ export const reviews: Translation<typeof source> = {
   yourReview: 'Tu reseña',
   reviewed: 'reseñó',
   edited: 'Editada',
+  shareMessage: 'Reseña de %{name}, por %{author}',
   revealSpoiler: 'Spoilers · Toca para leer',
   sort: { helpful: 'Más útiles', new: 'Recientes' },
   emptyTitle: 'Aún no hay reseñas',
@@ -42,7 +43,6 @@ export const reviews: Translation<typeof source> = {
   draft: {
     status: 'Borrador',
     label: 'Reseña',
-    noText: 'Aún sin texto',
     discard: 'Descartar borrador',
     discardTitle: '¿Descartar este borrador?',
     discardMessage: 'Se perderá lo que no hayas publicado sobre %{name}.',

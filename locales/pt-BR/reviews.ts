@@ -8,6 +8,7 @@ export const reviews: Translation<typeof source> = {
   yourReview: 'Sua resenha',
   reviewed: 'resenhou',
   edited: 'Editada',
+  shareMessage: 'Resenha de %{name}, por %{author}',
   revealSpoiler: 'Spoilers · Toque para ler',
   sort: { helpful: 'Mais úteis', new: 'Recentes' },
   emptyTitle: 'Nenhuma resenha ainda',
@@ -42,7 +43,6 @@ export const reviews: Translation<typeof source> = {
   draft: {
     status: 'Rascunho',
     label: 'Resenha',
-    noText: 'Ainda sem texto',
     discard: 'Descartar rascunho',
     discardTitle: 'Descartar este rascunho?',
     discardMessage: 'O que você não publicou sobre %{name} será perdido.',
