@@ -1,0 +1,43 @@
+import { useWindowDimensions } from 'react-native';
+import { useSharedValue } from 'react-native-reanimated';
+
+import { Text } from '@/components/Text';
+import { resolveImageUrl, resolveMediaUrl } from '@/lib/api/mediaUrls';
+import type { Schemas } from '@/lib/api/types';
+
+import { IDENTITY_TRANSFORM, scaleToFit } from './imageGeometry';
+import { ImageModal } from './ImageModal';
+import { ZoomableImage } from './ZoomableImage';
+
+type ImageViewerProps = {
+  image: Schemas['UploadedImage'];
+  caption: string;
+  onClose: () => void;
+};
+
+export function ImageViewer({ image, caption, onClose }: ImageViewerProps) {
+  const { width, height } = useWindowDimensions();
+  const transform = useSharedValue(IDENTITY_TRANSFORM);
+  const frame = { width, height };
+
+  return (
+    <ImageModal
+      onClose={onClose}
+      footer={
+        caption !== '' && (
+          <Text numberOfLines={4} className="text-center">
+            {caption}
+          </Text>
+        )
+      }
+    >
+      <ZoomableImage
+        uri={resolveMediaUrl(image.mediaUrl)}
+        placeholderUri={resolveImageUrl(image.mediaUrl, width)}
+        size={scaleToFit(image, frame)}
+        frame={frame}
+        transform={transform}
+      />
+    </ImageModal>
+  );
+}
