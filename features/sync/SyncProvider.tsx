@@ -2,6 +2,7 @@ import { QueryClientProvider } from '@tanstack/react-query';
 import { useEffect, useState, type PropsWithChildren } from 'react';
 
 import { useSystemListPrefetch } from '@/features/lists/useSystemListPrefetch';
+import { useOwnReviewPrefetch } from '@/features/reviews/ownReviews';
 import { startConnectivityMonitor } from '@/lib/api/connectivity';
 import { queryClient } from '@/lib/api/queryClient';
 import { restoreSession } from '@/lib/auth/session';
@@ -22,6 +23,7 @@ function SyncEffects() {
   useViewerChangeRefetch();
   useCurrentUserRefresh();
   useSystemListPrefetch();
+  useOwnReviewPrefetch();
   return null;
 }
 

@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import { View } from 'react-native';
 
 import { IconAction } from '@/components/IconAction';
+import { WriteReviewAction } from '@/features/reviews/WriteReviewAction';
 import type { Schemas } from '@/lib/api/types';
 import { useTranslation } from '@/lib/i18n/useTranslation';
 
@@ -10,6 +11,7 @@ export function TitleActions({ title }: { title: Schemas['Title'] }) {
 
   return (
     <View className="flex-row gap-2">
+      <WriteReviewAction title={title} />
       {title.trailerUrl !== null && (
         <IconAction
           icon="play-circle-outline"

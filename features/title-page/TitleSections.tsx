@@ -1,6 +1,7 @@
 import { View } from 'react-native';
 
 import { Text } from '@/components/Text';
+import { TitleReviewsSection } from '@/features/reviews/TitleReviewsSection';
 import type { Schemas } from '@/lib/api/types';
 
 import { AwardsSection } from './AwardsSection';
@@ -21,6 +22,7 @@ export function TitleSections({ title }: { title: Schemas['Title'] }) {
       </View>
       <RatingStatsSection title={title} />
       <CastSection title={title} />
+      <TitleReviewsSection title={title} />
       <CrewSection title={title} />
       <AwardsSection title={title} />
       <DetailsSection title={title} />

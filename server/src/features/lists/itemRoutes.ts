@@ -70,6 +70,7 @@ listItemRouter.delete(
       access: MEMBER_ACCESS,
       request: { params: listItemParamsSchema, headers: editHeadersSchema },
       response: titleStateSchema,
+      errors: { 409: ['review_requires_rating'] },
     },
     async ({ params, headers, user, viewer }, { db }) => {
       const titleId = await resolveTitleId(db, params.titleId);
