@@ -7,6 +7,7 @@ import { ScreenLayout } from '@/components/ScreenLayout';
 import { Skeleton } from '@/components/Skeleton';
 import { TabHeader } from '@/components/TabHeader';
 import { Wordmark } from '@/components/Wordmark';
+import { HomeArticlesSection } from '@/features/articles/ArticleSections';
 import { CollectionCarousel } from '@/features/titles/CollectionCarousel';
 import { EmptyCatalogView } from '@/features/titles/EmptyCatalogView';
 import { titleCollectionsQueryOptions } from '@/features/titles/queries';
@@ -48,6 +49,7 @@ export function HomeScreen() {
               {collections.map((collection) => (
                 <CollectionCarousel key={collection.key} collection={collection} />
               ))}
+              <HomeArticlesSection />
             </View>
           );
         }}

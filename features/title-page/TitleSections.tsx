@@ -1,6 +1,7 @@
 import { View } from 'react-native';
 
 import { Text } from '@/components/Text';
+import { TitleArticlesSection } from '@/features/articles/ArticleSections';
 import { TitleReviewsSection } from '@/features/reviews/TitleReviewsSection';
 import type { Schemas } from '@/lib/api/types';
 
@@ -26,6 +27,7 @@ export function TitleSections({ title }: { title: Schemas['Title'] }) {
       <CrewSection title={title} />
       <AwardsSection title={title} />
       <DetailsSection title={title} />
+      <TitleArticlesSection title={title} />
       <SimilarTitlesSection title={title} />
     </View>
   );
