@@ -119,8 +119,10 @@ it('keeps a pending edit on screen through a refetch', async () => {
 });
 
 describe('when a rating syncs', () => {
+  const ratedItem = { ...movieItem, score: 4, title: { ...movieItem.title, avgRating: 4 } };
+
   async function rateMovie() {
-    mockApiRoute('PUT /ratings/{titleId}', createWatchedState({ ...movieItem, score: 4 }));
+    mockApiRoute('PUT /ratings/{titleId}', createWatchedState(ratedItem));
     rateTitle(movieItem.title, 4);
     await screen.findByLabelText(/^4.0/);
     await advanceTime(1_000);
@@ -142,8 +144,9 @@ describe('when a rating syncs', () => {
 
     await rateMovie();
 
-    const renderedNames = posterSpy.mock.calls.map(([props]) => props.title.name);
-    expect(new Set(renderedNames)).toEqual(new Set(['Roma']));
+    const renderedTitles = posterSpy.mock.calls.map(([props]) => props.title);
+    expect(renderedTitles).toContainEqual(ratedItem.title);
+    expect(renderedTitles).not.toContainEqual(showItem.title);
   });
 });
 
