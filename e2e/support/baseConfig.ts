@@ -29,6 +29,8 @@ export const baseConfig = defineConfig({
     timezoneId: 'America/Sao_Paulo',
     actionTimeout: 30_000,
     screenshot: 'only-on-failure',
-    launchOptions: { executablePath: findChromiumPath() },
+    contextOptions: { reducedMotion: 'reduce' },
+    // Software compositing needs less CPU than an emulated GPU.
+    launchOptions: { executablePath: findChromiumPath(), args: ['--disable-gpu'] },
   },
 });

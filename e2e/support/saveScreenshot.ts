@@ -19,11 +19,17 @@ const PHONE_CHROME_STYLE = `
     width: 134px; height: 5px; border-radius: 3px; background: #ccc;
   }`;
 
-function areVisibleImagesLoaded(): boolean {
-  return [...document.images].every((image) => {
+/** Runs in the page. Returns true once every image within the viewport has loaded. */
+function loadVisibleImages(): boolean {
+  const visibleImages = [...document.images].filter((image) => {
     const { top, left, width } = image.getBoundingClientRect();
-    return image.complete || width === 0 || top >= innerHeight || left >= innerWidth;
+    return width > 0 && top < innerHeight && left < innerWidth;
   });
+  for (const image of visibleImages) {
+    // A lazy image that its scroll view clips would never start loading.
+    image.loading = 'eager';
+  }
+  return visibleImages.every((image) => image.complete);
 }
 
 /** Writes `output/screenshots/<project>/<name>.png` once images have loaded and motion has ended. */
@@ -37,7 +43,7 @@ export async function saveScreenshot(page: Page, name: string): Promise<void> {
   let previousImage: Buffer | undefined;
   // A spinner never stops, so the number of captures is limited.
   for (let captureCount = 0; captureCount < MAX_CAPTURE_COUNT; captureCount += 1) {
-    await page.waitForFunction(areVisibleImagesLoaded);
+    await page.waitForFunction(loadVisibleImages);
     const image = await page.screenshot({ ...options, animations: 'disabled' });
     if (previousImage?.equals(image)) {
       return;
