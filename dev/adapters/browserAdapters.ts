@@ -1,11 +1,13 @@
 import type { DeviceAdapters } from '@/lib/device/DeviceAdapters';
 
 import { BrowserDatePicker } from './BrowserDatePicker';
+import { browserEditorHost } from './editorHost';
 import { browserSecureStorage } from './secureStorage';
 import { browserShareSheet } from './shareSheet';
 
 export const browserAdapters: DeviceAdapters = {
   DatePicker: BrowserDatePicker,
+  editorHost: browserEditorHost,
   secureStorage: browserSecureStorage,
   shareSheet: browserShareSheet,
 };

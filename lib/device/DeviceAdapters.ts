@@ -1,5 +1,6 @@
 import type { ComponentType } from 'react';
 
+import type { EditorHost } from './editorHost';
 import type { DatePickerProps } from './NativeDatePicker';
 import type { SecureStorage } from './secureStorage';
 import type { ShareSheet } from './shareSheet';
@@ -7,6 +8,7 @@ import type { ShareSheet } from './shareSheet';
 /** Platform services that only a phone provides. The entry point supplies the implementations. */
 export interface DeviceAdapters {
   DatePicker: ComponentType<DatePickerProps>;
+  editorHost: EditorHost;
   secureStorage: SecureStorage;
   shareSheet: ShareSheet;
 }

@@ -1,3 +1,4 @@
+export { articleEditor } from './articleEditor';
 export { articles } from './articles';
 export { auth } from './auth';
 export { catalog } from './catalog';
@@ -10,6 +11,7 @@ export { home } from './home';
 export { imageSharing } from './imageSharing';
 export { images } from './images';
 export { lists } from './lists';
+export { myWriting } from './myWriting';
 export { navigation } from './navigation';
 export { onboarding } from './onboarding';
 export { profile } from './profile';

@@ -1,8 +1,13 @@
 import { View } from 'react-native';
+import { RichEditor } from 'react-native-pell-rich-editor';
 
 import type { DeviceAdapters } from '@/lib/device/DeviceAdapters';
 import type { DatePickerProps } from '@/lib/device/NativeDatePicker';
 import type { SecureStorage } from '@/lib/device/secureStorage';
+
+jest.mock('react-native-webview', () => ({
+  WebView: jest.requireActual('./FakeWebView').FakeWebView,
+}));
 
 function createFakeSecureStorage(): SecureStorage {
   const valuesByKey = new Map<string, string>();
@@ -21,6 +26,7 @@ function FakeDatePicker(props: DatePickerProps) {
 export function createFakeAdapters(): DeviceAdapters {
   return {
     DatePicker: FakeDatePicker,
+    editorHost: { RichEditor, loadFontUrl: async () => 'data:font/ttf;base64,' },
     secureStorage: createFakeSecureStorage(),
     shareSheet: { shareLink: jest.fn(async () => {}), shareFile: jest.fn(async () => {}) },
   };
