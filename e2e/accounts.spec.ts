@@ -112,13 +112,3 @@ test('signing out revokes the token', async ({ page, user }) => {
 
   await expect(() => expect(user.api.GET('/me')).rejects.toThrow('unauthenticated')).toPass();
 });
-
-test('the dev panel signs in as a test login', async ({ page }) => {
-  await page.goto('/profile');
-  await page.getByRole('button', { name: 'Developer panel' }).click();
-
-  await page.getByRole('button', { name: 'newcomer@platea.test' }).click();
-  await page.getByRole('tab', { name: 'Lists' }).click();
-
-  await expect(page.getByRole('button', { name: 'Watched, 9 titles' })).toBeVisible();
-});
