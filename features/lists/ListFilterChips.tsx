@@ -1,13 +1,13 @@
 import { useMemo } from 'react';
 
 import { FilterChip } from '@/components/FilterChip';
+import { OptionChip } from '@/components/OptionChip';
 import { useCatalogLabels } from '@/features/titles/useCatalogLabels';
 import type { Schemas } from '@/lib/api/types';
 import { useFormatter } from '@/lib/i18n/useFormatter';
 import { useTranslation } from '@/lib/i18n/useTranslation';
 
 import { getDecade, type ListFilters } from './filterListItems';
-import { OptionChip } from './OptionChip';
 import type { SystemTemplate } from './systemLists';
 
 const KIND_FILTERS = [null, 'movie', 'show'] as const;

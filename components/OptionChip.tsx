@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
-import { FilterChip } from '@/components/FilterChip';
-import { OptionSheet } from '@/components/OptionSheet';
+import { FilterChip } from './FilterChip';
+import { OptionSheet } from './OptionSheet';
 
 interface OptionChipProps<Value> {
   label: string;
