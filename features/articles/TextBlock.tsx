@@ -3,7 +3,7 @@ import { Text } from '@/components/Text';
 import { InlineContent } from './InlineContent';
 import type { InlineNode } from './parseBody';
 
-const TEXT_BLOCKS = {
+export const TEXT_BLOCKS = {
   p: { styles: [], variant: 'articleBody' },
   h2: { styles: ['strong'], variant: 'articleTitle', role: 'heading' },
   h3: {

@@ -1,5 +1,6 @@
 import { runInTransaction } from '../../src/db/transactions.ts';
 import type { Services } from '../../src/services.ts';
+import { loadDemoArticles } from './loadDemoArticles.ts';
 import { loadDemoHistories } from './loadDemoHistories.ts';
 import { loadDemoTrailers } from './loadDemoTrailers.ts';
 import { loadDemoUsers } from './loadDemoUsers.ts';
@@ -13,6 +14,7 @@ export async function loadDemoData({ db: pool, storage }: Services): Promise<voi
     const context = { db, storage, users: await loadDemoUsers(db) };
     await loadDemoHistories(context);
     await loadDemoTrailers(context);
+    await loadDemoArticles(context);
   });
   await pool.query('VACUUM ANALYZE');
 }

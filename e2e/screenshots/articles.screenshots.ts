@@ -1,0 +1,58 @@
+import { randomUUID } from 'node:crypto';
+
+import type { Locator } from '@playwright/test';
+
+import { findDemoArticle, publishArticle } from '../support/articles';
+import { test } from '../support/fixtures';
+import { saveScreenshot } from '../support/saveScreenshot';
+import { getServerUrl } from '../support/servers';
+
+const HEADLINE_PREFIXES = { 'en-US': 'Parasite', 'es-419': 'Roma', 'pt-BR': 'Central do Brasil' };
+
+function scrollToCenter(locator: Locator): Promise<void> {
+  return locator.evaluate((element) => element.scrollIntoView({ block: 'center' }));
+}
+
+test('article reader', async ({ page, appLocale, messages }) => {
+  const article = await findDemoArticle(HEADLINE_PREFIXES[appLocale]);
+  const imageButton = page.getByRole('button', { name: messages.images.openFullScreen });
+  await page.goto(`/articles/${article.id}`);
+  await page.getByText(messages.articles.related).waitFor();
+  await saveScreenshot(page, 'article');
+
+  await scrollToCenter(page.getByRole('listitem').first());
+  await saveScreenshot(page, 'article-body');
+
+  await scrollToCenter(page.getByText(messages.articles.related));
+  await saveScreenshot(page, 'article-end');
+
+  await imageButton.click();
+  await page.getByRole('dialog').waitFor();
+  await saveScreenshot(page, 'article-image');
+});
+
+test('article list', async ({ page, messages }) => {
+  const article = await findDemoArticle('Parasite');
+  await page.goto('/articles');
+  await page.getByText(article.title).waitFor();
+  await saveScreenshot(page, 'articles');
+
+  await page.route(`${getServerUrl('E2E_API_URL')}/articles/${article.id}`, () => {});
+  await page.getByText(article.title).click();
+  await page.getByLabel(messages.common.loading).waitFor();
+  await saveScreenshot(page, 'article-loading');
+});
+
+test('unpublished article', async ({ page, user, messages }) => {
+  const { id } = await publishArticle(user);
+  await user.api.POST('/articles/{id}/unpublish', { params: { path: { id } } });
+  await page.goto(`/articles/${id}`);
+  await page.getByText(messages.articles.draftNotice).waitFor();
+  await saveScreenshot(page, 'article-unpublished');
+});
+
+test('unavailable article', async ({ page, messages }) => {
+  await page.goto(`/articles/${randomUUID()}`);
+  await page.getByText(messages.common.unavailableTitle).waitFor();
+  await saveScreenshot(page, 'article-unavailable');
+});
