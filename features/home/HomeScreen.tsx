@@ -1,16 +1,19 @@
 import { useQuery } from '@tanstack/react-query';
 import { View } from 'react-native';
 
+import { IconButton } from '@/components/IconButton';
 import { PosterCarouselSkeleton } from '@/components/PosterCarouselSkeleton';
 import { QueryView } from '@/components/QueryView';
 import { ScreenLayout } from '@/components/ScreenLayout';
 import { Skeleton } from '@/components/Skeleton';
 import { TabHeader } from '@/components/TabHeader';
 import { Wordmark } from '@/components/Wordmark';
+import { startArticle } from '@/features/article-editor/editorNavigation';
 import { HomeArticlesSection } from '@/features/articles/ArticleSections';
 import { CollectionCarousel } from '@/features/titles/CollectionCarousel';
 import { EmptyCatalogView } from '@/features/titles/EmptyCatalogView';
 import { titleCollectionsQueryOptions } from '@/features/titles/queries';
+import { useTranslation } from '@/lib/i18n/useTranslation';
 
 import { FeaturedTitleCard } from './FeaturedTitleCard';
 import { selectFeaturedTitle } from './selectFeaturedTitle';
@@ -26,12 +29,24 @@ function HomeSkeleton() {
 }
 
 export function HomeScreen() {
+  const { t } = useTranslation();
   const collectionsQuery = useQuery(titleCollectionsQueryOptions);
 
   return (
     <ScreenLayout
       isScrollable
-      header={<TabHeader title={<Wordmark />} />}
+      header={
+        <TabHeader
+          title={<Wordmark />}
+          actions={
+            <IconButton
+              icon="add"
+              label={t('articleEditor.writeArticle')}
+              onPress={() => startArticle()}
+            />
+          }
+        />
+      }
       onRefresh={() => collectionsQuery.refetch({ throwOnError: true })}
     >
       <QueryView query={collectionsQuery} skeleton={<HomeSkeleton />}>
