@@ -97,7 +97,7 @@ export function ThreadLayout({ contentId, header, children }: ThreadLayoutProps)
             <ThreadListRow
               row={item}
               contentId={contentId}
-              parentAuthorId={engagement?.userId}
+              parentAuthorId={engagement?.author?.id}
               onReply={canComment ? startReply : undefined}
               onDelete={setCommentToDelete}
             />

@@ -3,8 +3,12 @@ import { queryOptions } from '@tanstack/react-query';
 import { api, unwrapResponse } from '@/lib/api/client';
 import { createPagedQueryOptions } from '@/lib/api/pagination';
 
+export function getCommentsKey(contentId: string) {
+  return ['comments', contentId];
+}
+
 export function getThreadsQueryOptions(contentId: string) {
-  return createPagedQueryOptions(['comments', contentId, 'threads'], (cursor, signal) =>
+  return createPagedQueryOptions([...getCommentsKey(contentId), 'threads'], (cursor, signal) =>
     unwrapResponse(
       api.GET('/contents/{id}/comments', {
         params: { path: { id: contentId }, query: { cursor } },
@@ -16,7 +20,7 @@ export function getThreadsQueryOptions(contentId: string) {
 
 export function getEngagementQueryOptions(contentId: string) {
   return queryOptions({
-    queryKey: ['comments', contentId, 'engagement'],
+    queryKey: [...getCommentsKey(contentId), 'engagement'],
     queryFn: ({ signal }) =>
       unwrapResponse(
         api.GET('/contents/{id}/engagement', { params: { path: { id: contentId } }, signal }),

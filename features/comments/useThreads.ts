@@ -2,13 +2,33 @@ import { useInfiniteQuery, useQuery, type InfiniteData } from '@tanstack/react-q
 import { useEffect } from 'react';
 
 import type { Page } from '@/lib/api/pagination';
+import { refetchQueries } from '@/lib/realtime/refetchQueries';
+import { subscribeToComments, useSocket } from '@/lib/realtime/socket';
 
 import { updateCachedEngagement } from './engagementCache';
-import { getEngagementQueryOptions, getThreadsQueryOptions } from './queries';
-import { listThreadRows, type Thread, type ThreadRow } from './threads';
+import { getCommentsKey, getEngagementQueryOptions, getThreadsQueryOptions } from './queries';
+import { addCachedComment } from './threadCache';
+import { listThreadRows, type Comment, type Thread, type ThreadRow } from './threads';
 
 function selectRows(data: InfiniteData<Page<Thread>>): ThreadRow[] {
   return data.pages.flatMap((page) => page.items.flatMap(listThreadRows));
+}
+
+function useLiveComments(contentId: string): void {
+  const socket = useSocket();
+
+  useEffect(() => subscribeToComments(contentId), [contentId]);
+
+  useEffect(() => {
+    const refetchComments = () => void refetchQueries(getCommentsKey(contentId));
+    const addComment = (comment: Comment) => {
+      if (comment.parentId === contentId) void addCachedComment(comment);
+    };
+    socket?.on('comment:new', addComment).on('connect', refetchComments);
+    return () => {
+      socket?.off('comment:new', addComment).off('connect', refetchComments);
+    };
+  }, [socket, contentId]);
 }
 
 /** Loads the comments of the content, and passes its comment count on to every other screen. */
@@ -16,9 +36,14 @@ export function useThreads(contentId: string) {
   const threadsQuery = useInfiniteQuery({
     ...getThreadsQueryOptions(contentId),
     select: selectRows,
+    refetchOnMount: 'always',
   });
-  const { data: engagement } = useQuery(getEngagementQueryOptions(contentId));
-  const commentCount = engagement?.commentCount;
+  const { data: engagement, isFetchedAfterMount } = useQuery({
+    ...getEngagementQueryOptions(contentId),
+    refetchOnMount: 'always',
+  });
+  const commentCount = isFetchedAfterMount ? engagement?.commentCount : undefined;
+  useLiveComments(contentId);
 
   useEffect(() => {
     if (commentCount !== undefined) updateCachedEngagement(contentId, { commentCount });

@@ -2,6 +2,7 @@ export const comments = {
   like: { zero: 'Like', one: 'Like, 1 like', other: 'Like, %{count} likes' },
   unlike: { zero: 'Unlike', one: 'Unlike, 1 like', other: 'Unlike, %{count} likes' },
   count: { zero: 'Comments', one: '1 comment', other: '%{count} comments' },
+  openParent: { article: 'Open the article', video: 'Open the video' },
   parentAuthor: 'Author',
   reply: 'Reply',
   replyingTo: 'Replying to %{name}',

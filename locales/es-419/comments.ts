@@ -13,6 +13,7 @@ export const comments: Translation<typeof source> = {
     other: 'Ya no me gusta, les gusta a %{count} personas',
   },
   count: { zero: 'Comentarios', one: '1 comentario', other: '%{count} comentarios' },
+  openParent: { article: 'Abrir el artículo', video: 'Abrir el video' },
   parentAuthor: 'Autor/a',
   reply: 'Responder',
   replyingTo: 'Respondiendo a %{name}',

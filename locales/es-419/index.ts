@@ -13,6 +13,7 @@ export { images } from './images';
 export { lists } from './lists';
 export { myWriting } from './myWriting';
 export { navigation } from './navigation';
+export { notifications } from './notifications';
 export { onboarding } from './onboarding';
 export { profile } from './profile';
 export { ratings } from './ratings';

@@ -5,6 +5,7 @@ export const comments: Translation<typeof source> = {
   like: { zero: 'Curtir', one: 'Curtir, 1 curtida', other: 'Curtir, %{count} curtidas' },
   unlike: { zero: 'Descurtir', one: 'Descurtir, 1 curtida', other: 'Descurtir, %{count} curtidas' },
   count: { zero: 'Comentários', one: '1 comentário', other: '%{count} comentários' },
+  openParent: { article: 'Abrir o artigo', video: 'Abrir o vídeo' },
   parentAuthor: 'Autor(a)',
   reply: 'Responder',
   replyingTo: 'Respondendo a %{name}',

@@ -4,6 +4,7 @@ import { createDiskStorage } from '../src/adapters/storage.ts';
 import { createRateLimiter, type RateLimiter } from '../src/http/rateLimiter.ts';
 import { createLogger } from '../src/logger.ts';
 import type { Services } from '../src/services.ts';
+import { loggingPushSender } from './loggingPushSender.ts';
 import { createMailbox, type Mailbox } from './mailbox.ts';
 
 const RATE_LIMIT_MULTIPLIER = 1000;
@@ -24,6 +25,7 @@ export function createDevServices(
     db,
     logger: createLogger('warn'),
     mailer: createMailbox(),
+    pushSenders: { ios: loggingPushSender, android: loggingPushSender },
     storage: createDiskStorage(mediaDirectory),
     rateLimiter: createRaisedRateLimiter(db),
     secret: 'development-only-secret',

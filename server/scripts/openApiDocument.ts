@@ -7,6 +7,7 @@ import {
   type ZodOpenApiResponsesObject,
 } from 'zod-openapi';
 
+import { clientEventsSchema, serverEventsSchema } from '../src/features/realtime/schemas.ts';
 import { operationsByHandler, type Operation } from '../src/http/defineOperation.ts';
 import { COMMON_ERROR_CODES } from '../src/http/HttpError.ts';
 import { LIMITS } from '../src/limits.ts';
@@ -106,7 +107,17 @@ export function createOpenApiDocument(): object {
       info: { title: 'Platea API', version: '0.1.0' },
       'x-limits': LIMITS,
       paths,
-      components: { securitySchemes: { bearer: { type: 'http', scheme: 'bearer' } } },
+      components: {
+        schemas: { ClientSocketEvents: clientEventsSchema },
+        // Under `schemas`, every schema that these events contain would get a second, input variant.
+        responses: {
+          SocketEvents: {
+            description: 'Socket.IO events',
+            content: { 'application/json': { schema: serverEventsSchema } },
+          },
+        },
+        securitySchemes: { bearer: { type: 'http', scheme: 'bearer' } },
+      },
     },
     {
       // Zod repeats each `format` as a long regular expression.

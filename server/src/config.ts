@@ -17,6 +17,19 @@ export const serverConfigSchema = commandConfigSchema.extend({
   LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error']).default('info'),
 });
 
+export const apnsConfigSchema = z.object({
+  APNS_KEY_FILE: z.string().min(1),
+  APNS_KEY_ID: z.string().min(1),
+  APNS_TEAM_ID: z.string().min(1),
+  APNS_TOPIC: z.string().min(1),
+  APNS_URL: z.url({ protocol: /^https?$/ }).default('https://api.push.apple.com'),
+});
+
+export const fcmConfigSchema = z.object({
+  FCM_SERVICE_ACCOUNT_FILE: z.string().min(1),
+  FCM_URL: z.url({ protocol: /^https?$/ }).default('https://fcm.googleapis.com'),
+});
+
 /** Parses the environment, or throws an error that names each missing or invalid variable. */
 export function readConfig<Config>(schema: z.ZodType<Config>, environment = process.env): Config {
   const result = schema.safeParse(environment);

@@ -5,6 +5,7 @@ import express, { type Express, type RequestHandler } from 'express';
 import helmet from 'helmet';
 
 import { authenticateRequest } from './features/auth/authenticateRequest.ts';
+import { attachSocketServer } from './features/realtime/socketServer.ts';
 import { handleError, handleUnknownRoute } from './http/errorHandlers.ts';
 import { limitWriteRate } from './http/limitWriteRate.ts';
 import { createRequestLogger } from './http/requestLogger.ts';
@@ -23,7 +24,7 @@ interface ServerOptions {
 
 interface RunningServer {
   port: number;
-  /** Stops accepting connections and resolves once the requests in flight have finished. */
+  /** Closes the sockets, stops listening and resolves once the requests in flight have finished. */
   close: () => Promise<void>;
 }
 
@@ -53,13 +54,12 @@ export async function createServer(
   options: ServerOptions,
 ): Promise<RunningServer> {
   const httpServer = createHttpServer(createApp(services, options));
+  const close = await attachSocketServer(httpServer, services);
   await once(httpServer.listen(options.port), 'listening');
 
   const address = httpServer.address();
   return {
     port: typeof address === 'object' && address ? address.port : options.port,
-    close: async () => {
-      await once(httpServer.close(), 'close');
-    },
+    close,
   };
 }

@@ -1,4 +1,5 @@
 import { createSmtpMailer } from './adapters/mail.ts';
+import { createPushSenders } from './adapters/pushSenders.ts';
 import { createDiskStorage } from './adapters/storage.ts';
 import { readConfig, serverConfigSchema } from './config.ts';
 import { createServer } from './createServer.ts';
@@ -19,6 +20,7 @@ async function main(): Promise<void> {
     db,
     logger: createLogger(config.LOG_LEVEL),
     mailer: createSmtpMailer(config.SMTP_URL, config.MAIL_FROM),
+    pushSenders: await createPushSenders(),
     storage: createDiskStorage(config.MEDIA_DIRECTORY),
     rateLimiter: createRateLimiter(db),
     secret: config.SECRET,

@@ -11,6 +11,7 @@ import { imageRouter } from './features/images/routes.ts';
 import { likeRouter } from './features/likes/routes.ts';
 import { listItemRouter } from './features/lists/itemRoutes.ts';
 import { listRouter } from './features/lists/routes.ts';
+import { notificationRouter } from './features/notifications/routes.ts';
 import { personRouter } from './features/people/routes.ts';
 import { ratingRouter } from './features/ratings/routes.ts';
 import { reviewDraftRouter } from './features/reviews/draftRoutes.ts';
@@ -36,6 +37,7 @@ export const routers: Router[] = [
   commentRouter,
   imageRouter,
   likeRouter,
+  notificationRouter,
   personRouter,
   reviewDraftRouter,
   reviewRouter,

@@ -2,6 +2,7 @@ import type { Pool } from 'pg';
 import type { Logger } from 'pino';
 
 import type { Mailer } from './adapters/mail.ts';
+import type { PushSenders } from './adapters/push.ts';
 import type { MediaStorage } from './adapters/storage.ts';
 import type { RateLimiter } from './http/rateLimiter.ts';
 
@@ -10,6 +11,7 @@ export interface Services {
   db: Pool;
   logger: Logger;
   mailer: Mailer;
+  pushSenders: PushSenders;
   storage: MediaStorage;
   rateLimiter: RateLimiter;
   /** The key of every HMAC. */

@@ -1,10 +1,13 @@
 import { deleteExpiredCredentialsJob } from '../features/auth/jobs.ts';
 import { removeUnreferencedImagesJob } from '../features/images/jobs.ts';
+import { fanOutNotificationJob, sendPushJob } from '../features/notifications/jobs.ts';
 import { deleteExpiredIdempotencyKeysJob } from '../features/sync/jobs.ts';
 import type { Job } from './job.ts';
 
 export const jobs: Job[] = [
   deleteExpiredCredentialsJob,
   deleteExpiredIdempotencyKeysJob,
+  fanOutNotificationJob,
   removeUnreferencedImagesJob,
+  sendPushJob,
 ];

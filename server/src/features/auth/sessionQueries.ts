@@ -38,8 +38,14 @@ export async function renewSession(db: Queryable, sessionId: string): Promise<vo
   await executeStatement(db, 'UPDATE sessions SET last_used_at = now() WHERE id = $1', [sessionId]);
 }
 
+/** A trigger closes a deleted session's sockets, and a cascade drops its push token. */
 export async function deleteSession(db: Queryable, sessionId: string): Promise<void> {
   await executeStatement(db, 'DELETE FROM sessions WHERE id = $1', [sessionId]);
+}
+
+/** Signs the user out on every device, with the effects of `deleteSession`. */
+export async function revokeUserSessions(db: Queryable, userId: string): Promise<void> {
+  await executeStatement(db, 'DELETE FROM sessions WHERE user_id = $1', [userId]);
 }
 
 export async function deleteExpiredSessions(db: Queryable): Promise<void> {

@@ -5,13 +5,15 @@ import type { Comment, Engagement, NewComment, Thread } from './schemas.ts';
 
 const PREVIEW_REPLY_COUNT = 3;
 
-/** The second "userId" replaces the first, and is NULL for a deleted account that awaits its purge. */
-const ANONYMIZED_CONTENT_COLUMNS = `${CONTENT_COLUMNS},
-  (SELECT id FROM user_summaries WHERE id = contents.user_id) AS "userId"`;
-
 /** Selects the fields of `commentSchema` for the comments that viewer $1 may see. */
 const SELECT_COMMENTS = `
-  SELECT ${ANONYMIZED_CONTENT_COLUMNS},
+  SELECT contents.id,
+         authors.id AS "userId",
+         authors.summary AS author,
+         contents.like_count AS "likeCount",
+         EXISTS (SELECT FROM likes WHERE content_id = contents.id AND user_id = $1) AS "isLiked",
+         contents.hidden_at IS NOT NULL AS "isHidden",
+         comments.created_at AS "createdAt",
          comments.body,
          comments.parent_id AS "parentId",
          comments.reply_to_id AS "replyToId",
@@ -19,7 +21,8 @@ const SELECT_COMMENTS = `
          CASE WHEN contents.hidden_at IS NULL THEN 'visible' ELSE 'hidden' END AS status
     FROM comments
     JOIN visible_contents($1) AS contents ON contents.id = comments.id
-    JOIN visible_contents($1) AS parents ON parents.id = comments.parent_id`;
+    JOIN visible_contents($1) AS parents ON parents.id = comments.parent_id
+    LEFT JOIN user_summaries AS authors ON authors.id = contents.user_id`;
 
 function getTimeCursor({ id, createdAt }: { id: string; createdAt: string }): TimeCursor {
   return { time: createdAt, id };
@@ -32,7 +35,7 @@ export function findEngagement(
 ): Promise<Engagement | null> {
   return queryOptionalRow(
     db,
-    `SELECT ${ANONYMIZED_CONTENT_COLUMNS}, type, is_public AND hidden_at IS NULL AS "isPublished"
+    `SELECT ${CONTENT_COLUMNS}, type, is_public AND hidden_at IS NULL AS "isPublished"
        FROM reachable_contents($1) AS contents
       WHERE id = $2`,
     [viewerId, contentId],

@@ -13,7 +13,7 @@ export const engagementSchema = contentSchema
   .pick({ id: true, isLiked: true, likeCount: true, commentCount: true })
   .extend({
     type: contentTypeSchema,
-    userId: idSchema.nullable(),
+    author: userSummarySchema.nullable(),
     isPublished: z
       .boolean()
       .meta({ description: 'Only published content takes likes and comments.' }),

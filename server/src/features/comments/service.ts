@@ -10,6 +10,8 @@ import {
   type ContentKey,
 } from '../contents/queries.ts';
 import { requireOwnContent } from '../contents/service.ts';
+import { notifyComment } from '../notifications/notifyService.ts';
+import { publishRealtimeEvent } from '../realtime/queries.ts';
 import { eraseCommentBody, findComment, findEngagement, insertComment } from './queries.ts';
 import { parentTypeSchema, type Comment, type Engagement, type NewComment } from './schemas.ts';
 
@@ -70,6 +72,18 @@ export async function createComment(
     const target = await findReplyTarget(db, author.id, comment);
     await setContentPublic(db, comment.id, true);
     await insertComment(db, { ...comment, replyToId: target?.replyToId ?? target?.id });
+    await publishRealtimeEvent(db, {
+      type: 'commentCreated',
+      commentId: comment.id,
+      parentId: parent.id,
+    });
+    await notifyComment(db, {
+      commentId: comment.id,
+      authorId: author.id,
+      parentId: parent.id,
+      parentAuthorId: parent.userId,
+      addresseeId: target?.userId ?? null,
+    });
   } else {
     await requireOwnContent(db, key);
   }

@@ -2,6 +2,7 @@ import type { Queryable } from '../../db/query.ts';
 import { HttpError } from '../../http/HttpError.ts';
 import type { Engagement } from '../comments/schemas.ts';
 import { requireEngagement } from '../comments/service.ts';
+import { notifyLike } from '../notifications/notifyService.ts';
 import { deleteLike, insertLike } from './queries.ts';
 
 export async function likeContent(
@@ -17,7 +18,7 @@ export async function likeContent(
       `contentId=${contentId} is private or hidden`,
     );
   }
-  await insertLike(db, userId, contentId);
+  if (await insertLike(db, userId, contentId)) await notifyLike(db, userId, content);
   return requireEngagement(db, userId, contentId);
 }
 

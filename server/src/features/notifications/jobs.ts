@@ -1,0 +1,21 @@
+import { runInTransaction } from '../../db/transactions.ts';
+import type { Job } from '../../jobs/job.ts';
+import { findVisibleContent } from '../contents/queries.ts';
+import { FAN_OUT_JOB_NAME, notifyRecipients, PUSH_JOB_NAME } from './notifyService.ts';
+import { deliverPush } from './pushService.ts';
+import { notificationEventSchema, pushDeliverySchema } from './schemas.ts';
+
+export const fanOutNotificationJob: Job = {
+  name: FAN_OUT_JOB_NAME,
+  async runJob({ db }, payload) {
+    const event = notificationEventSchema.parse(payload);
+    // The content may have been deleted or hidden while the job waited.
+    if (event.contentId && !(await findVisibleContent(db, null, event.contentId))) return;
+    await runInTransaction(db, (transaction) => notifyRecipients(transaction, event));
+  },
+};
+
+export const sendPushJob: Job = {
+  name: PUSH_JOB_NAME,
+  runJob: (services, payload) => deliverPush(services, pushDeliverySchema.parse(payload)),
+};
