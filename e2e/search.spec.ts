@@ -11,10 +11,10 @@ test('opens a title found by its original name', async ({ page }) => {
 });
 
 test('finds a cached title while offline', async ({ page, context }) => {
-  const { items } = await readBody(createApiClient().GET('/starter-titles'));
-  const name = items[0]?.name ?? '';
+  const { items } = await readBody(createApiClient().GET('/title-collections'));
+  const name = items[0]?.titles[0]?.name ?? '';
   await page.goto('/explore');
-  await page.getByRole('button', { name, exact: true }).waitFor();
+  await page.getByRole('button', { name, exact: true }).first().waitFor();
   await context.setOffline(true);
 
   await page.getByRole('searchbox').fill(name);

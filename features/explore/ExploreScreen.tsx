@@ -7,7 +7,7 @@ import { TabHeader } from '@/components/TabHeader';
 import { SearchResults } from '@/features/search/SearchResults';
 import { useTranslation } from '@/lib/i18n/useTranslation';
 
-import { PopularTitles } from './PopularTitles';
+import { ExploreSections } from './ExploreSections';
 
 export function ExploreScreen() {
   const { t } = useTranslation();
@@ -22,7 +22,7 @@ export function ExploreScreen() {
           placeholder={t('search.titlePlaceholder')}
         />
       </View>
-      {searchText.trim() === '' ? <PopularTitles /> : <SearchResults searchText={searchText} />}
+      {searchText.trim() === '' ? <ExploreSections /> : <SearchResults searchText={searchText} />}
     </ScreenLayout>
   );
 }

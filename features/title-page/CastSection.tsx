@@ -2,11 +2,14 @@ import { ScrollView, View } from 'react-native';
 
 import { SectionTitle } from '@/components/SectionTitle';
 import { Text } from '@/components/Text';
+import { Touchable } from '@/components/Touchable';
 import { UserAvatar } from '@/components/UserAvatar';
+import { openCredits, openPerson } from '@/features/people/personNavigation';
 import type { Schemas } from '@/lib/api/types';
 import { useTranslation } from '@/lib/i18n/useTranslation';
 
 const AVATAR_SIZE = 68;
+const MAX_CAST_COUNT = 10;
 
 export function CastSection({ title }: { title: Schemas['Title'] }) {
   const { t } = useTranslation();
@@ -16,16 +19,22 @@ export function CastSection({ title }: { title: Schemas['Title'] }) {
   }
   return (
     <View>
-      <SectionTitle title={t('titles.cast')} />
+      <SectionTitle
+        title={t('titles.cast')}
+        action={{ label: t('common.seeAll'), onPress: () => openCredits(title.id) }}
+      />
       <ScrollView
         horizontal
-        tabIndex={0}
         showsHorizontalScrollIndicator={false}
         className="-mx-gutter"
         contentContainerClassName="gap-2 px-2"
       >
-        {title.cast.map((credit, index) => (
-          <View key={index} accessible className="w-24 items-center gap-2">
+        {title.cast.slice(0, MAX_CAST_COUNT).map((credit, index) => (
+          <Touchable
+            key={index}
+            onPress={() => openPerson(credit)}
+            className="w-24 items-center gap-2"
+          >
             <UserAvatar user={{ displayName: credit.personName }} size={AVATAR_SIZE} />
             <View className="w-full">
               <Text variant="metadata" weight="semibold" color="foreground" className="text-center">
@@ -35,7 +44,7 @@ export function CastSection({ title }: { title: Schemas['Title'] }) {
                 {credit.character}
               </Text>
             </View>
-          </View>
+          </Touchable>
         ))}
       </ScrollView>
     </View>

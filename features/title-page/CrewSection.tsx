@@ -1,6 +1,7 @@
 import { View } from 'react-native';
 
 import { SectionTitle } from '@/components/SectionTitle';
+import { openCredits, openPerson } from '@/features/people/personNavigation';
 import { useCatalogLabels } from '@/features/titles/useCatalogLabels';
 import type { Schemas } from '@/lib/api/types';
 import { useTranslation } from '@/lib/i18n/useTranslation';
@@ -17,14 +18,17 @@ export function CrewSection({ title }: { title: Schemas['Title'] }) {
   }
   return (
     <View>
-      <SectionTitle title={t('titles.crew')} />
+      <SectionTitle
+        title={t('titles.crew')}
+        action={{ label: t('common.seeAll'), onPress: () => openCredits(title.id) }}
+      />
       {roles.map((role) => (
         <FactRow
           key={role}
           label={getCrewRoleLabel(role)}
           values={title.crew
             .filter((credit) => credit.role === role)
-            .map((credit) => credit.personName)}
+            .map((credit) => ({ label: credit.personName, onPress: () => openPerson(credit) }))}
         />
       ))}
     </View>

@@ -15,6 +15,7 @@ import type { Schemas } from '@/lib/api/types';
 import { playToggleHaptic } from '@/lib/device/haptics';
 import { useTranslation } from '@/lib/i18n/useTranslation';
 
+import { AddTitleSheet } from './AddTitleSheet';
 import { starterTitlesQueryOptions } from './queries';
 import { TitleSearchResults } from './TitleSearchResults';
 
@@ -68,10 +69,11 @@ function PickerHeader({ heading, selection, searchText, onChangeSearchText }: Pi
   );
 }
 
-function PickerOptions({ searchText, selection, onSelect }: PickerPartProps) {
+function PickerOptions({ searchText, selection, onSelect, onChangeSearchText }: PickerPartProps) {
   const { t } = useTranslation();
   const { closeSheet } = useSheet();
   const starterTitlesQuery = useQuery(starterTitlesQueryOptions);
+  const [isAddingTitle, setIsAddingTitle] = useState(false);
 
   function toggleTitle(title: TitleSummary) {
     playToggleHaptic();
@@ -82,6 +84,12 @@ function PickerOptions({ searchText, selection, onSelect }: PickerPartProps) {
     } else if (!isSelectionFull(selection)) {
       onSelect(title);
     }
+  }
+
+  function selectAddedTitle(title: TitleSummary) {
+    if (!selection?.titleIds.includes(title.id)) toggleTitle(title);
+    // A picker that stays open then shows the title as selected.
+    onChangeSearchText(title.name);
   }
 
   function renderTitle(title: TitleSummary) {
@@ -96,7 +104,22 @@ function PickerOptions({ searchText, selection, onSelect }: PickerPartProps) {
   }
 
   if (searchText.trim() !== '') {
-    return <TitleSearchResults searchText={searchText} renderTitle={renderTitle} />;
+    return (
+      <>
+        <TitleSearchResults
+          searchText={searchText}
+          renderTitle={renderTitle}
+          onAddTitle={() => setIsAddingTitle(true)}
+        />
+        {isAddingTitle && (
+          <AddTitleSheet
+            searchText={searchText}
+            onSelect={selectAddedTitle}
+            onClose={() => setIsAddingTitle(false)}
+          />
+        )}
+      </>
+    );
   }
   return (
     <>

@@ -1,21 +1,27 @@
 import { Fragment, type ReactElement } from 'react';
 
-import { EmptyView } from '@/components/EmptyView';
+import { Button } from '@/components/Button';
 import { QueryView } from '@/components/QueryView';
 import { RowListSkeleton } from '@/components/RowListSkeleton';
 import { Text } from '@/components/Text';
 import type { Schemas } from '@/lib/api/types';
 import { useTranslation } from '@/lib/i18n/useTranslation';
 
+import { AddTitlePrompt } from './AddTitlePrompt';
 import { useTitleSearch } from './useTitleSearch';
 
 type TitleSearchResultsProps = {
   searchText: string;
   renderTitle: (title: Schemas['TitleSummary']) => ReactElement;
+  onAddTitle: () => void;
 };
 
 /** The best matches for `searchText`, in every state. The parent provides the scrolling. */
-export function TitleSearchResults({ searchText, renderTitle }: TitleSearchResultsProps) {
+export function TitleSearchResults({
+  searchText,
+  renderTitle,
+  onAddTitle,
+}: TitleSearchResultsProps) {
   const { t } = useTranslation();
   const search = useTitleSearch(searchText);
 
@@ -31,13 +37,15 @@ export function TitleSearchResults({ searchText, renderTitle }: TitleSearchResul
           {titles.map((title) => (
             <Fragment key={title.id}>{renderTitle(title)}</Fragment>
           ))}
-          {titles.length === 0 && (
-            <EmptyView
-              icon="search-outline"
-              title={t('search.emptyTitle')}
-              message={t('search.emptyMessage')}
+          {search.hasNextPage && (
+            <Button
+              label={t('search.showMore')}
+              variant="link"
+              isLoading={search.isFetchingNextPage}
+              onPress={() => search.fetchNextPage()}
             />
           )}
+          <AddTitlePrompt hasResults={titles.length > 0} onPress={onAddTitle} />
         </>
       )}
     </QueryView>

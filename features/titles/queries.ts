@@ -1,12 +1,15 @@
-import { keepPreviousData, queryOptions } from '@tanstack/react-query';
+import { infiniteQueryOptions, keepPreviousData, queryOptions } from '@tanstack/react-query';
 
 import { api, unwrapResponse } from '@/lib/api/client';
+import { createPagedQueryOptions } from '@/lib/api/pagination';
 import { transientQueryOptions } from '@/lib/api/queryClient';
 
 export const titleKeys = {
   detail: (titleId: string) => ['titles', 'detail', titleId] as const,
   similar: (titleId: string) => ['titles', 'similar', titleId] as const,
-  search: (query: string) => ['titles', 'search', query] as const,
+  searches: ['titles', 'search'] as const,
+  search: (query: string) => ['titles', 'search', 'results', query] as const,
+  nearMatches: (name: string) => ['titles', 'search', 'near-matches', name] as const,
   collections: ['titles', 'collections'] as const,
   starters: ['titles', 'starters'] as const,
 };
@@ -31,11 +34,21 @@ export function getSimilarTitlesQueryOptions(titleId: string) {
 }
 
 export function getTitleSearchQueryOptions(query: string) {
+  return infiniteQueryOptions({
+    ...createPagedQueryOptions(titleKeys.search(query), (cursor, signal) =>
+      unwrapResponse(api.GET('/titles', { params: { query: { query, cursor } }, signal })),
+    ),
+    ...transientQueryOptions,
+    placeholderData: keepPreviousData,
+  });
+}
+
+export function getNearMatchesQueryOptions(name: string) {
   return queryOptions({
     ...transientQueryOptions,
-    queryKey: titleKeys.search(query),
+    queryKey: titleKeys.nearMatches(name),
     queryFn: ({ signal }) =>
-      unwrapResponse(api.GET('/titles', { params: { query: { query } }, signal })),
+      unwrapResponse(api.GET('/catalog/near-matches', { params: { query: { name } }, signal })),
     select: (page) => page.items,
     placeholderData: keepPreviousData,
   });

@@ -1,4 +1,4 @@
-import { useQuery, useQueryClient } from '@tanstack/react-query';
+import { useInfiniteQuery, useQueryClient } from '@tanstack/react-query';
 import { useMemo } from 'react';
 
 import type { QueryState } from '@/components/QueryView';
@@ -10,11 +10,14 @@ import { useIsOnline } from '@/lib/api/useIsOnline';
 import { createCachedTitleSearch } from './cachedTitleSearch';
 import { getTitleSearchQueryOptions } from './queries';
 
-const SEARCH_DEBOUNCE_MS = 200;
+export const SEARCH_DEBOUNCE_MS = 200;
 
 export type TitleSearch = QueryState<Schemas['TitleSummary'][]> & {
   /** True when `data` comes from cached titles instead of the whole catalog. */
   isLocal: boolean;
+  hasNextPage: boolean;
+  isFetchingNextPage: boolean;
+  fetchNextPage: () => unknown;
 };
 
 /** Searches the catalog as `text` is typed, or the cached titles when the server is unreachable. */
@@ -23,10 +26,12 @@ export function useTitleSearch(text: string): TitleSearch {
   const isOnline = useIsOnline();
   const query = useDebouncedValue(text.trim(), SEARCH_DEBOUNCE_MS);
   const hasQuery = query !== '';
-  const { data, error, refetch } = useQuery({
-    ...getTitleSearchQueryOptions(query),
-    enabled: hasQuery && isOnline,
-  });
+  const { data, error, refetch, hasNextPage, isFetchingNextPage, fetchNextPage } = useInfiniteQuery(
+    {
+      ...getTitleSearchQueryOptions(query),
+      enabled: hasQuery && isOnline,
+    },
+  );
 
   const isLocal = hasQuery && (!isOnline || isConnectionError(error));
   const searchCachedTitles = useMemo(() => {
@@ -38,5 +43,13 @@ export function useTitleSearch(text: string): TitleSearch {
   }, [isLocal, queryClient]);
   const localTitles = useMemo(() => searchCachedTitles?.(query), [searchCachedTitles, query]);
 
-  return { data: localTitles ?? data, error, refetch, isLocal };
+  return {
+    data: localTitles ?? data,
+    error,
+    refetch,
+    isLocal,
+    hasNextPage: hasNextPage && !isLocal,
+    isFetchingNextPage,
+    fetchNextPage,
+  };
 }

@@ -24,6 +24,7 @@ export const catalog = {
     western: 'Western',
   },
   crewRoles: {
+    actor: 'Actor',
     director: 'Director',
     creator: 'Creator',
     writer: 'Writer',

@@ -4,6 +4,7 @@ export const search = {
   popularTitles: 'Popular picks',
   emptyTitle: 'No titles found',
   emptyMessage: 'Check the spelling, or try the original name.',
+  showMore: 'Show more',
   localResults: 'Searching only the titles saved on your phone.',
   selectedCount: {
     zero: 'None selected',

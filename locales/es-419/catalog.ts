@@ -26,6 +26,7 @@ export const catalog: Translation<typeof source> = {
     western: 'Western',
   },
   crewRoles: {
+    actor: 'Actuación',
     director: 'Dirección',
     creator: 'Creación',
     writer: 'Guion',

@@ -7,6 +7,7 @@ export const search: Translation<typeof source> = {
   popularTitles: 'Favoritos del público',
   emptyTitle: 'No encontramos títulos',
   emptyMessage: 'Revisa cómo lo escribiste o prueba con el título original.',
+  showMore: 'Mostrar más',
   localResults: 'Buscando solo en los títulos guardados en tu teléfono.',
   selectedCount: {
     zero: 'Ninguno seleccionado',

@@ -26,6 +26,7 @@ export const catalog: Translation<typeof source> = {
     western: 'Faroeste',
   },
   crewRoles: {
+    actor: 'Atuação',
     director: 'Direção',
     creator: 'Criação',
     writer: 'Roteiro',

@@ -7,6 +7,7 @@ export const search: Translation<typeof source> = {
   popularTitles: 'Favoritos do público',
   emptyTitle: 'Nenhum título encontrado',
   emptyMessage: 'Confira a grafia ou tente o título original.',
+  showMore: 'Mostrar mais',
   localResults: 'Buscando apenas nos títulos salvos no seu celular.',
   selectedCount: {
     zero: 'Nenhum selecionado',

@@ -1,5 +1,6 @@
 import { runInTransaction } from '../../src/db/transactions.ts';
 import type { Services } from '../../src/services.ts';
+import { loadDemoAddedTitles } from './loadDemoAddedTitles.ts';
 import { loadDemoArticles } from './loadDemoArticles.ts';
 import { loadDemoHistories } from './loadDemoHistories.ts';
 import { loadDemoTrailers } from './loadDemoTrailers.ts';
@@ -14,6 +15,7 @@ export async function loadDemoData({ db: pool, storage }: Services): Promise<voi
     const context = { db, storage, users: await loadDemoUsers(db) };
     await loadDemoHistories(context);
     await loadDemoTrailers(context);
+    await loadDemoAddedTitles(context);
     await loadDemoArticles(context);
   });
   await pool.query('VACUUM ANALYZE');

@@ -45,6 +45,17 @@ it.each(['', '!!!', "zzq' | 'the", 'zzq:* & !(', '\\', '%_', '🎬'])(
   },
 );
 
+it.each([
+  ['Cidade de Deus: o filme', 'City of God'],
+  ['the godfater movie', 'The Godfather'],
+  ['Up', 'Up'],
+  ['The Night of the Shooting Stars', undefined],
+])('offers as the nearest match for %j: %s', async (name, expectedName) => {
+  const response = await visitor.get('/catalog/near-matches').query({ name }).expect(200);
+
+  expect(response.body.items[0]?.name).toBe(expectedName);
+});
+
 it('continues on the next page without gaps or repeats', async () => {
   const expectedPage = await searchTitles('it', { limit: 4 });
 

@@ -68,3 +68,22 @@ export async function listTitleMatches(
   );
   return result.rows;
 }
+
+/** Returns those of `titleIds` that have a name similar to `name`, the most similar first. */
+export async function rankByNameSimilarity(
+  db: Queryable,
+  titleIds: string[],
+  name: string,
+  minSimilarity: number,
+): Promise<string[]> {
+  const rows = await queryRows<{ id: string }>(
+    db,
+    `SELECT title_id AS id
+       FROM title_search,
+            LATERAL (SELECT max(similarity(name, $2)) AS score FROM unnest(names) AS name) AS best
+      WHERE title_id = ANY ($1) AND score >= $3
+      ORDER BY score DESC, popularity DESC, title_id`,
+    [titleIds, name, minSimilarity],
+  );
+  return rows.map((row) => row.id);
+}

@@ -12,3 +12,5 @@ export const titleSearchSchema = createPageQuerySchema(searchCursorSchema).exten
   query: createTextSchema(LIMITS.searchQuery).default(''),
 });
 export type TitleSearch = z.infer<typeof titleSearchSchema>;
+
+export const nearMatchQuerySchema = z.object({ name: createTextSchema(LIMITS.titleName) });

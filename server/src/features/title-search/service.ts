@@ -7,6 +7,7 @@ import { listSingleEdits } from './listSingleEdits.ts';
 import {
   filterKnownWords,
   listTitleMatches,
+  rankByNameSimilarity,
   splitIntoSearchWords,
   type SearchTerms,
 } from './queries.ts';
@@ -15,6 +16,10 @@ import type { SearchCursor, TitleSearch } from './schemas.ts';
 /** With fewer matches than this and no exact one, the query may hold a typo. */
 const MIN_MATCH_COUNT = 5;
 const CORRECTABLE_WORD_PATTERN = /^[a-z0-9]{4,24}$/;
+const NEAR_MATCH_COUNT = 3;
+const NEAR_MATCH_CANDIDATES = { limit: 200 };
+/** The share of trigrams that two names have in common. */
+const MIN_NEAR_MATCH_SIMILARITY = 0.4;
 
 /** Returns null if no word is one edit away from a word of the catalog. */
 async function correctSpelling(db: Queryable, words: string[]): Promise<SearchTerms | null> {
@@ -69,4 +74,33 @@ export async function searchTitles(
   const { items, nextCursor } = await findMatches(db, viewer, search);
   const titleIds = items.map((match) => match.id);
   return { items: await listTitleSummaries(db, titleIds, viewer.locale), nextCursor };
+}
+
+/** Looser than `searchTitles`: a title need share only one word with `name`, even misspelled. */
+export async function listNearMatches(
+  db: Queryable,
+  viewer: Viewer,
+  name: string,
+): Promise<TitleSummary[]> {
+  const words = await splitIntoSearchWords(db, name);
+  const { items: matches } = await findMatches(db, viewer, {
+    query: name,
+    ...NEAR_MATCH_CANDIDATES,
+  });
+
+  const longWords = words.filter((word) => CORRECTABLE_WORD_PATTERN.test(word));
+  if (longWords.length > 0) {
+    const spellings = (await correctSpelling(db, longWords))?.spellingsByWord.flat() ?? longWords;
+    const terms = { spellingsByWord: [spellings], exactNames: [] };
+    matches.push(...(await listTitleMatches(db, viewer, terms, NEAR_MATCH_CANDIDATES)));
+  }
+
+  const candidateIds = matches.map((match) => match.id);
+  const titleIds = await rankByNameSimilarity(
+    db,
+    candidateIds,
+    words.join(' '),
+    MIN_NEAR_MATCH_SIMILARITY,
+  );
+  return listTitleSummaries(db, titleIds.slice(0, NEAR_MATCH_COUNT), viewer.locale);
 }

@@ -1,0 +1,8 @@
+import { useLocalSearchParams } from 'expo-router';
+
+import { PersonScreen } from '@/features/people/PersonScreen';
+
+export default function PersonRoute() {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  return <PersonScreen personId={id} />;
+}

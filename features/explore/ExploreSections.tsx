@@ -1,0 +1,77 @@
+import { useQuery } from '@tanstack/react-query';
+import { ScrollView, View } from 'react-native';
+
+import { PosterCarouselSkeleton } from '@/components/PosterCarouselSkeleton';
+import { QueryView } from '@/components/QueryView';
+import { Skeleton } from '@/components/Skeleton';
+import { useRefreshControl } from '@/components/useRefreshControl';
+import { useScrollPadding } from '@/components/useScrollPadding';
+import { CollectionCarousel } from '@/features/titles/CollectionCarousel';
+import { EmptyCatalogView } from '@/features/titles/EmptyCatalogView';
+import { titleCollectionsQueryOptions } from '@/features/titles/queries';
+import type { Schemas } from '@/lib/api/types';
+
+import { CountryShortcuts, DecadeShortcuts, GenreShortcuts } from './FacetShortcuts';
+import { titleFacetsQueryOptions } from './queries';
+
+function CatalogSkeleton() {
+  return (
+    <View className="gap-4">
+      <PosterCarouselSkeleton />
+      <Skeleton className="my-1 h-9 rounded-full" />
+      <PosterCarouselSkeleton />
+    </View>
+  );
+}
+
+function CatalogSections({ collections }: { collections: Schemas['TitleCollection'][] }) {
+  function renderCollection(key: Schemas['CollectionKey']) {
+    const collection = collections.find((candidate) => candidate.key === key);
+    return collection && <CollectionCarousel collection={collection} />;
+  }
+
+  return (
+    <View className="gap-4">
+      {renderCollection('recent')}
+      <GenreShortcuts />
+      {renderCollection('latin-america')}
+      <CountryShortcuts />
+      {renderCollection('popular')}
+      {renderCollection('shows')}
+      {renderCollection('top-rated')}
+      <DecadeShortcuts />
+      {renderCollection('classics')}
+    </View>
+  );
+}
+
+/** What Explore shows until something is typed. */
+export function ExploreSections() {
+  const scrollPadding = useScrollPadding();
+  const collectionsQuery = useQuery(titleCollectionsQueryOptions);
+  const facetsQuery = useQuery(titleFacetsQueryOptions);
+  const refreshControl = useRefreshControl(() =>
+    Promise.all([collectionsQuery.refetch({ throwOnError: true }), facetsQuery.refetch()]),
+  );
+
+  return (
+    <View className="-mx-gutter flex-1">
+      <ScrollView
+        contentContainerStyle={{ flexGrow: 1, ...scrollPadding }}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
+        refreshControl={refreshControl}
+      >
+        <QueryView query={collectionsQuery} skeleton={<CatalogSkeleton />}>
+          {(collections) =>
+            collections.length === 0 ? (
+              <EmptyCatalogView onRetry={() => void collectionsQuery.refetch()} />
+            ) : (
+              <CatalogSections collections={collections} />
+            )
+          }
+        </QueryView>
+      </ScrollView>
+    </View>
+  );
+}

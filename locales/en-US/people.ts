@@ -1,0 +1,13 @@
+export const people = {
+  castAndCrew: 'Cast and crew',
+  noCreditsTitle: 'No credits yet',
+  noCreditsMessage: 'The cast and crew appear here once they join the catalog.',
+  filmography: 'Filmography',
+  allRoles: 'All',
+  titleCount: {
+    zero: 'No titles',
+    one: '%{count} title',
+    other: '%{count} titles',
+  },
+  watchedProgress: 'You’ve watched %{watchedCount} of %{titleCount}',
+} as const;

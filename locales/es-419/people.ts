@@ -1,0 +1,16 @@
+import type { people as source } from '../en-US/people';
+import type { Translation } from '../Translation';
+
+export const people: Translation<typeof source> = {
+  castAndCrew: 'Elenco y equipo',
+  noCreditsTitle: 'Aún no hay créditos',
+  noCreditsMessage: 'El elenco y el equipo aparecerán aquí cuando lleguen al catálogo.',
+  filmography: 'Filmografía',
+  allRoles: 'Todo',
+  titleCount: {
+    zero: 'Sin títulos',
+    one: '%{count} título',
+    other: '%{count} títulos',
+  },
+  watchedProgress: 'Has visto %{watchedCount} de %{titleCount}',
+};

@@ -1,0 +1,16 @@
+import type { people as source } from '../en-US/people';
+import type { Translation } from '../Translation';
+
+export const people: Translation<typeof source> = {
+  castAndCrew: 'Elenco e equipe',
+  noCreditsTitle: 'Ainda não há créditos',
+  noCreditsMessage: 'O elenco e a equipe aparecem aqui quando entrarem no catálogo.',
+  filmography: 'Filmografia',
+  allRoles: 'Tudo',
+  titleCount: {
+    zero: 'Nenhum título',
+    one: '%{count} título',
+    other: '%{count} títulos',
+  },
+  watchedProgress: 'Você já viu %{watchedCount} de %{titleCount}',
+};
