@@ -19,6 +19,8 @@ export { notifications } from './notifications';
 export { onboarding } from './onboarding';
 export { people } from './people';
 export { profile } from './profile';
+export { quizzes } from './quizzes';
+export { radar } from './radar';
 export { ratings } from './ratings';
 export { reviews } from './reviews';
 export { search } from './search';

@@ -13,9 +13,12 @@ import { listItemRouter } from './features/lists/itemRoutes.ts';
 import { listRouter } from './features/lists/routes.ts';
 import { notificationRouter } from './features/notifications/routes.ts';
 import { personRouter } from './features/people/routes.ts';
+import { quizAttemptRouter } from './features/quizzes/attemptRoutes.ts';
+import { quizRouter } from './features/quizzes/routes.ts';
 import { ratingRouter } from './features/ratings/routes.ts';
 import { reviewDraftRouter } from './features/reviews/draftRoutes.ts';
 import { reviewRouter } from './features/reviews/routes.ts';
+import { suggestionRouter } from './features/suggestions/routes.ts';
 import { titleBrowseRouter } from './features/title-browse/routes.ts';
 import { titleSearchRouter } from './features/title-search/routes.ts';
 import { titleRouter } from './features/titles/routes.ts';
@@ -39,8 +42,11 @@ export const routers: Router[] = [
   likeRouter,
   notificationRouter,
   personRouter,
+  quizAttemptRouter,
+  quizRouter,
   reviewDraftRouter,
   reviewRouter,
+  suggestionRouter,
   titleBrowseRouter,
   userRouter,
 ];

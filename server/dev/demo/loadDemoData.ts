@@ -3,6 +3,7 @@ import type { Services } from '../../src/services.ts';
 import { loadDemoAddedTitles } from './loadDemoAddedTitles.ts';
 import { loadDemoArticles } from './loadDemoArticles.ts';
 import { loadDemoHistories } from './loadDemoHistories.ts';
+import { loadDemoQuizAttempts } from './loadDemoQuizAttempts.ts';
 import { loadDemoTrailers } from './loadDemoTrailers.ts';
 import { loadDemoUsers } from './loadDemoUsers.ts';
 
@@ -17,6 +18,7 @@ export async function loadDemoData({ db: pool, storage }: Services): Promise<voi
     await loadDemoTrailers(context);
     await loadDemoAddedTitles(context);
     await loadDemoArticles(context);
+    await loadDemoQuizAttempts(context);
   });
   await pool.query('VACUUM ANALYZE');
 }

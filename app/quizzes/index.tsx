@@ -1,0 +1,1 @@
+export { QuizzesScreen as default } from '@/features/quizzes/QuizzesScreen';

@@ -1,0 +1,23 @@
+import { expect, type Locator, type Page } from '@playwright/test';
+
+import { createApiClient, readBody } from './users';
+
+/** Opens the seeded quiz whose English title is `title`. */
+export async function openQuiz(page: Page, title = 'Latin American Cinema'): Promise<void> {
+  const { items } = await readBody(createApiClient().GET('/quizzes'));
+  await page.goto(`/quizzes/${items.find((quiz) => quiz.title === title)?.id}`);
+}
+
+export function getFirstEnabledOption(page: Page): Locator {
+  return page
+    .getByTestId('quiz-option')
+    .and(page.getByRole('button', { disabled: false }))
+    .first();
+}
+
+export async function answerQuestions(page: Page, questionCount: number): Promise<void> {
+  for (let index = 0; index < questionCount; index += 1) {
+    await getFirstEnabledOption(page).click();
+    await expect(getFirstEnabledOption(page)).toBeHidden();
+  }
+}

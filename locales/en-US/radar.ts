@@ -1,0 +1,53 @@
+export const radar = {
+  heading: 'Rating radar',
+  subtitle: 'Your average by genre, from %{count} ratings',
+  rowTitle: 'Your rating radar',
+  rowHint: 'Your average by genre',
+  chart: 'Radar chart of your average rating by genre',
+  axis: {
+    zero: '%{genre}: no ratings',
+    one: '%{genre}: %{score} out of 5, from 1 rating',
+    other: '%{genre}: %{score} out of 5, from %{count} ratings',
+  },
+  leading: {
+    oneGenre: '%{first} leads',
+    twoGenres: '%{first} and %{second} lead',
+  },
+  topRated: {
+    heading: 'You may like',
+    oneGenre: 'Top rated in %{first}',
+    twoGenres: 'Top rated in %{first} and %{second}',
+  },
+  popular: {
+    heading: 'Popular in your genres',
+    oneGenre: '%{first} you haven’t watched yet',
+    twoGenres: '%{first} and %{second} you haven’t watched yet',
+  },
+  reason: 'You rate %{genre}\u00A0%{score}',
+  noSuggestionsTitle: 'You’ve seen it all',
+  noSuggestionsMessage:
+    'There’s nothing left to suggest in your top genres. Try something different.',
+  findTitles: 'Find titles',
+  search: 'Search',
+  rateMore: {
+    zero: 'Rate a few more titles',
+    one: 'Rate 1 more title',
+    other: 'Rate %{count} more titles',
+  },
+  rateMoreMessage: 'Then you’ll see your taste by genre, with picks to match.',
+  noGenreMessage: 'A genre joins your radar once you’ve rated two of its titles.',
+  progress: '%{ratingCount} of %{minRatingCount} ratings',
+  titlesToRate: 'Seen any of these?',
+  titlesToRateHint: 'Tap a poster to rate it',
+  genreSubtitle: {
+    zero: 'No ratings',
+    one: '1 rating · Your average is %{score}',
+    other: '%{count} ratings · Your average is %{score}',
+  },
+  emptyGenreTitle: 'No ratings in this genre',
+  emptyGenreMessage: 'The titles you rate in it will show up here.',
+  shareHeading: 'My rating radar',
+  shareSubtitle: 'My average by genre, from %{count} ratings',
+  visitorTitle: 'See the shape of your taste',
+  visitorMessage: 'Sign in to chart your ratings by genre and get picks to match.',
+} as const;
