@@ -9,12 +9,12 @@ const MAX_CAPTURE_COUNT = 8;
 /** Hides the dev panel's handle and marks the status bar and the home indicator. */
 const PHONE_CHROME_STYLE = `
   [data-testid='dev-panel-handle'] { display: none !important; }
-  html::before, html::after { position: fixed; z-index: 10000; }
-  html::before {
+  html:has(#root)::before, html:has(#root)::after { position: fixed; z-index: 10000; }
+  html:has(#root)::before {
     content: '9:41'; top: 0; left: 36px; color: white;
     font: 15px/env(safe-area-inset-top) Inter_600SemiBold;
   }
-  html::after {
+  html:has(#root)::after {
     content: ''; bottom: calc(env(safe-area-inset-bottom) - 26px); left: calc(50% - 67px);
     width: 134px; height: 5px; border-radius: 3px; background: #ccc;
   }`;

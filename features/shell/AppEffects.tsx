@@ -2,11 +2,13 @@ import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { useEffect } from 'react';
 
 import { useAccountLocaleSync } from '@/features/settings/useAccountLocaleSync';
+import { useSocketConnection } from '@/lib/realtime/useSocketConnection';
 
 /** Runs the hooks that last as long as the app. Mounts after the session is restored. */
 export function AppEffects() {
   useEffect(() => hideSplashScreen(), []);
   useAccountLocaleSync();
+  useSocketConnection();
 
   return null;
 }

@@ -2,6 +2,7 @@ import type { ComponentType } from 'react';
 
 import type { EditorHost } from './editorHost';
 import type { DatePickerProps } from './NativeDatePicker';
+import type { Push } from './push';
 import type { SecureStorage } from './secureStorage';
 import type { ShareSheet } from './shareSheet';
 
@@ -9,6 +10,7 @@ import type { ShareSheet } from './shareSheet';
 export interface DeviceAdapters {
   DatePicker: ComponentType<DatePickerProps>;
   editorHost: EditorHost;
+  push: Push;
   secureStorage: SecureStorage;
   shareSheet: ShareSheet;
 }

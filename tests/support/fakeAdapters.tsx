@@ -5,6 +5,8 @@ import type { DeviceAdapters } from '@/lib/device/DeviceAdapters';
 import type { DatePickerProps } from '@/lib/device/NativeDatePicker';
 import type { SecureStorage } from '@/lib/device/secureStorage';
 
+import { createFakePush } from './fakePush';
+
 jest.mock('react-native-webview', () => ({
   WebView: jest.requireActual('./FakeWebView').FakeWebView,
 }));
@@ -27,6 +29,7 @@ export function createFakeAdapters(): DeviceAdapters {
   return {
     DatePicker: FakeDatePicker,
     editorHost: { RichEditor, loadFontUrl: async () => 'data:font/ttf;base64,' },
+    push: createFakePush(),
     secureStorage: createFakeSecureStorage(),
     shareSheet: { shareLink: jest.fn(async () => {}), shareFile: jest.fn(async () => {}) },
   };

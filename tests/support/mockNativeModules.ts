@@ -43,3 +43,4 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
 jest.mock('expo-font', () => ({ ...jest.requireActual('expo-font'), isLoaded: () => true }));
 
 jest.mock('react-native-webview/lib/NativeRNCWebViewModule', () => ({}));
+jest.mock('socket.io-client', () => jest.requireActual('./fakeSocketClient'));
