@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { Text } from '@/components/Text';
 import { TitleArticlesSection } from '@/features/articles/ArticleSections';
 import { TitleReviewsSection } from '@/features/reviews/TitleReviewsSection';
+import { UnapprovedTitleNotice } from '@/features/titles/UnapprovedTitleNotice';
 import type { Schemas } from '@/lib/api/types';
 
 import { AwardsSection } from './AwardsSection';
@@ -19,6 +20,7 @@ export function TitleSections({ title }: { title: Schemas['Title'] }) {
     <View className="gap-4">
       <View className="gap-2">
         <TitleActions title={title} />
+        <UnapprovedTitleNotice title={title} />
         {title.synopsis ? <Text color="foreground-muted">{title.synopsis}</Text> : null}
       </View>
       <RatingStatsSection title={title} />
