@@ -2,7 +2,10 @@ import { runInTransaction } from '../../src/db/transactions.ts';
 import type { Services } from '../../src/services.ts';
 import { loadDemoAddedTitles } from './loadDemoAddedTitles.ts';
 import { loadDemoArticles } from './loadDemoArticles.ts';
+import { loadDemoComments } from './loadDemoComments.ts';
 import { loadDemoHistories } from './loadDemoHistories.ts';
+import { loadDemoLikes } from './loadDemoLikes.ts';
+import { loadDemoNotifications } from './loadDemoNotifications.ts';
 import { loadDemoQuizAttempts } from './loadDemoQuizAttempts.ts';
 import { loadDemoTrailers } from './loadDemoTrailers.ts';
 import { loadDemoUsers } from './loadDemoUsers.ts';
@@ -19,6 +22,9 @@ export async function loadDemoData({ db: pool, storage }: Services): Promise<voi
     await loadDemoAddedTitles(context);
     await loadDemoArticles(context);
     await loadDemoQuizAttempts(context);
+    await loadDemoLikes(context);
+    await loadDemoComments(context);
+    await loadDemoNotifications(context);
   });
   await pool.query('VACUUM ANALYZE');
 }

@@ -1,0 +1,92 @@
+import { useQuery } from '@tanstack/react-query';
+import { Fragment } from 'react';
+
+import { Divider } from '@/components/Divider';
+import type { IconName } from '@/components/Icon';
+import { QueryView } from '@/components/QueryView';
+import { RowListSkeleton } from '@/components/RowListSkeleton';
+import { ScreenHeader } from '@/components/ScreenHeader';
+import { ScreenLayout } from '@/components/ScreenLayout';
+import { SectionTitle } from '@/components/SectionTitle';
+import { SwitchRow } from '@/components/SwitchRow';
+import { useOnlineMutation } from '@/features/mutations/useOnlineMutation';
+import { api, unwrapResponse } from '@/lib/api/client';
+import { queryClient } from '@/lib/api/queryClient';
+import type { Schemas } from '@/lib/api/types';
+import { useCurrentUser } from '@/lib/auth/useCurrentUser';
+import { useTranslation } from '@/lib/i18n/useTranslation';
+
+import { NotificationsVisitorView } from './NotificationsVisitorView';
+import { PushPermissionNotice } from './PushPermissionNotice';
+import { preferencesQueryOptions } from './queries';
+
+type PreferenceOption = { type: Schemas['NotificationType']; icon: IconName };
+
+const PREFERENCE_OPTIONS: PreferenceOption[] = [
+  { type: 'like', icon: 'heart-outline' },
+  { type: 'comment', icon: 'chatbubble-outline' },
+  { type: 'reply', icon: 'arrow-undo-outline' },
+  { type: 'follow', icon: 'person-add-outline' },
+  { type: 'communityPost', icon: 'people-outline' },
+];
+
+function PreferenceRow({ type, icon, isEnabled }: PreferenceOption & { isEnabled: boolean }) {
+  const { t } = useTranslation();
+  const mutation = useOnlineMutation({
+    mutationFn: (value: boolean) =>
+      unwrapResponse(api.PATCH('/me/notification-preferences', { body: { [type]: value } })),
+    // Mutations of one scope run in series, so the last response holds every change.
+    scope: { id: 'notification-preferences' },
+    onSuccess: (preferences) =>
+      queryClient.setQueryData(preferencesQueryOptions.queryKey, preferences),
+  });
+
+  return (
+    <SwitchRow
+      icon={icon}
+      label={t(`notifications.settings.${type}.label`)}
+      description={t(`notifications.settings.${type}.description`)}
+      value={mutation.isPending ? mutation.variables : isEnabled}
+      onChange={mutation.mutate}
+    />
+  );
+}
+
+function NotificationSettings() {
+  const { t } = useTranslation();
+  const query = useQuery(preferencesQueryOptions);
+
+  return (
+    <>
+      <PushPermissionNotice />
+      <SectionTitle
+        title={t('notifications.settings.activity')}
+        subtitle={t('notifications.settings.hint')}
+      />
+      <QueryView
+        query={query}
+        skeleton={<RowListSkeleton image="avatar" rowCount={PREFERENCE_OPTIONS.length} />}
+      >
+        {(preferences) =>
+          PREFERENCE_OPTIONS.map((option) => (
+            <Fragment key={option.type}>
+              <Divider />
+              <PreferenceRow {...option} isEnabled={preferences[option.type]} />
+            </Fragment>
+          ))
+        }
+      </QueryView>
+    </>
+  );
+}
+
+export function NotificationSettingsScreen() {
+  const { t } = useTranslation();
+  const user = useCurrentUser();
+
+  return (
+    <ScreenLayout isScrollable header={<ScreenHeader title={t('notifications.heading')} />}>
+      {user ? <NotificationSettings /> : <NotificationsVisitorView />}
+    </ScreenLayout>
+  );
+}
