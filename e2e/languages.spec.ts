@@ -5,8 +5,11 @@ import { readBody } from './support/users';
 
 async function selectPortuguese(page: Page): Promise<void> {
   await page.getByRole('tab', { name: 'Profile' }).click();
+  await page.getByRole('button', { name: 'Settings' }).click();
   await page.getByRole('button', { name: 'Language' }).click();
   await page.getByRole('radio', { name: 'Português' }).click();
+  await expect(page.getByTestId('sheet')).toBeHidden();
+  await page.getByRole('button', { name: 'Voltar', exact: true }).click();
 }
 
 test('switching to Portuguese translates navigation and buttons', async ({ page }) => {

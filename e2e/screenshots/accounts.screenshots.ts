@@ -47,17 +47,6 @@ test('onboarding', async ({ page, messages, user }) => {
   await saveScreenshot(page, 'onboarding-taste');
 });
 
-test('profile', async ({ page, messages, signInAsDemoUser }) => {
-  await signInAsDemoUser('member');
-  await page.goto('/profile');
-  await expect(page.getByText(messages.profile.recentlyWatched)).toBeVisible();
-  await saveScreenshot(page, 'profile');
-
-  await page.getByRole('button', { name: messages.settings.language }).click();
-  await expect(page.getByRole('radio').last()).toBeInViewport();
-  await saveScreenshot(page, 'language');
-});
-
 test('not found', async ({ page, messages }) => {
   await page.goto('/no-such-route');
   await expect(page.getByText(messages.navigation.notFound.title)).toBeVisible();

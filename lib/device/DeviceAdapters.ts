@@ -1,5 +1,6 @@
 import type { ComponentType } from 'react';
 
+import type { AddressBook } from './addressBook';
 import type { EditorHost } from './editorHost';
 import type { DatePickerProps } from './NativeDatePicker';
 import type { Push } from './push';
@@ -8,6 +9,7 @@ import type { ShareSheet } from './shareSheet';
 
 /** Platform services that only a phone provides. The entry point supplies the implementations. */
 export interface DeviceAdapters {
+  addressBook: AddressBook;
   DatePicker: ComponentType<DatePickerProps>;
   editorHost: EditorHost;
   push: Push;

@@ -1,3 +1,4 @@
+import { nativeAddressBook } from './addressBook';
 import type { DeviceAdapters } from './DeviceAdapters';
 import { nativeEditorHost } from './editorHost';
 import { NativeDatePicker } from './NativeDatePicker';
@@ -6,6 +7,7 @@ import { nativeSecureStorage } from './secureStorage';
 import { nativeShareSheet } from './shareSheet';
 
 export const nativeAdapters: DeviceAdapters = {
+  addressBook: nativeAddressBook,
   DatePicker: NativeDatePicker,
   editorHost: nativeEditorHost,
   push: nativePush,

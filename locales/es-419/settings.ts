@@ -13,4 +13,42 @@ export const settings: Translation<typeof source> = {
       other: '%{count} cambios aún no se sincronizan. Si cierras sesión ahora, se perderán.',
     },
   },
+  heading: 'Configuración',
+  sections: {
+    profile: 'Perfil',
+    preferences: 'Preferencias',
+    about: 'Acerca de',
+    account: 'Cuenta',
+  },
+  privacy: {
+    heading: 'Privacidad',
+    summary:
+      'Tu perfil, a quién sigues y lo que publicas son públicos. Tu correo, tu número y tus borradores, nunca.',
+    lists: 'Mostrar en tu perfil',
+    contacts: 'Contactos',
+    publicList: 'Cualquiera puede ver esta lista',
+    privateList: 'Solo tú puedes ver esta lista',
+  },
+  credits: {
+    heading: 'Créditos',
+    subtitle: 'Platea se apoya en trabajo que otras personas comparten libremente.',
+    artwork: {
+      title: 'Íconos de los pósters',
+      description:
+        'De Lorc, Delapouite y demás artistas de game-icons.net, con color y composición adaptados a nuestros pósters.',
+    },
+    cities: {
+      title: 'Ciudades',
+      description: 'Los nombres, las ubicaciones y las zonas horarias vienen de GeoNames.',
+    },
+    catalog: {
+      title: 'Datos de películas y series',
+      description: 'El catálogo aprovecha el trabajo de la comunidad de Wikidata.',
+    },
+    fonts: {
+      title: 'Tipografías',
+      description:
+        'Inter y Newsreader en la app. Abril Fatface, Anton, Bebas Neue, Cinzel, Limelight, Michroma y Rye en los pósters.',
+    },
+  },
 };

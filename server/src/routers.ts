@@ -6,6 +6,8 @@ import { articleRouter } from './features/articles/routes.ts';
 import { artworkRouter } from './features/artwork/routes.ts';
 import { authRouter } from './features/auth/routes.ts';
 import { commentRouter } from './features/comments/routes.ts';
+import { followRouter } from './features/follows/routes.ts';
+import { friendRouter } from './features/friends/routes.ts';
 import { healthRouter } from './features/health/routes.ts';
 import { imageRouter } from './features/images/routes.ts';
 import { likeRouter } from './features/likes/routes.ts';
@@ -13,6 +15,7 @@ import { listItemRouter } from './features/lists/itemRoutes.ts';
 import { listRouter } from './features/lists/routes.ts';
 import { notificationRouter } from './features/notifications/routes.ts';
 import { personRouter } from './features/people/routes.ts';
+import { profileRouter } from './features/profiles/routes.ts';
 import { quizAttemptRouter } from './features/quizzes/attemptRoutes.ts';
 import { quizRouter } from './features/quizzes/routes.ts';
 import { ratingRouter } from './features/ratings/routes.ts';
@@ -38,10 +41,13 @@ export const routers: Router[] = [
   articleRouter,
   authRouter,
   commentRouter,
+  followRouter,
+  friendRouter,
   imageRouter,
   likeRouter,
   notificationRouter,
   personRouter,
+  profileRouter,
   quizAttemptRouter,
   quizRouter,
   reviewDraftRouter,

@@ -1,6 +1,7 @@
 import { View } from 'react-native';
 import { RichEditor } from 'react-native-pell-rich-editor';
 
+import type { AddressBook, ContactAddresses } from '@/lib/device/addressBook';
 import type { DeviceAdapters } from '@/lib/device/DeviceAdapters';
 import type { DatePickerProps } from '@/lib/device/NativeDatePicker';
 import type { SecureStorage } from '@/lib/device/secureStorage';
@@ -10,6 +11,15 @@ import { createFakePush } from './fakePush';
 jest.mock('react-native-webview', () => ({
   WebView: jest.requireActual('./FakeWebView').FakeWebView,
 }));
+
+/** Null denies the permission. */
+export function createFakeAddressBook(addresses: Partial<ContactAddresses> | null): AddressBook {
+  return {
+    requestPermission: jest.fn(async () => addresses !== null),
+    readAddresses: async () => ({ emails: [], phoneNumbers: [], ...addresses }),
+    openSettings: jest.fn(async () => {}),
+  };
+}
 
 function createFakeSecureStorage(): SecureStorage {
   const valuesByKey = new Map<string, string>();
@@ -27,6 +37,7 @@ function FakeDatePicker(props: DatePickerProps) {
 
 export function createFakeAdapters(): DeviceAdapters {
   return {
+    addressBook: createFakeAddressBook(null),
     DatePicker: FakeDatePicker,
     editorHost: { RichEditor, loadFontUrl: async () => 'data:font/ttf;base64,' },
     push: createFakePush(),

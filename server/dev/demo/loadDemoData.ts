@@ -3,6 +3,7 @@ import type { Services } from '../../src/services.ts';
 import { loadDemoAddedTitles } from './loadDemoAddedTitles.ts';
 import { loadDemoArticles } from './loadDemoArticles.ts';
 import { loadDemoComments } from './loadDemoComments.ts';
+import { loadDemoFollows } from './loadDemoFollows.ts';
 import { loadDemoHistories } from './loadDemoHistories.ts';
 import { loadDemoLikes } from './loadDemoLikes.ts';
 import { loadDemoNotifications } from './loadDemoNotifications.ts';
@@ -20,6 +21,7 @@ export async function loadDemoData({ db: pool, storage }: Services): Promise<voi
     await loadDemoHistories(context);
     await loadDemoTrailers(context);
     await loadDemoAddedTitles(context);
+    await loadDemoFollows(context);
     await loadDemoArticles(context);
     await loadDemoQuizAttempts(context);
     await loadDemoLikes(context);

@@ -61,9 +61,23 @@ export async function updateUser(
         SET handle = coalesce($2, handle),
             display_name = coalesce($3, display_name),
             locale = coalesce($4, locale),
-            is_onboarded = coalesce($5, is_onboarded)
+            is_onboarded = coalesce($5, is_onboarded),
+            bio = coalesce($6, bio),
+            city = CASE WHEN $7 THEN nullif($8, '') ELSE city END,
+            avatar_image_id = CASE WHEN $9 THEN $10 ELSE avatar_image_id END
       WHERE id = $1`,
-    [userId, changes.handle, changes.displayName, changes.locale, changes.isOnboarded],
+    [
+      userId,
+      changes.handle,
+      changes.displayName,
+      changes.locale,
+      changes.isOnboarded,
+      changes.bio,
+      changes.city !== undefined,
+      changes.city,
+      changes.avatarImageId !== undefined,
+      changes.avatarImageId,
+    ],
   );
 }
 

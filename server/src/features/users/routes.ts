@@ -30,7 +30,7 @@ userRouter.patch(
       access: MEMBER_ACCESS,
       request: { body: userChangesSchema },
       response: currentUserSchema,
-      errors: { 409: ['handle_taken'] },
+      errors: { 400: ['avatar_not_found'], 409: ['handle_taken'] },
     },
     ({ user, body }, { db }) => updateCurrentUser(db, user.id, body),
   ),

@@ -42,6 +42,11 @@ export const userChangesSchema = z
   .object({
     handle: handleSchema,
     displayName: createTextSchema(LIMITS.displayName),
+    bio: createTextSchema(LIMITS.bio),
+    city: createTextSchema(LIMITS.city)
+      .nullable()
+      .meta({ description: 'Null or empty removes it.' }),
+    avatarImageId: idSchema.nullable().meta({ description: 'An own upload. Null removes it.' }),
     locale: localeSchema,
     isOnboarded: z.boolean(),
   })

@@ -1,0 +1,85 @@
+import { getDemoUser } from '../support/demoUsers';
+import { expect, test } from '../support/fixtures';
+import { saveScreenshot } from '../support/saveScreenshot';
+
+test('own profile', async ({ page, context, messages, signInAsDemoUser }) => {
+  await signInAsDemoUser('member');
+  await page.goto('/profile', { waitUntil: 'networkidle' });
+  await saveScreenshot(page, 'profile');
+
+  for (const [name, { label }] of Object.entries(messages.profile.tabs).reverse()) {
+    await page.getByRole('tab', { name: label }).first().click();
+    await expect(page.getByRole('progressbar')).toHaveCount(0);
+    await saveScreenshot(page, `profile-${name}`);
+  }
+
+  await context.setOffline(true);
+  await page.mouse.wheel(0, 400);
+  await saveScreenshot(page, 'profile-scrolled-offline');
+});
+
+test('empty profile', async ({ page, messages, signInAsDemoUser }) => {
+  await signInAsDemoUser('newcomer');
+  await page.goto('/profile');
+  await expect(page.getByText(messages.profile.tabs.reviews.emptyTitle)).toBeVisible();
+  await saveScreenshot(page, 'profile-empty');
+
+  await page.getByRole('button', { name: messages.profile.counts.following }).click();
+  await expect(page.getByText(messages.follows.empty.following.title)).toBeVisible();
+  await saveScreenshot(page, 'profile-following-empty');
+});
+
+test("another user's profile", async ({ page, messages, signInAsDemoUser }) => {
+  await signInAsDemoUser('staff');
+  await page.goto(`/users/${getDemoUser('member').id}`, { waitUntil: 'networkidle' });
+  await saveScreenshot(page, 'profile-other');
+
+  await page.getByRole('button', { name: messages.profile.counts.followers }).click();
+  await expect(page.getByRole('progressbar')).toHaveCount(0);
+  await saveScreenshot(page, 'profile-followers');
+});
+
+test('settings', async ({ page, messages, signInAsDemoUser }) => {
+  await signInAsDemoUser('member');
+  await page.goto('/settings');
+  await expect(page.getByText(messages.settings.language)).toBeVisible();
+  await saveScreenshot(page, 'settings');
+
+  const labelsByName = {
+    profile: messages.profile.edit.heading,
+    privacy: messages.settings.privacy.heading,
+    credits: messages.settings.credits.heading,
+  };
+  for (const [name, label] of Object.entries(labelsByName)) {
+    await page.getByRole('button', { name: label }).click();
+    await expect(page.getByRole('progressbar')).toHaveCount(0);
+    await saveScreenshot(page, `settings-${name}`);
+    await page.getByRole('button', { name: messages.common.back, exact: true }).click();
+  }
+
+  await page.getByRole('button', { name: messages.settings.language }).click();
+  await expect(page.getByRole('radio').last()).toBeInViewport();
+  await saveScreenshot(page, 'settings-language');
+});
+
+test('find friends', async ({ page, messages, user }) => {
+  const { contacts, phone } = messages.friends;
+  await user.api.PUT('/me/discovery', { body: { isDiscoverable: true } });
+  await page.goto('/find-friends');
+  await expect(page.getByText(phone.label)).toBeVisible();
+  await saveScreenshot(page, 'friends');
+
+  page.once('dialog', (dialog) => void dialog.dismiss());
+  await page.getByRole('button', { name: contacts.check }).click();
+  await expect(page.getByText(contacts.denied.title)).toBeVisible();
+  await saveScreenshot(page, 'friends-denied');
+
+  page.once('dialog', (dialog) => void dialog.accept(dialog.defaultValue()));
+  await page.getByRole('button', { name: contacts.recheck }).click();
+  await expect(page.getByText(contacts.matches)).toBeVisible();
+  await saveScreenshot(page, 'friends-matches');
+
+  await page.getByRole('button', { name: phone.label }).click();
+  await page.getByRole('textbox').fill('+5511912345678');
+  await saveScreenshot(page, 'friends-phone');
+});

@@ -1,0 +1,88 @@
+import type { Href } from 'expo-router';
+
+import type { IconName } from '@/components/Icon';
+import type { CurrentUser } from '@/lib/auth/session';
+import type { Locale } from '@/lib/i18n/locales';
+import { getTranslator } from '@/lib/i18n/translate';
+
+import { LANGUAGE_OPTIONS } from './languageOptions';
+
+interface SettingsRow {
+  icon: IconName;
+  label: string;
+  href: Href;
+  value?: string;
+  description?: string;
+  isDestructive?: boolean;
+}
+
+interface SettingsSection {
+  title: string;
+  rows: SettingsRow[];
+}
+
+/** Returns the sections that `user` sees; null is a visitor. */
+export function listSettingsSections(user: CurrentUser | null, locale: Locale): SettingsSection[] {
+  const t = getTranslator(locale);
+  const languageRow: SettingsRow = {
+    icon: 'language-outline',
+    label: t('settings.language'),
+    value: LANGUAGE_OPTIONS.find((option) => option.value === locale)?.label,
+    href: '/sheets/language',
+  };
+  const aboutSection: SettingsSection = {
+    title: t('settings.sections.about'),
+    rows: [
+      { icon: 'ribbon-outline', label: t('settings.credits.heading'), href: '/settings/credits' },
+    ],
+  };
+
+  if (!user) {
+    return [
+      { title: t('settings.sections.preferences'), rows: [languageRow] },
+      aboutSection,
+      {
+        title: t('settings.sections.account'),
+        rows: [{ icon: 'log-in-outline', label: t('common.signIn'), href: '/sheets/sign-in' }],
+      },
+    ];
+  }
+  return [
+    {
+      title: t('settings.sections.profile'),
+      rows: [
+        { icon: 'person-outline', label: t('profile.edit.heading'), href: '/settings/profile' },
+        { icon: 'person-add-outline', label: t('friends.heading'), href: '/find-friends' },
+      ],
+    },
+    {
+      title: t('settings.sections.preferences'),
+      rows: [
+        languageRow,
+        {
+          icon: 'notifications-outline',
+          label: t('notifications.heading'),
+          href: '/settings/notifications',
+        },
+        {
+          icon: 'lock-closed-outline',
+          label: t('settings.privacy.heading'),
+          href: '/settings/privacy',
+        },
+      ],
+    },
+    aboutSection,
+    {
+      title: t('settings.sections.account'),
+      rows: [
+        {
+          icon: 'log-out-outline',
+          label: t('settings.signOut.action'),
+          description: user.email,
+          href: '/sheets/sign-out',
+          isDestructive: true,
+        },
+      ],
+    },
+  ];
+}

@@ -1,0 +1,3 @@
+export function followUser(follower, followee) {
+  return follower.api.put(`/users/${followee.id}/follow`).expect(204);
+}
