@@ -10,6 +10,7 @@ import { TabHeader } from '@/components/TabHeader';
 import { Wordmark } from '@/components/Wordmark';
 import { startArticle } from '@/features/article-editor/editorNavigation';
 import { HomeArticlesSection } from '@/features/articles/ArticleSections';
+import { NotificationBell } from '@/features/notifications/NotificationBell';
 import { CollectionCarousel } from '@/features/titles/CollectionCarousel';
 import { EmptyCatalogView } from '@/features/titles/EmptyCatalogView';
 import { titleCollectionsQueryOptions } from '@/features/titles/queries';
@@ -39,11 +40,14 @@ export function HomeScreen() {
         <TabHeader
           title={<Wordmark />}
           actions={
-            <IconButton
-              icon="add"
-              label={t('articleEditor.writeArticle')}
-              onPress={() => startArticle()}
-            />
+            <>
+              <IconButton
+                icon="add"
+                label={t('articleEditor.writeArticle')}
+                onPress={() => startArticle()}
+              />
+              <NotificationBell />
+            </>
           }
         />
       }

@@ -1,6 +1,7 @@
 import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { useEffect } from 'react';
 
+import { useNotificationEffects } from '@/features/notifications/useNotificationEffects';
 import { useAccountLocaleSync } from '@/features/settings/useAccountLocaleSync';
 import { useSocketConnection } from '@/lib/realtime/useSocketConnection';
 
@@ -9,6 +10,7 @@ export function AppEffects() {
   useEffect(() => hideSplashScreen(), []);
   useAccountLocaleSync();
   useSocketConnection();
+  useNotificationEffects();
 
   return null;
 }
