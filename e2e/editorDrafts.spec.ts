@@ -34,7 +34,8 @@ test('publishing straight after typing includes the last word', async ({ page, u
   await pressButton(page, 'Publish');
 
   await expect(page.getByText(`${OPENING_TEXT} Rosebud`)).toBeVisible();
-  await expect(page.getByText(user.displayName).first()).toBeVisible();
+  const { items } = await readBody(user.api.GET('/me/articles'));
+  expect(items).toMatchObject([{ title: 'A new article', status: 'published' }]);
 });
 
 test('a draft that never reached the server survives a restart and syncs', async ({

@@ -128,6 +128,17 @@ for (const { source, html, expectedHtml } of CLIPBOARD_SAMPLES) {
   });
 }
 
+test('text cut from a spoiler is pasted as a spoiler', async ({ page, user }) => {
+  const spoilerHtml = '<span data-spoiler="">The sled</span>';
+  const id = await openDraft(page, user, { bodyHtml: `<p>!</p><p>${spoilerHtml}</p>` });
+
+  for (const key of ['Shift+Home', 'ControlOrMeta+x', 'ArrowUp', 'ControlOrMeta+v']) {
+    await page.keyboard.press(key);
+  }
+
+  await expectStoredBody(user, id, `<p>${spoilerHtml}!</p>`);
+});
+
 test('IME input in an empty body is not doubled', async ({ page, user, context }) => {
   const id = await openDraft(page, user, { bodyHtml: '' });
   const session = await context.newCDPSession(page);

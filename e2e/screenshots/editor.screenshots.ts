@@ -60,7 +60,7 @@ test('editor and publish step', async ({ page, user, messages }) => {
   await saveScreenshot(page, 'editor-publish');
 
   await pressButton(page, text.publish.preview);
-  await page.getByText(user.displayName).waitFor();
+  await page.getByText(text.publish.previewNotice).waitFor();
   await saveScreenshot(page, 'editor-preview');
 });
 

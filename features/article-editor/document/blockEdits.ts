@@ -88,6 +88,16 @@ export function toggleBlockType(state: EditorState, type: TextBlockType): Editor
   };
 }
 
+/** Deleting several whole blocks leaves a paragraph, whatever type the first of them had. */
+export function deleteSelection(state: EditorState): EditorState {
+  const { start, end } = state.selection;
+  const editedState = replaceSelection(state, []);
+  const isEmptied = getRuns(editedState.blocks[start.blockIndex]).length === 0;
+  return isEmptied && start.blockIndex < end.blockIndex
+    ? toggleBlockType(editedState, 'p')
+    : editedState;
+}
+
 /** Puts the caret at the start of the following block. */
 export function removeBlock({ blocks }: EditorState, blockIndex: number): EditorState {
   return {

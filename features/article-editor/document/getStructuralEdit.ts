@@ -1,6 +1,6 @@
-import { insertParagraph, joinBlocks, replaceSelection, toggleBlockType } from './blockEdits';
+import { deleteSelection, insertParagraph, joinBlocks, toggleBlockType } from './blockEdits';
 import { insertText } from './markEdits';
-import { getTextLength, isCollapsed, isTextBlock, type EditorState } from './model';
+import { createCaret, getTextLength, isCollapsed, isTextBlock, type EditorState } from './model';
 
 function deleteAtBlockStart(state: EditorState): EditorState {
   const { blockIndex } = state.selection.start;
@@ -23,7 +23,7 @@ export function getStructuralEdit(
   const { start, end } = state.selection;
   const isDeletion = inputType.startsWith('delete');
   if (start.blockIndex !== end.blockIndex) {
-    if (isDeletion) return replaceSelection(state, []);
+    if (isDeletion) return deleteSelection(state);
     return inputType === 'insertText' && text ? insertText(state, text) : undefined;
   }
 
@@ -36,7 +36,13 @@ export function getStructuralEdit(
   if (isDeletion && inputType.endsWith('Forward') && isAtEnd) {
     return joinBlocks(state, start.blockIndex + 1);
   }
-  if (inputType === 'insertParagraph' && block.type === 'blockquote' && isAtEnd) {
+  if (inputType !== 'insertParagraph') return undefined;
+
+  if (isAtStart && !isAtEnd && block.type !== 'ul' && block.type !== 'ol') {
+    const { blocks } = insertParagraph(state, start.blockIndex);
+    return { blocks, selection: createCaret(start.blockIndex + 1, 0) };
+  }
+  if (block.type === 'blockquote' && isAtEnd) {
     return isAtStart ? toggleBlockType(state, 'p') : insertParagraph(state, start.blockIndex + 1);
   }
   return undefined;

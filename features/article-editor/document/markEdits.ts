@@ -6,6 +6,7 @@ import {
   isCollapsed,
   isTextBlock,
   sliceRuns,
+  type Block,
   type EditorState,
   type Marks,
   type TextRange,
@@ -41,6 +42,16 @@ function applyMarks({ blocks, selection }: EditorState, marks: Marks): EditorSta
     return { ...block, runs };
   });
   return { blocks: markedBlocks, selection };
+}
+
+export function getSelectedBlocks({ blocks, selection }: EditorState): Block[] {
+  return blocks
+    .map((block, blockIndex) =>
+      isTextBlock(block)
+        ? { ...block, runs: sliceRuns(block.runs, ...getOffsetsInBlock(selection, blockIndex)) }
+        : block,
+    )
+    .slice(selection.start.blockIndex, selection.end.blockIndex + 1);
 }
 
 export function insertText(state: EditorState, text: string, marks: Marks = {}): EditorState {

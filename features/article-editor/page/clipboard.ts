@@ -1,5 +1,5 @@
-import { replaceSelection } from '../document/blockEdits';
-import { getSelectionMarks, insertText, setLink } from '../document/markEdits';
+import { deleteSelection, replaceSelection } from '../document/blockEdits';
+import { getSelectedBlocks, getSelectionMarks, insertText, setLink } from '../document/markEdits';
 import {
   createParagraph,
   isCollapsed,
@@ -8,6 +8,8 @@ import {
   type EditorState,
 } from '../document/model';
 import { normalizeWhitespace, toSingleLine } from '../document/normalizeWhitespace';
+import { serializeBlocks } from '../document/serializeBlocks';
+import { readBodyState } from './bodyState';
 import { isHttpUrl } from './elementFormats';
 import { findPlainTextField } from './elements';
 import { applyEdit } from './history';
@@ -75,4 +77,18 @@ export function handlePaste(event: ClipboardEvent): void {
   if (isHttpUrl(plainText)) applyEdit((state) => insertPastedUrl(state, plainText));
   else if (blocks.length > 0) applyEdit((state) => insertPastedBlocks(state, blocks, plainText));
   finishEdit();
+}
+
+/** Copies the stored markup. The browser's own copy of text inside a spoiler drops the spoiler. */
+export function handleCopyOrCut(event: ClipboardEvent): void {
+  const state = readBodyState();
+  if (findPlainTextField(document.activeElement) || isCollapsed(state.selection)) return;
+
+  event.preventDefault();
+  event.clipboardData?.setData('text/html', serializeBlocks(getSelectedBlocks(state)));
+  event.clipboardData?.setData('text/plain', String(document.getSelection()));
+  if (event.type === 'cut') {
+    applyEdit(deleteSelection);
+    finishEdit();
+  }
 }

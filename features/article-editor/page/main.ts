@@ -1,7 +1,7 @@
 // The entry point of the script that runs in Pell's page. `npm run generate:editor` bundles it.
 
 import { listenForCommands } from './bridge';
-import { handlePaste } from './clipboard';
+import { handleCopyOrCut, handlePaste } from './clipboard';
 import { handleBodyClick, runCommand } from './commands';
 import { bodyField, titleField } from './elements';
 import { reportChanges, scheduleReport } from './reporting';
@@ -40,6 +40,8 @@ function initializePage(): void {
   document.addEventListener('input', handleInput);
   document.addEventListener('compositionstart', handleCompositionStart);
   document.addEventListener('compositionend', handleCompositionEnd);
+  document.addEventListener('copy', handleCopyOrCut);
+  document.addEventListener('cut', handleCopyOrCut);
   document.addEventListener('paste', handlePaste);
   // Dropped markup would bypass `handlePaste`.
   document.addEventListener('drop', (event) => event.preventDefault());
@@ -50,6 +52,8 @@ function initializePage(): void {
   window.addEventListener('keydown', handleKeyDown, { capture: true });
   // The app shrinks the WebView when the keyboard opens.
   window.addEventListener('resize', scrollCaretIntoView);
+  // An inserted image pushes the caret down once its height is known.
+  bodyField.addEventListener('load', scrollCaretIntoView, { capture: true });
   listenForCommands(runCommand);
 }
 

@@ -95,6 +95,18 @@ describe('Backspace at the start of a block', () => {
   });
 });
 
+it('leaves a paragraph after deleting everything from a heading on', () => {
+  const state = createState([createBlock('h2', 'a'), createBlock('p', 'b')], [0, 0], [1, 1]);
+
+  expect(toHtml(getStructuralEdit(state, 'deleteContentBackward', null))).toBe('<p></p>');
+});
+
+it('adds a paragraph above a heading on Enter at its start', () => {
+  const state = createState([createBlock('h2', 'a')], [0, 0]);
+
+  expect(toHtml(getStructuralEdit(state, 'insertParagraph', null))).toBe('<p></p><h2>a</h2>');
+});
+
 describe('marks', () => {
   const linkState = createState([createBlock('p', 'Roma', { href: 'https://a.test/' })], [0, 2]);
 
