@@ -14,6 +14,7 @@ export interface DemoUser {
 export interface DemoContext {
   db: PoolClient;
   storage: MediaStorage;
+  secret: string;
   /** The three test logins come first. */
   users: DemoUser[];
 }

@@ -12,12 +12,12 @@ import { loadDemoTrailers } from './loadDemoTrailers.ts';
 import { loadDemoUsers } from './loadDemoUsers.ts';
 
 /** Loads the demo members and their activity, unless the database already has members. */
-export async function loadDemoData({ db: pool, storage }: Services): Promise<void> {
+export async function loadDemoData({ db: pool, storage, secret }: Services): Promise<void> {
   const { rowCount } = await pool.query('SELECT FROM users LIMIT 1');
   if (rowCount !== 0) return;
 
   await runInTransaction(pool, async (db) => {
-    const context = { db, storage, users: await loadDemoUsers(db) };
+    const context = { db, storage, secret, users: await loadDemoUsers(db) };
     await loadDemoHistories(context);
     await loadDemoTrailers(context);
     await loadDemoAddedTitles(context);
