@@ -1,9 +1,10 @@
 import { router } from 'expo-router';
 
 import { Notice } from '@/components/Notice';
+import { HiddenNotice } from '@/features/contents/HiddenNotice';
+import { getErrorCodeMessage } from '@/lib/api/getErrorMessage';
 import { useTranslation } from '@/lib/i18n/useTranslation';
 import { useFailedMutations } from '@/lib/offline/useMutationQueue';
-import { getErrorCodeMessage } from '@/lib/api/getErrorMessage';
 
 import type { Draft } from './draft';
 import { isDraftSave } from './mutations';
@@ -22,6 +23,5 @@ export function DraftNotice({ draft }: { draft: Draft }) {
       />
     );
   }
-  if (draft.status !== 'hidden') return null;
-  return <Notice icon="eye-off-outline" message={t('articleEditor.hiddenNotice')} />;
+  return <HiddenNotice content={{ isHidden: draft.status === 'hidden' }} />;
 }

@@ -1,13 +1,9 @@
+import { TEXT_BLOCKS } from '@/features/articles/TextBlock';
 import { applyOpacity } from '@/lib/theme/applyOpacity';
 import { COLORS, RADII, SPACING, TYPE_SCALE } from '@/lib/theme/tokens';
 
 const MAX_FONT_SCALE = 2;
 const SELECTION_OPACITY = 0.3;
-const TEXT_BLOCKS = {
-  h3: { style: { fontSize: 20, lineHeight: 25 } },
-  blockquote: { style: { fontSize: 21, lineHeight: 29 } },
-  caption: { style: { fontSize: 16, lineHeight: 21 } },
-};
 
 interface TypeStyle {
   fontSize: number;

@@ -8,8 +8,8 @@ import { FONT_FAMILIES, type FontWeightName } from '@/lib/theme/tokens';
 import type { PageFont } from './protocol';
 
 /**
- * Headings and quotes have their own families. If CSS made them bold or italic, the browser would
- * treat that as formatting of their text.
+ * Headings and quotes get their look from their own families. With `font-weight` or `font-style`,
+ * the browser would report their text as formatted in bold or italic.
  */
 const FONT_FACES: [FontWeightName, PageFont['faces']][] = [
   ['serif', [{ family: 'Body', weight: 'normal', style: 'normal' }]],

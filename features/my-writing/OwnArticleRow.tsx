@@ -10,6 +10,7 @@ import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { openEditor } from '@/features/article-editor/editorNavigation';
 import { isDraftSave } from '@/features/article-editor/mutations';
+import { getArticleCover } from '@/features/articles/getArticleCover';
 import { useFormatter } from '@/lib/i18n/useFormatter';
 import { useTranslation } from '@/lib/i18n/useTranslation';
 import { useSyncStatus } from '@/lib/offline/useMutationQueue';
@@ -26,11 +27,11 @@ interface OwnArticleRowProps {
 }
 
 function CoverThumbnail({ article }: { article: OwnArticle }) {
-  const path = article.coverImage?.mediaUrl ?? article.titles[0]?.backdropUrl;
-  if (path) {
+  const cover = getArticleCover(article);
+  if (cover) {
     return (
       <RemoteImage
-        path={path}
+        {...cover}
         displayWidth={COVER_DISPLAY_WIDTH}
         className="h-12 w-12 rounded-poster-small"
       />

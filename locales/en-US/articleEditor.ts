@@ -7,7 +7,6 @@ export const articleEditor = {
   toolbarLabel: 'Formatting',
   visitorTitle: 'Write about what you watch',
   visitorMessage: 'Sign in to publish news and opinion, and to keep your drafts on any phone.',
-  hiddenNotice: 'This article was hidden by moderation. Editing it won’t make it visible again.',
   page: {
     title: 'Title',
     body: 'Article text',

@@ -11,7 +11,6 @@ export const articleEditor: Translation<typeof source> = {
   visitorTitle: 'Escribe sobre lo que ves',
   visitorMessage:
     'Inicia sesión para publicar noticias y opiniones, y tener tus borradores en cualquier teléfono.',
-  hiddenNotice: 'Moderación ocultó este artículo. Editarlo no hará que vuelva a verse.',
   page: {
     title: 'Título',
     body: 'Texto del artículo',

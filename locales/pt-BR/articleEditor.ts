@@ -11,7 +11,6 @@ export const articleEditor: Translation<typeof source> = {
   visitorTitle: 'Escreva sobre o que você assiste',
   visitorMessage:
     'Entre para publicar notícias e opiniões e ter seus rascunhos em qualquer celular.',
-  hiddenNotice: 'A moderação ocultou este artigo. Editar não faz com que ele volte a aparecer.',
   page: {
     title: 'Título',
     body: 'Texto do artigo',
