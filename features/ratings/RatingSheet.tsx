@@ -10,6 +10,7 @@ import { Skeleton } from '@/components/Skeleton';
 import { Text } from '@/components/Text';
 import { TextButton } from '@/components/TextButton';
 import { TitleSyncMarker } from '@/features/lists/TitleSyncMarker';
+import { WriteReviewRow } from '@/features/reviews/WriteReviewAction';
 import { useTitleSummary } from '@/features/titles/useTitleSummary';
 import type { Schemas } from '@/lib/api/types';
 import { useFormatter } from '@/lib/i18n/useFormatter';
@@ -98,7 +99,10 @@ export function RatingSheet({ titleId }: { titleId: string }) {
             <ScoreField title={title} />
             <View className="gap-2.5">
               <WatchToggles title={title} />
-              <WatchDateRow title={title} />
+              <View>
+                <WatchDateRow title={title} />
+                <WriteReviewRow title={title} />
+              </View>
             </View>
           </>
         )}

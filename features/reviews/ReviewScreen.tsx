@@ -44,11 +44,11 @@ function ReviewHeading({ review }: ReviewProps) {
         placeholderColor={title.dominantColor}
         onPress={() => openTitle(title)}
       >
-        <Text variant="metadata" color="foreground-muted">
-          {joinMetadata([title.year, title.directorName])}
-        </Text>
         <Text role="heading" variant="subheading">
           {title.name}
+        </Text>
+        <Text variant="metadata" color="foreground-muted">
+          {joinMetadata([title.year, title.directorName])}
         </Text>
         <ReviewStars review={review} size={STAR_SIZE} />
       </ArtworkCard>

@@ -8,6 +8,7 @@ import { loadDemoHistories } from './loadDemoHistories.ts';
 import { loadDemoLikes } from './loadDemoLikes.ts';
 import { loadDemoNotifications } from './loadDemoNotifications.ts';
 import { loadDemoQuizAttempts } from './loadDemoQuizAttempts.ts';
+import { loadDemoReviews } from './loadDemoReviews.ts';
 import { loadDemoTrailers } from './loadDemoTrailers.ts';
 import { loadDemoUsers } from './loadDemoUsers.ts';
 
@@ -23,6 +24,7 @@ export async function loadDemoData({ db: pool, storage, secret }: Services): Pro
     await loadDemoAddedTitles(context);
     await loadDemoFollows(context);
     await loadDemoArticles(context);
+    await loadDemoReviews(context);
     await loadDemoQuizAttempts(context);
     await loadDemoLikes(context);
     await loadDemoComments(context);

@@ -1,6 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { RatingSheet } from '@/features/ratings/RatingSheet';
+import { mutationQueueStore } from '@/lib/offline/mutationQueue';
 import { createListItem, createUserWithLists } from '@/tests/features/lists/factories';
 import { createTitle } from '@/tests/support/factories';
 import { createErrorResponse, mockApiRoute } from '@/tests/support/fakeApi';
@@ -41,6 +42,22 @@ it('moves a rated title from the watchlist to Watched', async () => {
 
   expect(getToggle('Watched')).toBeChecked();
   expect(getToggle('Want to watch')).not.toBeChecked();
+});
+
+it.each([
+  ['button', 'Clear'],
+  ['checkbox', 'Watched'],
+] as const)('queues nothing when the %s %s is pressed on a reviewed title', async (role, name) => {
+  mockApiRoute('GET /me/reviews', {
+    items: [{ id: 'review-id', titleId: title.id }],
+    nextCursor: null,
+  });
+  await renderOfflineSheet({ watched: [ratedItem] });
+
+  await pressControl(role, name);
+
+  expect(screen).toHavePathname('/sheets/reviewed/review-id');
+  expect(mutationQueueStore.getState().pendingMutations).toEqual([]);
 });
 
 it('marks an offline edit as pending', async () => {
