@@ -1,4 +1,5 @@
 import { findDemoArticle } from './support/articles';
+import { createDraft, fetchDraft, pickImage, pressButton } from './support/editor';
 import { expect, test } from './support/fixtures';
 import { readListItems } from './support/lists';
 import { getServerUrl } from './support/servers';
@@ -35,4 +36,21 @@ test('shows an opened article after a restart without the server', async ({ page
   await page.reload();
 
   await expect(page.getByRole('heading', { name: 'The descent' })).toBeVisible();
+});
+
+test('uploads the cropped cover when a failed upload is retried', async ({ page, user }) => {
+  const articleId = await createDraft(user);
+  await page.route(`${getServerUrl('E2E_API_URL')}/images`, (route) => route.abort(), { times: 1 });
+  await page.goto(`/write/${articleId}/publish`);
+  await pickImage(page, page.getByRole('button', { name: 'Add a photo' }));
+  await pressButton(page, 'Use photo');
+
+  await pressButton(page, 'Retry');
+
+  await expect
+    .poll(async () => {
+      const { coverImage } = await fetchDraft(user, articleId);
+      return coverImage ? coverImage.width / coverImage.height : 0;
+    })
+    .toBeCloseTo(16 / 9);
 });

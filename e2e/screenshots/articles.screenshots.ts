@@ -1,8 +1,9 @@
 import { randomUUID } from 'node:crypto';
 
-import type { Locator } from '@playwright/test';
+import type { Locator, Route } from '@playwright/test';
 
-import { findDemoArticle, publishArticle } from '../support/articles';
+import { findDemoArticle } from '../support/articles';
+import { createDraft, pickImage, pressButton } from '../support/editor';
 import { test } from '../support/fixtures';
 import { saveScreenshot } from '../support/saveScreenshot';
 import { getServerUrl } from '../support/servers';
@@ -44,9 +45,7 @@ test('article list', async ({ page, messages }) => {
 });
 
 test('unpublished article', async ({ page, user, messages }) => {
-  const { id } = await publishArticle(user);
-  await user.api.POST('/articles/{id}/unpublish', { params: { path: { id } } });
-  await page.goto(`/articles/${id}`);
+  await page.goto(`/articles/${await createDraft(user)}`);
   await page.getByText(messages.articles.draftNotice).waitFor();
   await saveScreenshot(page, 'article-unpublished');
 });
@@ -55,4 +54,22 @@ test('unavailable article', async ({ page, messages }) => {
   await page.goto(`/articles/${randomUUID()}`);
   await page.getByText(messages.common.unavailableTitle).waitFor();
   await saveScreenshot(page, 'article-unavailable');
+});
+
+test('cover upload', async ({ page, user, messages }) => {
+  const uploadRoute = new Promise<Route>((resolve) => {
+    void page.route(`${getServerUrl('E2E_API_URL')}/images`, resolve);
+  });
+  await page.goto(`/write/${await createDraft(user)}/publish`);
+  await pickImage(page, page.getByRole('button', { name: messages.images.add }));
+  await page.getByRole('dialog').dblclick();
+  await saveScreenshot(page, 'cover-crop');
+
+  await pressButton(page, messages.images.confirmCrop);
+  const route = await uploadRoute;
+  await saveScreenshot(page, 'cover-uploading');
+
+  await route.abort();
+  await page.getByRole('button', { name: messages.common.retry }).waitFor();
+  await saveScreenshot(page, 'cover-failed');
 });

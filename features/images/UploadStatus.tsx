@@ -1,6 +1,7 @@
 import { View } from 'react-native';
 import { Bar } from 'react-native-progress';
 
+import { Button } from '@/components/Button';
 import { IconButton } from '@/components/IconButton';
 import { Notice } from '@/components/Notice';
 import { Text } from '@/components/Text';
@@ -17,32 +18,45 @@ export function UploadStatus({ upload }: { upload: ImageUpload }) {
   if (upload.status === 'idle') {
     return null;
   }
-  return (
-    <View className="flex-row items-center gap-1">
-      {upload.status === 'failed' ? (
-        <Notice
-          tone="danger"
-          message={getErrorMessage(upload.error)}
-          action={{ label: t('common.retry'), onPress: upload.retryUpload }}
-          className="flex-1"
-        />
-      ) : (
-        <View
-          accessible
-          role="progressbar"
-          aria-label={t('images.uploading')}
-          className="flex-1 gap-1.5"
-        >
-          <Text variant="metadata">{t('images.uploading')}</Text>
-          <Bar
-            progress={upload.progress}
-            width={null}
-            borderWidth={0}
-            color={COLORS.accent}
-            unfilledColor={COLORS.track}
+  if (upload.status === 'failed') {
+    return (
+      <View className="gap-1">
+        <Notice tone="danger" message={getErrorMessage(upload.error)} />
+        <View className="flex-row flex-wrap justify-end gap-1">
+          <Button
+            label={t('common.cancel')}
+            variant="ghost"
+            size="small"
+            onPress={upload.cancelUpload}
+          />
+          <Button
+            label={t('common.retry')}
+            icon="refresh"
+            variant="secondary"
+            size="small"
+            onPress={upload.retryUpload}
           />
         </View>
-      )}
+      </View>
+    );
+  }
+  return (
+    <View className="flex-row items-center gap-1">
+      <View
+        accessible
+        role="progressbar"
+        aria-label={t('images.uploading')}
+        className="flex-1 gap-1.5"
+      >
+        <Text variant="metadata">{t('images.uploading')}</Text>
+        <Bar
+          progress={upload.progress}
+          width={null}
+          borderWidth={0}
+          color={COLORS.accent}
+          unfilledColor={COLORS.track}
+        />
+      </View>
       <IconButton
         icon="close"
         label={t('images.cancelUpload')}
