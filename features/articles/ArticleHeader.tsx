@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { joinMetadata } from '@/components/joinMetadata';
 import { Text } from '@/components/Text';
 import { AuthorByline } from '@/features/contents/AuthorByline';
+import { FollowButton } from '@/features/follows/FollowButton';
 import type { Schemas } from '@/lib/api/types';
 import { useFormatter } from '@/lib/i18n/useFormatter';
 import { useTranslation } from '@/lib/i18n/useTranslation';
@@ -37,6 +38,7 @@ export function ArticleHeader({ article, readingMinutes }: ArticleHeaderProps) {
       <AuthorByline
         author={author}
         size="large"
+        trailing={<FollowButton user={author} variant="outline" />}
         subtitle={joinMetadata([
           publishedAt && formatDate(publishedAt),
           editedAt && t('articles.editedOn', { date: formatDate(editedAt) }),
