@@ -39,9 +39,10 @@ function createApp(services: Services, options: ServerOptions): Express {
     ...(options.middleware ?? []),
     createRequestLogger(services.logger),
     helmet({ crossOriginResourcePolicy: { policy: 'cross-origin' } }),
+    // Precedes all asynchronous middleware, because it skips a request whose socket has closed.
+    express.json({ limit: LIMITS.jsonBody.maxBytes }),
     authenticateRequest,
     limitWriteRate,
-    express.json({ limit: LIMITS.jsonBody.maxBytes }),
     ...routers,
     handleUnknownRoute,
   ]);

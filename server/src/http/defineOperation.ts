@@ -52,7 +52,8 @@ export function defineOperation<
     const locale = selectLocale(request.acceptsLanguages());
     const viewer = { id: response.locals.user?.id ?? null, locale };
     const { params, query, headers } = request;
-    const body: unknown = request.body ?? {};
+    // A body that was sent but not parsed stays undefined, so that it cannot pass as an empty edit.
+    const body: unknown = request.get('Content-Type') ? request.body : {};
     const input = parseInput(requestSchema, { params, query, headers, body });
 
     const context = { ...input, user, viewer, request };

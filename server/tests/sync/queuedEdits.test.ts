@@ -1,3 +1,6 @@
+import { once } from 'node:events';
+import { connect } from 'node:net';
+
 import fc from 'fast-check';
 import { beforeEach, expect, it } from 'vitest';
 
@@ -11,6 +14,7 @@ import {
   rateTitle,
   unwatchTitle,
 } from '../support/lists.ts';
+import { serverUrl } from '../support/testServer.ts';
 import { createTitle } from '../support/titles.ts';
 import { createUser } from '../support/users.ts';
 
@@ -29,6 +33,34 @@ it('answers a repeated idempotency key with the current state', async () => {
   const { body } = await rateTitle(user, title, 2).set('Idempotency-Key', 'first');
 
   expect(body).toMatchObject({ score: 5, ratingCount: 1 });
+});
+
+it('keeps an edit whose first attempt closed its connection before the answer', async () => {
+  const changes = { note: 'Seen twice' };
+  const requestLines = [
+    `PUT /lists/${user.watchedListId}/items/${title.id} HTTP/1.1`,
+    'Host: localhost',
+    `Authorization: Bearer ${user.token}`,
+    'Idempotency-Key: interrupted',
+    'Content-Type: application/json',
+    `Content-Length: ${JSON.stringify(changes).length}`,
+    '',
+    JSON.stringify(changes),
+  ];
+  const { port, hostname } = new URL(serverUrl);
+  await once(connect(port, hostname).end(requestLines.join('\r\n')).resume(), 'close');
+
+  const { body } = await markWatched(user, title, changes).set('Idempotency-Key', 'interrupted');
+
+  expect(body.item).toMatchObject(changes);
+});
+
+it('refuses an edit whose body is not JSON', async () => {
+  const path = `/lists/${user.watchedListId}/items/${title.id}`;
+
+  const { status } = await user.api.put(path).type('text').send('{"note":"Seen twice"}');
+
+  expect(status).toBe(400);
 });
 
 it('scopes idempotency keys by user', async () => {
