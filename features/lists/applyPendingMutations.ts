@@ -4,12 +4,14 @@ import { isMutationOfKind, type QueuedMutation } from '@/lib/offline/mutationDef
 import {
   clearRatingMutation,
   removeListItemMutation,
+  reorderListMutation,
   saveListItemMutation,
   setRatingMutation,
   titleMutations,
-  updateListMutation,
   type TitlePayload,
 } from './mutations';
+import { orderItems } from './orderItems';
+import { isSystemListId } from './systemLists';
 
 type ListItem = Schemas['ListItem'];
 
@@ -27,6 +29,14 @@ export function isTitleMutation(
 
 export function isMutationOfTitle(mutation: QueuedMutation, titleId: string): boolean {
   return isTitleMutation(mutation) && mutation.payload.title.id === titleId;
+}
+
+/** Matches the additions, removals and field changes of the items of `listId`. */
+export function isItemMutation(mutation: QueuedMutation, listId: string): boolean {
+  const isItemEdit =
+    isMutationOfKind(mutation, saveListItemMutation) ||
+    isMutationOfKind(mutation, removeListItemMutation);
+  return isItemEdit && mutation.payload.listId === listId;
 }
 
 function createPendingItem({ payload, createdAt }: QueuedMutation<TitlePayload>): ListItem {
@@ -64,31 +74,48 @@ export function applyMutationToItem(
   return item;
 }
 
-/** Overlays `mutations` on a system list, whose newest item is first. Pure and idempotent. */
+function indexItems(items: ListItem[]): Map<string, ListItem> {
+  return new Map(items.map((item) => [item.titleId, item]));
+}
+
+/** Appends each new item. */
+function applyMutationsInOrder(
+  items: ListItem[],
+  mutations: QueuedMutation[],
+  context: ListContext,
+): ListItem[] {
+  let itemsByTitleId = indexItems(items);
+  for (const mutation of mutations) {
+    if (isTitleMutation(mutation)) {
+      const titleId = mutation.payload.title.id;
+      const item = applyMutationToItem(itemsByTitleId.get(titleId) ?? null, mutation, context);
+      if (item) itemsByTitleId.set(titleId, item);
+      else itemsByTitleId.delete(titleId);
+    } else if (
+      isMutationOfKind(mutation, reorderListMutation) &&
+      mutation.payload.listId === context.listId
+    ) {
+      itemsByTitleId = indexItems(
+        orderItems([...itemsByTitleId.values()], mutation.payload.titleIds),
+      );
+    }
+  }
+  return [...itemsByTitleId.values()];
+}
+
+/**
+ * Overlays `mutations` on the items of a list. Pure and idempotent. It leaves `position` as it is,
+ * so screens number the items by index.
+ */
 export function applyPendingMutations(
   items: ListItem[],
   mutations: QueuedMutation[],
   context: ListContext,
 ): ListItem[] {
   if (mutations.length === 0) return items;
+  if (!isSystemListId(context.listId, context.user))
+    return applyMutationsInOrder(items, mutations, context);
 
-  // A Map appends new keys, so it holds the items oldest first.
-  const itemsByTitleId = new Map([...items].reverse().map((item) => [item.titleId, item]));
-  for (const mutation of mutations.filter(isTitleMutation)) {
-    const titleId = mutation.payload.title.id;
-    const item = applyMutationToItem(itemsByTitleId.get(titleId) ?? null, mutation, context);
-    if (item) itemsByTitleId.set(titleId, item);
-    else itemsByTitleId.delete(titleId);
-  }
-  return [...itemsByTitleId.values()].reverse();
-}
-
-export function applyPendingListChanges(
-  list: Schemas['List'],
-  mutations: QueuedMutation[],
-): Schemas['List'] {
-  return mutations
-    .filter((mutation) => isMutationOfKind(mutation, updateListMutation))
-    .filter(({ payload }) => payload.listId === list.id)
-    .reduce((changedList, { payload }) => ({ ...changedList, ...payload.changes }), list);
+  // A system list starts with its newest item.
+  return applyMutationsInOrder([...items].reverse(), mutations, context).reverse();
 }

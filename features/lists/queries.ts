@@ -4,7 +4,7 @@ import { minutesToMilliseconds } from 'date-fns/minutesToMilliseconds';
 import { api, unwrapResponse } from '@/lib/api/client';
 import { LIMITS } from '@/lib/api/generated/limits';
 import { createPagedQueryOptions, fetchAllPages } from '@/lib/api/pagination';
-import { queryClient } from '@/lib/api/queryClient';
+import { queryClient, transientQueryOptions } from '@/lib/api/queryClient';
 import type { Schemas } from '@/lib/api/types';
 
 type ListItem = Schemas['ListItem'];
@@ -16,6 +16,8 @@ export const listKeys = {
   all: ['lists'] as const,
   own: ['lists', 'own'] as const,
   ownItems: (listId: string | undefined) => ['lists', 'ownItems', listId] as const,
+  containing: (titleId: string) => ['lists', 'containing', titleId] as const,
+  details: ['lists', 'detail'] as const,
   detail: (listId: string) => ['lists', 'detail', listId] as const,
   pagedItems: (listId: string) => ['lists', 'pagedItems', listId] as const,
 };
@@ -25,6 +27,17 @@ export const ownListsQueryOptions = queryOptions({
   queryFn: async ({ signal }) => (await unwrapResponse(api.GET('/lists', { signal }))).items,
   meta: { persistence: 'priority' },
 });
+
+/** The ids of the user's lists that contain `titleId`. */
+export function getContainingListIdsQueryOptions(titleId: string) {
+  return queryOptions({
+    ...transientQueryOptions,
+    queryKey: listKeys.containing(titleId),
+    queryFn: ({ signal }) =>
+      unwrapResponse(api.GET('/lists', { params: { query: { titleId } }, signal })),
+    select: (page) => page.items.map((list) => list.id),
+  });
+}
 
 function fetchItemPage(
   id: string,

@@ -24,6 +24,13 @@ export function isSystemTemplate(template: Schemas['ListTemplate']): template is
   return template in SYSTEM_LISTS;
 }
 
+export function isSystemListId(
+  listId: string,
+  user: Pick<Schemas['CurrentUser'], 'watchedListId' | 'watchlistId'> | null,
+): boolean {
+  return listId === user?.watchedListId || listId === user?.watchlistId;
+}
+
 export function getListName(list: Schemas['List'], t: Translator): string {
   return isSystemTemplate(list.template) ? t(`lists.${list.template}.name`) : list.name;
 }

@@ -7,39 +7,66 @@ import { useCurrentUser } from '@/lib/auth/useCurrentUser';
 import { isMutationOfKind } from '@/lib/offline/mutationDefinition';
 import { usePendingMutations } from '@/lib/offline/useMutationQueue';
 
+import { applyPendingListMutations, isListMutation } from './applyPendingListMutations';
 import {
   applyMutationToItem,
-  applyPendingListChanges,
   applyPendingMutations,
   isMutationOfTitle,
   isTitleMutation,
 } from './applyPendingMutations';
-import { updateListMutation } from './mutations';
+import { createListMutation, reorderListMutation } from './mutations';
 import { getOwnItemsQueryOptions, ownListsQueryOptions } from './queries';
 
 type ListItem = Schemas['ListItem'];
 
-/** Returns the signed-in user's lists with pending edits applied. */
-export function useOwnLists(): QueryState<Schemas['List'][]> {
-  const { data, error, refetch } = useQuery(ownListsQueryOptions);
-  const mutations = usePendingMutations((mutation) =>
-    isMutationOfKind(mutation, updateListMutation),
-  );
+const NO_ITEMS: ListItem[] = [];
 
-  return { data: data?.map((list) => applyPendingListChanges(list, mutations)), error, refetch };
+/** Returns the signed-in user's lists with pending edits applied. A visitor has no data. */
+export function useOwnLists(): QueryState<Schemas['List'][]> {
+  const user = useCurrentUser();
+  const {
+    data: serverLists,
+    error,
+    refetch,
+  } = useQuery({ ...ownListsQueryOptions, enabled: user !== null });
+  const mutations = usePendingMutations(isListMutation);
+
+  const data = useMemo(() => {
+    if (!serverLists || !user) return undefined;
+    return applyPendingListMutations(serverLists, mutations, user);
+  }, [serverLists, mutations, user]);
+  return { data, error, refetch };
 }
 
-/** Returns every item of one of the user's lists with pending edits applied. */
-export function useOwnListItems(listId: string | undefined): QueryState<ListItem[]> {
+/**
+ * Returns every item of one of the user's lists with pending edits applied. With `isCacheOnly` it
+ * sends no request, and has no data unless the items are cached.
+ */
+export function useOwnListItems(
+  listId: string | undefined,
+  { isCacheOnly = false } = {},
+): QueryState<ListItem[]> {
   const user = useCurrentUser();
-  const { data: serverItems, error, refetch } = useQuery(getOwnItemsQueryOptions(listId));
-  const mutations = usePendingMutations(isTitleMutation);
+  const isCreationPending =
+    usePendingMutations(
+      (mutation) =>
+        isMutationOfKind(mutation, createListMutation) && mutation.payload.listId === listId,
+    ).length > 0;
+  const query = useQuery({
+    ...getOwnItemsQueryOptions(listId),
+    enabled: !isCacheOnly && !isCreationPending,
+  });
+  const serverItems = isCreationPending ? NO_ITEMS : query.data;
+  const mutations = usePendingMutations(
+    (mutation) => isTitleMutation(mutation) || isMutationOfKind(mutation, reorderListMutation),
+  );
 
   const data = useMemo(() => {
     if (!serverItems || !listId || !user) return undefined;
     return applyPendingMutations(serverItems, mutations, { listId, user });
   }, [serverItems, mutations, listId, user]);
-  return { data, error, refetch };
+  // The server answers 404 until it has received the list.
+  return { data, error: isCreationPending ? null : query.error, refetch: query.refetch };
 }
 
 /** Returns one title's item with pending edits applied. Edits to other titles cause no render. */

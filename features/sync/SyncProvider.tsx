@@ -1,7 +1,7 @@
 import { QueryClientProvider } from '@tanstack/react-query';
 import { useEffect, useState, type PropsWithChildren } from 'react';
 
-import { useSystemListPrefetch } from '@/features/lists/useSystemListPrefetch';
+import { useOwnListPrefetch } from '@/features/lists/useOwnListPrefetch';
 import { useOwnReviewPrefetch } from '@/features/reviews/ownReviews';
 import { startConnectivityMonitor } from '@/lib/api/connectivity';
 import { queryClient } from '@/lib/api/queryClient';
@@ -22,7 +22,7 @@ function SyncEffects() {
   useEffect(() => startSyncLoop(findMutationDefinition), []);
   useViewerChangeRefetch();
   useCurrentUserRefresh();
-  useSystemListPrefetch();
+  useOwnListPrefetch();
   useOwnReviewPrefetch();
   return null;
 }

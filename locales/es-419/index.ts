@@ -6,6 +6,7 @@ export { catalog } from './catalog';
 export { comments } from './comments';
 export { common } from './common';
 export { contents } from './contents';
+export { customLists } from './customLists';
 export { drafts } from './drafts';
 export { explore } from './explore';
 export { follows } from './follows';

@@ -8,13 +8,34 @@ CREATE TABLE lists (
   template text NOT NULL
     CHECK (template IN ('ranked', 'themed', 'year', 'blank', 'watched', 'want')),
   is_system boolean GENERATED ALWAYS AS (template IN ('watched', 'want')) STORED,
+  description text NOT NULL DEFAULT '' CHECK (char_length(description) <= 1000),
+  -- The options of the ranked, themed and year templates. A change of template keeps them.
+  target_count integer CHECK (target_count BETWEEN 1 AND 500),
+  genre text,
+  year integer,
   -- Maintained by the trigger on list_items.
   item_count integer NOT NULL DEFAULT 0 CHECK (item_count >= 0),
+  -- When a request last wrote to a custom list or its items.
+  updated_at timestamptz NOT NULL DEFAULT now(),
+  name_edited_at timestamptz NOT NULL DEFAULT '-infinity',
+  template_edited_at timestamptz NOT NULL DEFAULT '-infinity',
+  description_edited_at timestamptz NOT NULL DEFAULT '-infinity',
+  target_count_edited_at timestamptz NOT NULL DEFAULT '-infinity',
+  genre_edited_at timestamptz NOT NULL DEFAULT '-infinity',
+  year_edited_at timestamptz NOT NULL DEFAULT '-infinity',
+  -- The field itself is list_items.sort_key.
+  order_edited_at timestamptz NOT NULL DEFAULT '-infinity',
   -- The field itself is contents.is_public.
-  is_public_edited_at timestamptz NOT NULL DEFAULT '-infinity'
+  is_public_edited_at timestamptz NOT NULL DEFAULT '-infinity',
+  CONSTRAINT custom_list_item_limit CHECK (is_system OR item_count <= 500)
 );
 CREATE INDEX ON lists (user_id);
 CREATE UNIQUE INDEX ON lists (user_id, template) WHERE template IN ('watched', 'want');
+
+CREATE FUNCTION get_list_name_words(name text) RETURNS tsvector
+LANGUAGE sql IMMUTABLE PARALLEL SAFE
+RETURN array_to_tsvector(string_to_array(normalize_search_text(name), ' '));
+CREATE INDEX ON lists USING gin (get_list_name_words(name)) WHERE NOT is_system;
 
 CREATE TABLE list_items (
   list_id uuid NOT NULL REFERENCES lists ON DELETE CASCADE,

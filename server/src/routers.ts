@@ -11,6 +11,7 @@ import { friendRouter } from './features/friends/routes.ts';
 import { healthRouter } from './features/health/routes.ts';
 import { imageRouter } from './features/images/routes.ts';
 import { likeRouter } from './features/likes/routes.ts';
+import { customListRouter } from './features/lists/customListRoutes.ts';
 import { listItemRouter } from './features/lists/itemRoutes.ts';
 import { listRouter } from './features/lists/routes.ts';
 import { notificationRouter } from './features/notifications/routes.ts';
@@ -41,6 +42,7 @@ export const routers: Router[] = [
   articleRouter,
   authRouter,
   commentRouter,
+  customListRouter,
   followRouter,
   friendRouter,
   imageRouter,

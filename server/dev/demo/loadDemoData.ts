@@ -6,6 +6,7 @@ import { loadDemoComments } from './loadDemoComments.ts';
 import { loadDemoFollows } from './loadDemoFollows.ts';
 import { loadDemoHistories } from './loadDemoHistories.ts';
 import { loadDemoLikes } from './loadDemoLikes.ts';
+import { loadDemoLists } from './loadDemoLists.ts';
 import { loadDemoNotifications } from './loadDemoNotifications.ts';
 import { loadDemoQuizAttempts } from './loadDemoQuizAttempts.ts';
 import { loadDemoReviews } from './loadDemoReviews.ts';
@@ -25,6 +26,7 @@ export async function loadDemoData({ db: pool, storage, secret }: Services): Pro
     await loadDemoFollows(context);
     await loadDemoArticles(context);
     await loadDemoReviews(context);
+    await loadDemoLists(context);
     await loadDemoQuizAttempts(context);
     await loadDemoLikes(context);
     await loadDemoComments(context);

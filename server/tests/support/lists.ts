@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+
 const MINUTE_MS = 60_000;
 
 /** The headers of a queued edit that was made `ageMinutes` ago on the device `clientId`. */
@@ -34,7 +36,26 @@ export function getWatchedItems(user) {
   return getListItems(user, user.watchedListId);
 }
 
-export async function getWatchlistTitleIds(user) {
-  const items = await getListItems(user, user.watchlistId);
+export async function getListTitleIds(user, listId) {
+  const items = await getListItems(user, listId);
   return items.map((item) => item.titleId);
+}
+
+export function getWatchlistTitleIds(user) {
+  return getListTitleIds(user, user.watchlistId);
+}
+
+export function putList(user, fields = {}, listId = randomUUID()) {
+  return user.api.put(`/lists/${listId}`).send({ name: 'Favorites', template: 'blank', ...fields });
+}
+
+export function putListItem(user, list, title, changes = {}) {
+  return user.api.put(`/lists/${list.id}/items/${title.id}`).send(changes);
+}
+
+/** Creates a custom list that holds `titles` in order. */
+export async function createList(user, { titles = [], ...fields } = {}) {
+  const { body: list } = await putList(user, fields).expect(200);
+  for (const title of titles) await putListItem(user, list, title).expect(200);
+  return list;
 }

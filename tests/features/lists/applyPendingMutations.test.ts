@@ -1,9 +1,12 @@
 import fc from 'fast-check';
 
+import { applyPendingListMutations } from '@/features/lists/applyPendingListMutations';
 import { applyPendingMutations } from '@/features/lists/applyPendingMutations';
 import {
   clearRatingMutation,
+  createListMutation,
   removeListItemMutation,
+  reorderListMutation,
   saveListItemMutation,
   setRatingMutation,
 } from '@/features/lists/mutations';
@@ -87,4 +90,38 @@ it('changes nothing when the same mutations are applied again', () => {
       expect(applyToList(listId, items, mutations)).toEqual(items);
     }),
   );
+});
+
+describe('a custom list', () => {
+  const listId = 'custom-list';
+  const first = createListItem();
+  const second = createListItem();
+  const addition = createMutation(saveListItemMutation, { listId, title, changes: {} });
+  const reorder = createMutation(reorderListMutation, {
+    listId,
+    titleIds: [second.titleId, 'removed-title', first.titleId],
+  });
+
+  it('appends an added item', () => {
+    expect(applyToList(listId, [first], [addition])).toMatchObject([first, { titleId: title.id }]);
+  });
+
+  it('appends the items that a pending order omits', () => {
+    expect(applyToList(listId, [item, first, second], [reorder])).toEqual([second, first, item]);
+  });
+
+  it('ignores the order of another list', () => {
+    expect(applyToList('other-list', [first, second], [reorder])).toEqual([first, second]);
+  });
+
+  it('appears once when its creation is applied twice', () => {
+    const creation = createMutation(createListMutation, {
+      listId,
+      fields: { name: 'Favorites', template: 'blank' },
+    });
+
+    expect(applyPendingListMutations([], [creation, creation], user)).toMatchObject([
+      { id: listId },
+    ]);
+  });
 });

@@ -1,7 +1,6 @@
 import { executeStatement, queryOptionalRow, queryRows, type Queryable } from '../../db/query.ts';
 import type { Viewer } from '../../http/access.ts';
 import { createPage, type Page, type PageRequest } from '../../http/pagination.ts';
-import type { Locale } from '../../locales.ts';
 import type { ListRecord } from './queries.ts';
 import type { ItemCursor, ListItem } from './schemas.ts';
 
@@ -51,17 +50,17 @@ export async function listItems(
   }));
 }
 
-/** Returns an item of a list as its owner sees it. */
+/** Returns an item of one of the viewer's lists. */
 export async function findOwnItem(
   db: Queryable,
   listId: string,
   titleId: string,
-  locale: Locale,
+  viewer: Viewer,
 ): Promise<ListItem | null> {
   const row = await queryOptionalRow<{ item: ListItem }>(
     db,
-    'SELECT item FROM own_list_items($3) WHERE list_id = $1 AND title_id = $2',
-    [listId, titleId, locale],
+    'SELECT item FROM own_list_items($3) WHERE list_id = $1 AND title_id = $2 AND user_id = $4',
+    [listId, titleId, viewer.locale, viewer.id],
   );
   return row?.item ?? null;
 }

@@ -1,6 +1,7 @@
 import { Router } from 'express';
 
-import { MEMBER_ACCESS, PUBLIC_ACCESS } from '../../http/access.ts';
+import type { Queryable } from '../../db/query.ts';
+import { MEMBER_ACCESS, PUBLIC_ACCESS, type Viewer } from '../../http/access.ts';
 import { defineOperation } from '../../http/defineOperation.ts';
 import { requireFound } from '../../http/HttpError.ts';
 import { createPageSchema } from '../../http/pagination.ts';
@@ -19,6 +20,15 @@ import {
   listItemSchema,
 } from './schemas.ts';
 import { removeListItem, saveListItem } from './service.ts';
+
+const itemStateSchema = titleStateSchema
+  .extend({ item: listItemSchema.nullable() })
+  .meta({ id: 'ListItemState' });
+
+async function getItemState(db: Queryable, viewer: Viewer, listId: string, titleId: string) {
+  const item = await findOwnItem(db, listId, titleId, viewer);
+  return { ...(await getTitleState(db, viewer, titleId)), item };
+}
 
 export const listItemRouter = Router();
 
@@ -49,15 +59,15 @@ listItemRouter.put(
         headers: editHeadersSchema,
         body: listItemChangesSchema,
       },
-      response: titleStateSchema.extend({ item: listItemSchema.nullable() }),
+      response: itemStateSchema,
+      errors: { 409: ['list_item_limit_reached'] },
     },
     async ({ params, headers, body, user, viewer }, { db }) => {
       const titleId = await resolveTitleId(db, params.titleId);
       await applyEdit(db, user.id, headers, (transaction, edit) =>
         saveListItem(transaction, edit, { listId: params.id, titleId }, body),
       );
-      const item = await findOwnItem(db, params.id, titleId, viewer.locale);
-      return { ...(await getTitleState(db, viewer, titleId)), item };
+      return getItemState(db, viewer, params.id, titleId);
     },
   ),
 );
@@ -66,10 +76,10 @@ listItemRouter.delete(
   '/lists/:id/items/:titleId',
   defineOperation(
     {
-      summary: 'Remove a title from a list',
+      summary: 'Remove a title from a list; `item` is set if a later addition won',
       access: MEMBER_ACCESS,
       request: { params: listItemParamsSchema, headers: editHeadersSchema },
-      response: titleStateSchema,
+      response: itemStateSchema,
       errors: { 409: ['review_requires_rating'] },
     },
     async ({ params, headers, user, viewer }, { db }) => {
@@ -77,7 +87,7 @@ listItemRouter.delete(
       await applyEdit(db, user.id, headers, (transaction, edit) =>
         removeListItem(transaction, edit, { listId: params.id, titleId }),
       );
-      return getTitleState(db, viewer, titleId);
+      return getItemState(db, viewer, params.id, titleId);
     },
   ),
 );

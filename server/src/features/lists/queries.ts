@@ -8,7 +8,7 @@ import {
 import type { Viewer } from '../../http/access.ts';
 import type { Locale } from '../../locales.ts';
 import { CONTENT_COLUMNS } from '../contents/queries.ts';
-import type { List, ListTemplate } from './schemas.ts';
+import type { List, ListDetail, ListTemplate } from './schemas.ts';
 
 export interface ListRecord {
   id: string;
@@ -22,20 +22,30 @@ export interface SystemListIds {
   watchlistId: string;
 }
 
+const TILE_PREVIEW_TITLE_COUNT = 3;
+const CARD_PREVIEW_TITLE_COUNT = 5;
+
 /** Selects the fields of `listSchema` from `contents` and `lists`, for viewer $1 and locale $2. */
-const LIST_COLUMNS = `${CONTENT_COLUMNS},
-  lists.name,
-  lists.template,
-  lists.is_system AS "isSystem",
-  lists.item_count AS "itemCount",
-  contents.is_public AS "isPublic",
-  to_json(ARRAY(
-    SELECT (SELECT summary FROM localized_titles($2) WHERE id = title_id)
-      FROM list_items
-     WHERE list_id = lists.id AND is_present
-     ORDER BY sort_key, title_id
-     LIMIT 3
-  )) AS "previewTitles"`;
+function getListColumns(previewTitleCount: number): string {
+  return `${CONTENT_COLUMNS},
+    lists.name,
+    lists.description,
+    lists.template,
+    lists.target_count AS "targetCount",
+    lists.genre,
+    lists.year,
+    lists.is_system AS "isSystem",
+    lists.item_count AS "itemCount",
+    lists.updated_at AS "updatedAt",
+    contents.is_public AS "isPublic",
+    to_json(ARRAY(
+      SELECT (SELECT summary FROM localized_titles($2) WHERE id = title_id)
+        FROM list_items
+       WHERE list_id = lists.id AND is_present
+       ORDER BY sort_key, title_id
+       LIMIT ${previewTitleCount}
+    )) AS "previewTitles"`;
+}
 
 export async function insertSystemLists(
   db: Queryable,
@@ -64,22 +74,57 @@ export function getSystemListIds(db: Queryable, userId: string): Promise<SystemL
 }
 
 /** Returns Watched, Want to Watch, then the viewer's custom lists, newest first. */
-export function listOwnLists(db: Queryable, viewer: Viewer): Promise<List[]> {
+export function listOwnLists(
+  db: Queryable,
+  viewer: Viewer,
+  containedTitleId?: string,
+): Promise<List[]> {
   return queryRows(
     db,
-    `SELECT ${LIST_COLUMNS}
+    `SELECT ${getListColumns(TILE_PREVIEW_TITLE_COUNT)}
        FROM lists JOIN visible_contents($1) AS contents USING (id)
       WHERE lists.user_id = $1
+        AND ($3::uuid IS NULL OR EXISTS (
+              SELECT FROM list_items
+               WHERE list_id = lists.id AND title_id = resolve_title_id($3) AND is_present))
       ORDER BY lists.is_system DESC, lists.template = 'watched' DESC, contents.created_at DESC`,
-    [viewer.id, viewer.locale],
+    [viewer.id, viewer.locale, containedTitleId],
   );
 }
 
-export function findList(db: Queryable, viewer: Viewer, listId: string): Promise<List | null> {
+export function findList(
+  db: Queryable,
+  viewer: Viewer,
+  listId: string,
+): Promise<ListDetail | null> {
   return queryOptionalRow(
     db,
-    `SELECT ${LIST_COLUMNS} FROM lists JOIN visible_contents($1) AS contents USING (id) WHERE id = $3`,
+    `SELECT ${getListColumns(TILE_PREVIEW_TITLE_COUNT)},
+            CASE WHEN $1 IS NOT NULL THEN (
+              SELECT count(*)
+                FROM list_items AS items JOIN list_items AS watched USING (title_id)
+               WHERE items.list_id = $3 AND items.is_present AND watched.is_present
+                 AND watched.list_id = (SELECT id FROM lists WHERE user_id = $1 AND template = 'watched')
+            ) END AS "watchedCount"
+       FROM lists JOIN visible_contents($1) AS contents USING (id)
+      WHERE id = $3`,
     [viewer.id, viewer.locale, listId],
+  );
+}
+
+/** Returns the lists in the order of `listIds`, without those that feeds may not list. */
+export function listListSummaries(
+  db: Queryable,
+  viewer: Viewer,
+  listIds: string[],
+): Promise<List[]> {
+  return queryRows(
+    db,
+    `SELECT ${getListColumns(CARD_PREVIEW_TITLE_COUNT)}
+       FROM lists JOIN published_contents($1) AS contents USING (id)
+      WHERE id = ANY ($3)
+      ORDER BY array_position($3::uuid[], id)`,
+    [viewer.id, viewer.locale, listIds],
   );
 }
 

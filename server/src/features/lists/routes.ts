@@ -7,8 +7,15 @@ import { createLastPage, createPageSchema } from '../../http/pagination.ts';
 import { idParamsSchema } from '../../http/schemas.ts';
 import { editHeadersSchema } from '../sync/schemas.ts';
 import { applyEdit } from '../sync/service.ts';
+import { listPublicLists } from './publicListQueries.ts';
 import { findList, listOwnLists } from './queries.ts';
-import { listChangesSchema, listSchema } from './schemas.ts';
+import {
+  listChangesSchema,
+  listDetailSchema,
+  listSchema,
+  ownListsQuerySchema,
+  publicListsQuerySchema,
+} from './schemas.ts';
 import { updateList } from './service.ts';
 
 export const listRouter = Router();
@@ -19,10 +26,24 @@ listRouter.get(
     {
       summary: "List the signed-in user's lists",
       access: MEMBER_ACCESS,
-      request: {},
+      request: { query: ownListsQuerySchema },
       response: createPageSchema(listSchema),
     },
-    async ({ viewer }, { db }) => createLastPage(await listOwnLists(db, viewer)),
+    async ({ query, viewer }, { db }) =>
+      createLastPage(await listOwnLists(db, viewer, query.titleId)),
+  ),
+);
+
+listRouter.get(
+  '/public-lists',
+  defineOperation(
+    {
+      summary: 'List or search public lists, newest first; `userId` alone includes system lists',
+      access: PUBLIC_ACCESS,
+      request: { query: publicListsQuerySchema },
+      response: createPageSchema(listSchema),
+    },
+    ({ query, viewer }, { db }) => listPublicLists(db, viewer, query),
   ),
 );
 
@@ -33,7 +54,7 @@ listRouter.get(
       summary: 'Get a list',
       access: PUBLIC_ACCESS,
       request: { params: idParamsSchema },
-      response: listSchema,
+      response: listDetailSchema,
     },
     async ({ params, viewer }, { db }) =>
       requireFound(await findList(db, viewer, params.id), `listId=${params.id}`),

@@ -1,0 +1,37 @@
+import { startTransition, useCallback, useOptimistic } from 'react';
+import { AccessibilityInfo } from 'react-native';
+import { reorderItems, type ReorderableListReorderEvent } from 'react-native-reorderable-list';
+
+import { showToast } from '@/components/showToast';
+import { reorderListMutation } from '@/features/lists/mutations';
+import type { Schemas } from '@/lib/api/types';
+import { playToggleHaptic } from '@/lib/device/haptics';
+import { translate } from '@/lib/i18n/translate';
+import { enqueueMutation } from '@/lib/offline/mutationQueue';
+
+/** A dropped row must render at its new index at once, while the queue is still storing the order. */
+export function useItemOrder(listId: string, items: Schemas['ListItem'][]) {
+  const [orderedItems, setOrderedItems] = useOptimistic(items);
+
+  const moveItem = useCallback(
+    ({ from, to }: ReorderableListReorderEvent) => {
+      if (from === to || !orderedItems[from] || !orderedItems[to]) return;
+
+      const movedItems = reorderItems(orderedItems, from, to);
+      const titleIds = movedItems.map((item) => item.titleId);
+      playToggleHaptic();
+      AccessibilityInfo.announceForAccessibility(
+        translate('customLists.item.moved', { position: to + 1 }),
+      );
+      startTransition(async () => {
+        setOrderedItems(movedItems);
+        await enqueueMutation(reorderListMutation, { listId, titleIds }).catch(() =>
+          showToast({ message: translate('sync.saveFailed') }),
+        );
+      });
+    },
+    [listId, orderedItems, setOrderedItems],
+  );
+
+  return { orderedItems, moveItem };
+}

@@ -1,0 +1,7 @@
+import { useOwnLists } from '@/features/lists/useOwnLists';
+import type { Schemas } from '@/lib/api/types';
+
+/** Returns undefined unless `listId` is a custom list of the signed-in user. */
+export function useOwnCustomList(listId: string): Schemas['List'] | undefined {
+  return useOwnLists().data?.find((list) => list.id === listId && !list.isSystem);
+}

@@ -1,0 +1,77 @@
+import type { DemoList } from './demoList.ts';
+
+export const MEMBER_LISTS: DemoList[] = [
+  {
+    name: 'Latin America top 10',
+    description: 'The ones I press on every friend who asks.',
+    template: 'ranked',
+    targetCount: 10,
+    notesBySlug: {
+      'city-of-god-2002': 'The chicken chase alone.',
+      'central-station-1998': 'Bring tissues.',
+      'roma-2018': '',
+      'amores-perros-2000': 'Three stories, one crash.',
+      'wild-tales-2014': 'Never cut anyone off on a highway.',
+      'bacurau-2019': 'Go in knowing nothing.',
+      'nine-queens-2000': 'Count your change afterwards.',
+    },
+  },
+  {
+    name: 'Rainy Sunday',
+    description: 'Blanket, soup, something I know by heart.',
+    template: 'themed',
+    genre: 'adventure',
+    isPublic: false,
+    notesBySlug: {
+      'jurassic-park-1993': 'Best with thunder outside.',
+      'jaws-1975': '',
+      'coco-2017': '',
+      'the-princess-bride-1987': 'As you wish.',
+      'my-neighbor-totoro-1988': '',
+      'back-to-the-future-1985': '',
+      'the-goonies-1985': '',
+      'ratatouille-2007': '',
+    },
+  },
+  {
+    name: 'One more episode',
+    description: 'Shows that cost me a night of sleep.',
+    template: 'blank',
+    notesBySlug: {
+      'breaking-bad-2008': 'Ozymandias, then a long walk.',
+      'the-bear-2022': 'Do not watch hungry.',
+      'the-queens-gambit-2020': '',
+      'severance-2022': 'That season finale.',
+      'dark-2017': 'Keep a family tree handy.',
+      'fleabag-2016': '',
+    },
+  },
+  {
+    name: 'Big screen or nothing',
+    description: 'If it gets a re-release, I am there.',
+    template: 'themed',
+    genre: 'sci-fi',
+    notesBySlug: {
+      'dune-2021': 'You feel the worm in your ribs.',
+      'metropolis-1927': 'With a live score, ideally.',
+      'inception-2010': '',
+      'interstellar-2014': '',
+      '2001-a-space-odyssey-1968': '',
+      'blade-runner-2049-2017': '',
+      'gravity-2013': '',
+    },
+  },
+  {
+    name: 'Best of 2019',
+    description: '',
+    template: 'year',
+    year: 2019,
+    isPublic: false,
+    notesBySlug: {
+      'parasite-2019': 'No contest.',
+      'portrait-of-a-lady-on-fire-2019': '',
+      'knives-out-2019': '',
+      'little-women-2019': '',
+    },
+  },
+];
