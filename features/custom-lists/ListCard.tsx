@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import { joinMetadata } from '@/components/joinMetadata';
 import { PosterImage } from '@/components/PosterImage';
+import { Skeleton } from '@/components/Skeleton';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { ContentCounts } from '@/features/comments/ContentCounts';
@@ -88,6 +89,17 @@ export function ListCard({ list, variant = 'feed' }: ListCardProps) {
         )}
       </Touchable>
       <ContentCounts content={list} type="list" />
+    </View>
+  );
+}
+
+export function ListCardSkeleton() {
+  return (
+    <View className="gap-2.5 py-4">
+      <Skeleton className="h-5 w-48 rounded-full" />
+      <Skeleton className="h-3 w-24 rounded-full" />
+      <Skeleton className="h-24 rounded-poster" />
+      <Skeleton className="h-4 w-56 rounded-full" />
     </View>
   );
 }

@@ -63,6 +63,7 @@ export function writeCustomListItem(
     writeListItem(listId, titleId, item, 'end');
   // Without cached items, the count and posters come from the list's summary.
   else scheduleRefetch(listKeys.own);
+  scheduleRefetch(listKeys.public);
 }
 
 export function writeItemOrder(listId: string, titleIds: string[]): void {
@@ -73,6 +74,7 @@ export function writeItemOrder(listId: string, titleIds: string[]): void {
   );
   // The ids differ when another device has added or removed items.
   if (items?.map((item) => item.titleId).join() !== titleIds.join()) scheduleRefetch(queryKey);
+  scheduleRefetch(listKeys.public);
 }
 
 /** Replaces the list with the same id, or adds `newList`. */
@@ -82,6 +84,7 @@ export function writeOwnList(newList: Schemas['List']): void {
     if (!lists.some((list) => list.id === newList.id)) return [newList, ...lists];
     return lists.map((list) => (list.id === newList.id ? newList : list));
   });
+  scheduleRefetch(listKeys.public);
 }
 
 export function writeCreatedList(list: Schemas['List']): void {
@@ -96,4 +99,5 @@ export function removeOwnList(listId: string): void {
   // Unlike removing the query, this also frees its persisted items.
   queryClient.setQueryData(listKeys.ownItems(listId), []);
   queryClient.removeQueries({ queryKey: listKeys.detail(listId) });
+  scheduleRefetch(listKeys.public);
 }

@@ -17,6 +17,7 @@ export const listKeys = {
   own: ['lists', 'own'] as const,
   ownItems: (listId: string | undefined) => ['lists', 'ownItems', listId] as const,
   containing: (titleId: string) => ['lists', 'containing', titleId] as const,
+  public: ['lists', 'public'] as const,
   details: ['lists', 'detail'] as const,
   detail: (listId: string) => ['lists', 'detail', listId] as const,
   pagedItems: (listId: string) => ['lists', 'pagedItems', listId] as const,
@@ -80,5 +81,11 @@ export function getListQueryOptions(id: string) {
 export function getPagedItemsQueryOptions(listId: string) {
   return createPagedQueryOptions(listKeys.pagedItems(listId), (cursor, signal) =>
     fetchItemPage(listId, { cursor }, signal),
+  );
+}
+
+export function getPublicListsQueryOptions(filters: { userId?: string; query?: string }) {
+  return createPagedQueryOptions([...listKeys.public, filters], (cursor, signal) =>
+    unwrapResponse(api.GET('/public-lists', { params: { query: { ...filters, cursor } }, signal })),
   );
 }
