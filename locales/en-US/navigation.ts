@@ -1,5 +1,11 @@
 export const navigation = {
-  tabs: { home: 'Home', explore: 'Explore', lists: 'Lists', profile: 'Profile' },
+  tabs: {
+    home: 'Home',
+    explore: 'Explore',
+    lists: 'Lists',
+    communities: 'Communities',
+    profile: 'Profile',
+  },
   notFound: {
     title: 'This scene didn’t make the cut',
     message: 'The link may be incomplete or out of date.',

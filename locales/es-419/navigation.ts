@@ -2,7 +2,13 @@ import type { navigation as source } from '../en-US/navigation';
 import type { Translation } from '../Translation';
 
 export const navigation: Translation<typeof source> = {
-  tabs: { home: 'Inicio', explore: 'Explorar', lists: 'Listas', profile: 'Perfil' },
+  tabs: {
+    home: 'Inicio',
+    explore: 'Explorar',
+    lists: 'Listas',
+    communities: 'Comunidades',
+    profile: 'Perfil',
+  },
   notFound: {
     title: 'Esta escena quedó fuera',
     message: 'Puede que el enlace esté incompleto o ya no funcione.',

@@ -3,6 +3,30 @@ import type { Translation } from '../Translation';
 
 export const search: Translation<typeof source> = {
   exploreHeading: 'Explorar',
+  placeholder: 'Títulos, personas, miembros, listas',
+  filters: {
+    all: 'Todo',
+    titles: 'Títulos',
+    people: 'Personas',
+    users: 'Miembros',
+    lists: 'Listas',
+    communities: 'Comunidades',
+  },
+  noResults: {
+    title: 'Sin resultados',
+    all: 'Revisa cómo lo escribiste o usa menos palabras.',
+    people: 'Nadie del elenco ni del equipo se llama así.',
+    users: 'Ningún miembro tiene ese nombre o usuario.',
+    lists: 'Ninguna lista pública se llama así.',
+    communities: 'Ninguna comunidad coincide con esas palabras.',
+  },
+  recent: {
+    heading: 'Búsquedas recientes',
+    clear: 'Borrar',
+    remove: 'Quitar %{query} de las búsquedas recientes',
+    emptyTitle: 'Busca en todo Platea',
+    emptyMessage: 'Encuentra películas, series, elenco y equipo, miembros, listas y comunidades.',
+  },
   titlePlaceholder: 'Buscar películas y series',
   popularTitles: 'Favoritos del público',
   emptyTitle: 'No encontramos títulos',

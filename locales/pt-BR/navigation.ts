@@ -2,7 +2,13 @@ import type { navigation as source } from '../en-US/navigation';
 import type { Translation } from '../Translation';
 
 export const navigation: Translation<typeof source> = {
-  tabs: { home: 'Início', explore: 'Explorar', lists: 'Listas', profile: 'Perfil' },
+  tabs: {
+    home: 'Início',
+    explore: 'Explorar',
+    lists: 'Listas',
+    communities: 'Comunidades',
+    profile: 'Perfil',
+  },
   notFound: {
     title: 'Esta cena foi cortada',
     message: 'O link pode estar incompleto ou desatualizado.',

@@ -3,6 +3,30 @@ import type { Translation } from '../Translation';
 
 export const search: Translation<typeof source> = {
   exploreHeading: 'Explorar',
+  placeholder: 'Títulos, pessoas, membros, listas',
+  filters: {
+    all: 'Tudo',
+    titles: 'Títulos',
+    people: 'Pessoas',
+    users: 'Membros',
+    lists: 'Listas',
+    communities: 'Comunidades',
+  },
+  noResults: {
+    title: 'Nenhum resultado',
+    all: 'Confira a grafia ou use menos palavras.',
+    people: 'Ninguém do elenco ou da equipe tem esse nome.',
+    users: 'Nenhum membro tem esse nome ou usuário.',
+    lists: 'Nenhuma lista pública tem esse nome.',
+    communities: 'Nenhuma comunidade combina com essas palavras.',
+  },
+  recent: {
+    heading: 'Buscas recentes',
+    clear: 'Limpar',
+    remove: 'Remover %{query} das buscas recentes',
+    emptyTitle: 'Busque em todo o Platea',
+    emptyMessage: 'Encontre filmes, séries, elenco e equipe, membros, listas e comunidades.',
+  },
   titlePlaceholder: 'Buscar filmes e séries',
   popularTitles: 'Favoritos do público',
   emptyTitle: 'Nenhum título encontrado',

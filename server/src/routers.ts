@@ -6,6 +6,8 @@ import { articleRouter } from './features/articles/routes.ts';
 import { artworkRouter } from './features/artwork/routes.ts';
 import { authRouter } from './features/auth/routes.ts';
 import { commentRouter } from './features/comments/routes.ts';
+import { membershipRouter } from './features/communities/memberRoutes.ts';
+import { communityRouter } from './features/communities/routes.ts';
 import { followRouter } from './features/follows/routes.ts';
 import { friendRouter } from './features/friends/routes.ts';
 import { healthRouter } from './features/health/routes.ts';
@@ -16,6 +18,7 @@ import { listItemRouter } from './features/lists/itemRoutes.ts';
 import { listRouter } from './features/lists/routes.ts';
 import { notificationRouter } from './features/notifications/routes.ts';
 import { personRouter } from './features/people/routes.ts';
+import { postRouter } from './features/posts/routes.ts';
 import { profileRouter } from './features/profiles/routes.ts';
 import { quizAttemptRouter } from './features/quizzes/attemptRoutes.ts';
 import { quizRouter } from './features/quizzes/routes.ts';
@@ -42,13 +45,16 @@ export const routers: Router[] = [
   articleRouter,
   authRouter,
   commentRouter,
+  communityRouter,
   customListRouter,
   followRouter,
   friendRouter,
   imageRouter,
   likeRouter,
+  membershipRouter,
   notificationRouter,
   personRouter,
+  postRouter,
   profileRouter,
   quizAttemptRouter,
   quizRouter,

@@ -3,6 +3,7 @@ import type { Services } from '../../src/services.ts';
 import { loadDemoAddedTitles } from './loadDemoAddedTitles.ts';
 import { loadDemoArticles } from './loadDemoArticles.ts';
 import { loadDemoComments } from './loadDemoComments.ts';
+import { loadDemoCommunities } from './loadDemoCommunities.ts';
 import { loadDemoFollows } from './loadDemoFollows.ts';
 import { loadDemoHistories } from './loadDemoHistories.ts';
 import { loadDemoLikes } from './loadDemoLikes.ts';
@@ -27,6 +28,7 @@ export async function loadDemoData({ db: pool, storage, secret }: Services): Pro
     await loadDemoArticles(context);
     await loadDemoReviews(context);
     await loadDemoLists(context);
+    await loadDemoCommunities(context);
     await loadDemoQuizAttempts(context);
     await loadDemoLikes(context);
     await loadDemoComments(context);

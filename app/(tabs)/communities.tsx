@@ -1,0 +1,5 @@
+import { CommunitiesScreen } from '@/features/communities/CommunitiesScreen';
+
+export default function CommunitiesRoute() {
+  return <CommunitiesScreen />;
+}

@@ -1,0 +1,5 @@
+import { NewCommunityScreen } from '@/features/communities/NewCommunityScreen';
+
+export default function NewCommunityRoute() {
+  return <NewCommunityScreen />;
+}

@@ -1,0 +1,17 @@
+/** The hues that stay rich when darkened. Yellows and limes turn muddy. */
+const HUES = [350, 12, 28, 160, 185, 212, 240, 272, 318];
+
+/** Derives the hue from the leading digits of `communityId`, so that it survives a renaming. */
+export function getCommunityColors(communityId: string) {
+  const hue = HUES[Number.parseInt(communityId, 16) % HUES.length];
+  return {
+    light: `hsl(${hue}, 90%, 88%)`,
+    medium: `hsl(${hue}, 66%, 54%)`,
+    dark: `hsl(${hue}, 52%, 19%)`,
+  };
+}
+
+export function getCommunityInitial(name: string): string {
+  const [firstCharacter = ''] = name;
+  return firstCharacter.toUpperCase();
+}

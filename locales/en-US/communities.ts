@@ -1,0 +1,105 @@
+export const communities = {
+  searchPlaceholder: 'Search communities',
+  tabs: {
+    joined: 'Your communities',
+    discover: 'Discover',
+  },
+  memberCount: {
+    zero: 'No members',
+    one: '%{count} member',
+    other: '%{count} members',
+  },
+  owner: 'Owner',
+  shareMessage: 'Join %{name} on Platea',
+  join: {
+    label: 'Join',
+    description: 'Join %{name}',
+  },
+  joined: {
+    label: 'Joined',
+    description: 'Joined %{name}',
+  },
+  leave: {
+    action: 'Leave community',
+    title: 'Leave %{name}?',
+    message: 'Your posts stay, and you can join again whenever you like.',
+  },
+  deletion: {
+    action: 'Delete community',
+    title: 'Delete %{name}?',
+    message: 'Every post and comment in it is deleted for all members. This can’t be undone.',
+    done: 'Community deleted',
+  },
+  transfer: {
+    action: 'Transfer ownership',
+    hint: 'Choose the member who will run the community.',
+    title: 'Make %{name} the owner?',
+    message: 'You stay on as a member. Only the new owner can give it back.',
+    done: '%{name} is now the owner',
+    emptyTitle: 'No other members yet',
+    emptyMessage: 'Once someone joins, you can hand the community to them.',
+  },
+  ban: {
+    description: 'Remove %{name}',
+    action: 'Remove member',
+    title: 'Remove %{name}?',
+    message: 'They can’t post, comment or rejoin until you allow it. Their posts stay.',
+    done: '%{name} was removed',
+  },
+  unban: {
+    action: 'Allow back',
+    done: '%{name} can join again',
+  },
+  members: {
+    heading: 'Members',
+    manage: 'Manage members',
+    banned: 'Removed',
+    emptyTitle: 'No members to show',
+    emptyMessage: 'People who join will show here.',
+    noBansTitle: 'Nobody has been removed',
+    noBansMessage: 'Members you remove show here, in case you want to allow them back.',
+  },
+  form: {
+    newHeading: 'New community',
+    editHeading: 'Edit community',
+    create: 'Create community',
+    name: 'Name',
+    namePlaceholder: 'Sunday Night Noir',
+    nameRequired: 'Give your community a name.',
+    description: 'Description',
+    descriptionPlaceholder: 'What do you watch, and who is it for?',
+    tooLong: 'Use at most %{maxLength} characters.',
+    cover: 'Cover',
+    coverHint: 'Without a cover, we make one from the titles in the first posts.',
+  },
+  ownerOnly: {
+    title: 'Only the owner can do this',
+    message: 'This community is run by another member.',
+  },
+  visitor: {
+    title: 'Find your people',
+    message: 'Sign in to join communities, post in them and start your own.',
+  },
+  empty: {
+    discover: {
+      title: 'No communities yet',
+      message: 'Start the first one, around whatever you love to watch.',
+    },
+    search: {
+      title: 'No communities found',
+      message: 'Try another word, or start this one yourself.',
+    },
+    joined: {
+      title: 'Pull up a seat',
+      message: 'Join a community and its posts will show here.',
+      action: 'Discover communities',
+    },
+  },
+  errors: {
+    community_name_taken: 'Another community already has this name.',
+    cover_not_found: 'That cover is no longer available. Add it again.',
+    banned_from_community: 'The owner removed you from this community. You can still read it.',
+    owner_cannot_leave: 'Transfer the community to another member before you leave.',
+    new_owner_not_member: 'That person is no longer an active member.',
+  },
+} as const;

@@ -1,0 +1,219 @@
+import { executeStatement, queryOptionalRow, queryRows, type Queryable } from '../../db/query.ts';
+import type { Viewer } from '../../http/access.ts';
+import {
+  createLastPage,
+  createPage,
+  type Page,
+  type PageRequest,
+  type TimeCursor,
+} from '../../http/pagination.ts';
+import type { Locale } from '../../locales.ts';
+import { formatTsQuery, splitIntoSearchWords } from '../title-search/queries.ts';
+import type {
+  Community,
+  CommunityChanges,
+  CommunityCursor,
+  CommunitySearch,
+  MembershipKey,
+} from './schemas.ts';
+
+const COVER_POST_COUNT = 50;
+const COVER_TITLE_COUNT = 4;
+const PREVIEW_MEMBER_COUNT = 3;
+
+type CommunityRecord = Pick<Community, 'id' | 'ownerId'>;
+
+/** Selects `communitySchema` from `communities`, for the viewer in $1 and the locale in $2. */
+const COMMUNITY_COLUMNS = `
+  communities.id,
+  communities.name,
+  communities.description,
+  communities.language,
+  communities.owner_id AS "ownerId",
+  communities.member_count AS "memberCount",
+  communities.created_at AS "createdAt",
+  get_image_url(communities.cover_image_id) AS "coverUrl",
+  to_json(ARRAY(
+    SELECT (SELECT summary FROM localized_titles($2) WHERE id = title_id)
+      FROM (SELECT id, published_at
+              FROM published_contents($1)
+             WHERE community_id = communities.id AND type = 'post'
+             ORDER BY published_at, id
+             LIMIT ${COVER_POST_COUNT}) AS first_posts
+      JOIN content_titles ON content_id = first_posts.id
+     GROUP BY title_id
+     ORDER BY min(published_at), title_id
+     LIMIT ${COVER_TITLE_COUNT}
+  )) AS "coverTitles",
+  to_json(ARRAY(
+    SELECT (SELECT summary FROM user_summaries WHERE id = user_id)
+      FROM memberships JOIN visible_users($1) AS users ON users.id = user_id
+     WHERE community_id = communities.id
+     ORDER BY joined_at, user_id
+     LIMIT ${PREVIEW_MEMBER_COUNT}
+  )) AS "previewMembers",
+  (SELECT CASE WHEN user_id = communities.owner_id THEN 'owner' ELSE 'member' END
+     FROM memberships
+    WHERE community_id = communities.id AND user_id = $1) AS "viewerRole",
+  EXISTS (
+    SELECT FROM community_bans WHERE community_id = communities.id AND user_id = $1
+  ) AS "isViewerBanned"`;
+
+function getCommunityCursor({ relevance, memberCount, id }: CommunityCursor): CommunityCursor {
+  return { relevance, memberCount, id };
+}
+
+export function findCommunity(
+  db: Queryable,
+  viewer: Viewer,
+  communityId: string,
+): Promise<Community | null> {
+  return queryOptionalRow(db, `SELECT ${COMMUNITY_COLUMNS} FROM communities WHERE id = $3`, [
+    viewer.id,
+    viewer.locale,
+    communityId,
+  ]);
+}
+
+/** Returns the communities in the viewer's language and then the others, each by member count. */
+export async function listCommunities(
+  db: Queryable,
+  viewer: Viewer,
+  { cursor, limit }: PageRequest<CommunityCursor>,
+): Promise<Page<Community>> {
+  const rows = await queryRows<Community & CommunityCursor>(
+    db,
+    `SELECT ${COMMUNITY_COLUMNS}, relevance
+       FROM (VALUES (1), (0)) AS language_groups (relevance), LATERAL (
+         SELECT *
+           FROM communities
+          WHERE (language = $2)::int = relevance
+            AND ($3::int IS NULL OR (relevance, member_count, id) < ($3, $4, $5))
+          ORDER BY member_count DESC, id DESC
+          LIMIT $6
+       ) AS communities
+      ORDER BY relevance DESC, member_count DESC, id DESC
+      LIMIT $6`,
+    [viewer.id, viewer.locale, cursor?.relevance, cursor?.memberCount, cursor?.id, limit + 1],
+  );
+  return createPage(rows, limit, getCommunityCursor);
+}
+
+/** Returns an exact name, then matching names, then matching descriptions, each by member count. */
+export async function searchCommunities(
+  db: Queryable,
+  viewer: Viewer,
+  { query, cursor, limit }: CommunitySearch,
+): Promise<Page<Community>> {
+  const words = await splitIntoSearchWords(db, query);
+  if (words.length === 0) return createLastPage([]);
+
+  const tsQuery = formatTsQuery(words.map((word) => [word]));
+  // Not prepared: the best plan depends on how common the words are.
+  const { rows } = await db.query<Community & CommunityCursor>(
+    `SELECT ${COMMUNITY_COLUMNS}, relevance
+       FROM communities,
+            normalize_search_text(name) AS name_key,
+            LATERAL (SELECT CASE
+              WHEN name_key = $3 THEN 2
+              WHEN get_word_prefixes(string_to_array(name_key, ' ')) @@ $4::tsquery THEN 1
+              ELSE 0
+            END) AS matches (relevance)
+      WHERE search_terms @@ $4::tsquery
+        AND ($5::int IS NULL OR (relevance, member_count, id) < ($5, $6, $7))
+      ORDER BY relevance DESC, member_count DESC, id DESC
+      LIMIT $8`,
+    [
+      viewer.id,
+      viewer.locale,
+      words.join(' '),
+      tsQuery,
+      cursor?.relevance,
+      cursor?.memberCount,
+      cursor?.id,
+      limit + 1,
+    ],
+  );
+  return createPage(rows, limit, getCommunityCursor);
+}
+
+export async function listJoinedCommunities(
+  db: Queryable,
+  viewer: Viewer,
+  { cursor, limit }: PageRequest<TimeCursor>,
+): Promise<Page<Community>> {
+  const rows = await queryRows<Community & TimeCursor>(
+    db,
+    `SELECT ${COMMUNITY_COLUMNS}, joined_at AS time
+       FROM memberships JOIN communities ON communities.id = community_id
+      WHERE user_id = $1 AND (joined_at, community_id) < ($3, $4)
+      ORDER BY joined_at DESC, community_id DESC
+      LIMIT $5`,
+    [viewer.id, viewer.locale, cursor?.time ?? 'infinity', cursor?.id, limit + 1],
+  );
+  return createPage(rows, limit, ({ time, id }) => ({ time, id }));
+}
+
+/** Every write to a community, its memberships, bans or posts takes this lock first. */
+export function lockCommunity(db: Queryable, communityId: string): Promise<CommunityRecord | null> {
+  return queryOptionalRow(
+    db,
+    'SELECT id, owner_id AS "ownerId" FROM communities WHERE id = $1 FOR NO KEY UPDATE',
+    [communityId],
+  );
+}
+
+/** Locks in id order, so that two such calls cannot deadlock. */
+export function lockJoinedCommunities(db: Queryable, userId: string): Promise<CommunityRecord[]> {
+  return queryRows(
+    db,
+    `SELECT id, owner_id AS "ownerId"
+       FROM communities
+      WHERE id IN (SELECT community_id FROM memberships WHERE user_id = $1)
+      ORDER BY id
+        FOR NO KEY UPDATE`,
+    [userId],
+  );
+}
+
+/** Changes nothing if `owner.communityId` is taken. */
+export async function insertCommunity(
+  db: Queryable,
+  owner: MembershipKey,
+  name: string,
+  language: Locale,
+): Promise<void> {
+  await executeStatement(
+    db,
+    `INSERT INTO communities (id, owner_id, name, language) VALUES ($1, $2, $3, $4)
+     ON CONFLICT (id) DO NOTHING`,
+    [owner.communityId, owner.userId, name, language],
+  );
+}
+
+export async function updateCommunity(
+  db: Queryable,
+  communityId: string,
+  { name, description, coverImageId }: CommunityChanges,
+): Promise<void> {
+  await executeStatement(
+    db,
+    `UPDATE communities
+        SET name = coalesce($2, name),
+            description = coalesce($3, description),
+            cover_image_id = CASE WHEN $4 THEN $5 ELSE cover_image_id END
+      WHERE id = $1`,
+    [communityId, name, description, coverImageId !== undefined, coverImageId],
+  );
+}
+
+export async function updateOwner(db: Queryable, newOwner: MembershipKey): Promise<void> {
+  await executeStatement(db, 'UPDATE communities SET owner_id = $2 WHERE id = $1', [
+    newOwner.communityId,
+    newOwner.userId,
+  ]);
+}
+
+export async function deleteCommunity(db: Queryable, communityId: string): Promise<void> {
+  await executeStatement(db, 'DELETE FROM communities WHERE id = $1', [communityId]);
+}
