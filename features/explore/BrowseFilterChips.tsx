@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 
+import { ChipRow } from '@/components/ChipRow';
 import { OptionChip } from '@/components/OptionChip';
 import type { BrowseFilters } from '@/features/titles/browseFilters';
 import { useTranslation } from '@/lib/i18n/useTranslation';
@@ -11,41 +12,42 @@ type BrowseFilterChipsProps = {
   onChange: (filters: BrowseFilters) => void;
 };
 
-/** Wraps instead of scrolling, so that no active filter is out of view. */
 export function BrowseFilterChips({ filters, onChange }: BrowseFilterChipsProps) {
   const { t } = useTranslation();
   const { kinds, genres, decades, countries } = useFacetOptions(filters);
 
   return (
-    <View className="flex-row flex-wrap gap-x-1.5 pb-gap">
-      <OptionChip
-        label={t('titles.kind')}
-        clearLabel={t('explore.anyKind')}
-        options={kinds}
-        value={filters.kind ?? null}
-        onChange={(kind) => onChange({ ...filters, kind: kind ?? undefined })}
-      />
-      <OptionChip
-        label={t('lists.filters.genre')}
-        clearLabel={t('lists.filters.anyGenre')}
-        options={genres}
-        value={filters.genre ?? null}
-        onChange={(genre) => onChange({ ...filters, genre: genre ?? undefined })}
-      />
-      <OptionChip
-        label={t('lists.filters.decade')}
-        clearLabel={t('lists.filters.anyDecade')}
-        options={decades}
-        value={filters.decade ?? null}
-        onChange={(decade) => onChange({ ...filters, decade: decade ?? undefined })}
-      />
-      <OptionChip
-        label={t('titles.country')}
-        clearLabel={t('explore.anyCountry')}
-        options={countries}
-        value={filters.country ?? null}
-        onChange={(country) => onChange({ ...filters, country: country ?? undefined })}
-      />
+    <View className="pb-gap">
+      <ChipRow>
+        <OptionChip
+          label={t('titles.kind')}
+          clearLabel={t('explore.anyKind')}
+          options={kinds}
+          value={filters.kind ?? null}
+          onChange={(kind) => onChange({ ...filters, kind: kind ?? undefined })}
+        />
+        <OptionChip
+          label={t('lists.filters.genre')}
+          clearLabel={t('lists.filters.anyGenre')}
+          options={genres}
+          value={filters.genre ?? null}
+          onChange={(genre) => onChange({ ...filters, genre: genre ?? undefined })}
+        />
+        <OptionChip
+          label={t('lists.filters.decade')}
+          clearLabel={t('lists.filters.anyDecade')}
+          options={decades}
+          value={filters.decade ?? null}
+          onChange={(decade) => onChange({ ...filters, decade: decade ?? undefined })}
+        />
+        <OptionChip
+          label={t('titles.country')}
+          clearLabel={t('explore.anyCountry')}
+          options={countries}
+          value={filters.country ?? null}
+          onChange={(country) => onChange({ ...filters, country: country ?? undefined })}
+        />
+      </ChipRow>
     </View>
   );
 }

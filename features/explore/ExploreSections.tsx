@@ -6,6 +6,7 @@ import { QueryView } from '@/components/QueryView';
 import { Skeleton } from '@/components/Skeleton';
 import { useRefreshControl } from '@/components/useRefreshControl';
 import { useScrollPadding } from '@/components/useScrollPadding';
+import { QuizzesTile } from '@/features/quizzes/QuizzesTile';
 import { CollectionCarousel } from '@/features/titles/CollectionCarousel';
 import { EmptyCatalogView } from '@/features/titles/EmptyCatalogView';
 import { titleCollectionsQueryOptions } from '@/features/titles/queries';
@@ -62,6 +63,9 @@ export function ExploreSections() {
         keyboardDismissMode="on-drag"
         refreshControl={refreshControl}
       >
+        <View className="flex-row gap-gap pb-gap pt-1">
+          <QuizzesTile />
+        </View>
         <QueryView query={collectionsQuery} skeleton={<CatalogSkeleton />}>
           {(collections) =>
             collections.length === 0 ? (

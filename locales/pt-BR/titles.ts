@@ -26,7 +26,7 @@ export const titles: Translation<typeof source> = {
   emptyCatalogTitle: 'Ainda não há títulos',
   emptyCatalogMessage: 'Filmes e séries aparecem aqui conforme entram no catálogo.',
   collections: {
-    recent: 'Lançamentos recentes',
+    recent: 'Lançamentos',
     popular: 'Populares no Platea',
     'latin-america': 'Da América Latina',
     shows: 'Séries para maratonar',

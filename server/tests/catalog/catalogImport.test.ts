@@ -47,7 +47,7 @@ describe('import-titles', () => {
   });
 
   it.each([
-    ['invalid JSON', '{"slug":', /^line 2: expected one JSON object/],
+    ['invalid JSON', '{"slug":', /^line 2: is not valid JSON/],
     ['an invalid field', { ...LIMITE, slug: 'other', year: 31 }, /^line 2: year: /],
     ['a repeated slug', { ...LIMITE, year: 1932 }, /^line 2: repeats an id.*limite-1931/],
   ])('reports %s by line and imports the rest', async (_name, badRow, expectedReason) => {
@@ -67,9 +67,21 @@ describe('import-titles', () => {
   it.each([
     ['a BOM, CRLF and blank lines', `\uFEFF${formatLine(LIMITE)}\r\n\r\n`],
     ['an array with one title per line', `[\n${formatLine(LIMITE)},\n]`],
+    ['a quoted number and a padded code', formatLine({ ...LIMITE, year: '1931', kind: 'movie ' })],
     ['null for a missing value', formatLine({ ...LIMITE, seasonCount: null })],
   ])('reads %s', async (_name, contents) => {
     expect(await importContents(contents)).toMatchObject({ added: 1, skipped: 0 });
+  });
+
+  it.each([0, 2])('reads a JSON array indented by %i spaces', async (indentation) => {
+    const rows = [
+      { ...LIMITE, cast: [{ personName: 'Olga Breno' }] },
+      { ...LIMITE, slug: 'other' },
+    ];
+
+    const report = await importContents(JSON.stringify(rows, null, indentation));
+
+    expect(report).toMatchObject({ added: 2, skipped: 0 });
   });
 
   it('refuses a file that is not UTF-8', async () => {

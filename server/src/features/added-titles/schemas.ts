@@ -12,7 +12,7 @@ export const newTitleSchema = z
   })
   .meta({ id: 'NewTitle' });
 
-/** A title as a user typed it or a user's file names it. `name` and `year` are already validated. */
+/** A title as a user typed it or a user's file names it. Parse with `nameSchema` and `yearSchema` first. */
 export interface TitleReference {
   name: string;
   /** Omit when the file does not say: either kind then matches, and a new title is a movie. */

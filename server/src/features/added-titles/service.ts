@@ -29,7 +29,7 @@ function createAddedTitle(reference: TitleReference, index: TitleIndex): AddedTi
     sourceHash: null,
     kind: reference.kind ?? 'movie',
     year: reference.year ?? null,
-    name: reference.name.replace(/\s+/g, ' '),
+    name: reference.name,
     nameKeys: index.getNameKeys([reference.name]),
     slug: null,
     imdbId: null,

@@ -1,8 +1,8 @@
 import { createReadStream } from 'node:fs';
 import { createGunzip } from 'node:zlib';
 
-/** Bounds memory for a file without line breaks. Wikidata's largest entities are a third of this. */
-const MAX_LINE_LENGTH = 16 * 1024 * 1024;
+/** Bounds memory for a file without line breaks. */
+export const MAX_LINE_LENGTH = 16 * 1024 * 1024;
 const CHUNK_BYTES = 64 * 1024;
 
 export interface Line {

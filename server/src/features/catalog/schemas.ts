@@ -15,7 +15,9 @@ import { awardSchema, yearSchema } from '../titles/schemas.ts';
 const MAX_SYNOPSIS_LENGTH = 2000;
 const MAX_POPULARITY = 100;
 
-export const nameSchema = createTextSchema(LIMITS.titleName);
+export const nameSchema = createTextSchema(LIMITS.titleName).overwrite((name) =>
+  name.replace(/\s+/g, ' '),
+);
 const synopsisSchema = createTextSchema({ minLength: 1, maxLength: MAX_SYNOPSIS_LENGTH });
 
 export const imdbIdSchema = z.string().regex(/^tt\d{7,10}$/);

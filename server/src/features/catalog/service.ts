@@ -10,14 +10,18 @@ import { catalogEntrySchema, type CatalogEntry } from './schemas.ts';
 import { readStagedBatches, runImportSession, saveRows, stageFile } from './stagedImport.ts';
 
 const SEED_DIRECTORY = fileURLToPath(new URL('../../../seed/catalog/', import.meta.url));
+const NUMERIC_KEYS = ['year', 'runtimeMinutes', 'seasonCount', 'popularity'];
 
-/** Exports from databases and spreadsheets write a missing value as null or ''. */
-function omitEmptyValue(_key: string, value: unknown): unknown {
-  return value === null || value === '' ? undefined : value;
+/** Exports from databases and spreadsheets pad text, quote numbers, and write null or '' for none. */
+function normalizeValue(key: string, value: unknown): unknown {
+  if (typeof value !== 'string') return value ?? undefined;
+  const text = value.trim();
+  if (text === '') return undefined;
+  return NUMERIC_KEYS.includes(key) && /^\d+$/.test(text) ? Number(text) : text;
 }
 
 function parseCatalogEntry(json: string): CatalogEntry {
-  return catalogEntrySchema.parse(JSON.parse(json, omitEmptyValue));
+  return catalogEntrySchema.parse(JSON.parse(json, normalizeValue));
 }
 
 /** Adds or updates the entries that differ from what is stored. */

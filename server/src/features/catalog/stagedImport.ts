@@ -8,9 +8,8 @@ import {
   type ImportListener,
   type ImportReport,
 } from './importReport.ts';
-import { describeParseError, extractJson } from './jsonLines.ts';
+import { describeParseError, readJsonRecords } from './jsonRecords.ts';
 import { formatIds, getEntryIds } from './planEntry.ts';
-import { readLines } from './readLines.ts';
 import { saveEntries } from './saveEntries.ts';
 import type { ImportedEntry, TitleSource } from './schemas.ts';
 import {
@@ -57,11 +56,11 @@ async function stageRows(
   { connection, report }: ImportSession,
   rows: StagedRow<ImportedEntry>[],
 ): Promise<void> {
-  const insertedLineNumbers = await insertStagedRows(connection, rows);
-  for (const { lineNumber, entry } of rows) {
-    if (insertedLineNumbers.has(lineNumber)) continue;
+  const insertedPositions = await insertStagedRows(connection, rows);
+  for (const { position, lineNumber, entry } of rows) {
+    if (insertedPositions.has(position)) continue;
     const ids = formatIds(getEntryIds(entry));
-    report.skipRow(`line ${lineNumber}`, `repeats an id of an earlier line: ${ids}`);
+    report.skipRow(`line ${lineNumber}`, `repeats an id of an earlier row: ${ids}`);
   }
 }
 
@@ -72,16 +71,17 @@ export async function stageFile(
   parseEntry: (json: string) => ImportedEntry | null,
 ): Promise<void> {
   const rows: StagedRow<ImportedEntry>[] = [];
-  for await (const { lineNumber, text } of readLines(filePath)) {
+  let position = 0;
+  for await (const { lineNumber, json } of readJsonRecords(filePath)) {
+    position += 1;
     try {
-      const json = extractJson(text);
-      const entry = json === '' ? null : parseEntry(json);
-      if (entry) rows.push({ lineNumber, entry });
+      const entry = parseEntry(json);
+      if (entry) rows.push({ position, lineNumber, entry });
     } catch (error) {
       session.report.skipRow(`line ${lineNumber}`, describeParseError(error));
     }
     if (rows.length === IMPORT_BATCH_SIZE) await stageRows(session, rows.splice(0));
-    session.report.reportProgress('Reading titles', lineNumber);
+    session.report.reportProgress('Reading titles', position);
   }
   await stageRows(session, rows);
   await analyzeStagingTables(session.connection);
@@ -93,8 +93,8 @@ export async function* readStagedBatches<Entry extends ImportedEntry>({
   let rows = await listStagedRows<Entry>(connection, 0, IMPORT_BATCH_SIZE);
   while (rows.length > 0) {
     yield rows;
-    const lastLineNumber = Math.max(...rows.map((row) => row.lineNumber));
-    rows = await listStagedRows<Entry>(connection, lastLineNumber, IMPORT_BATCH_SIZE);
+    const lastPosition = Math.max(...rows.map((row) => row.position));
+    rows = await listStagedRows<Entry>(connection, lastPosition, IMPORT_BATCH_SIZE);
   }
 }
 

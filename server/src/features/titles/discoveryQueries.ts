@@ -10,7 +10,10 @@ const CANDIDATE_COUNT = 400;
 const RECENT_YEAR_COUNT = 4;
 const LAST_CLASSIC_YEAR = 1979;
 
-/** Whether a row of `titles` is in the collection `collections.key`. A NULL key holds every title. */
+/**
+ * Whether a row of `titles` is in the collection `collections.key`. A NULL key holds every title.
+ * `coalesce(year, 0)` is the indexed expression.
+ */
 export const COLLECTION_CONDITION = `
   is_approved AND CASE collections.key
     WHEN 'recent' THEN year >= extract(year FROM now())::int - ${RECENT_YEAR_COUNT}
@@ -18,7 +21,7 @@ export const COLLECTION_CONDITION = `
     WHEN 'latin-america' THEN countries[1] = ANY ('{${LATIN_AMERICAN_COUNTRIES.join()}}')
     WHEN 'shows' THEN kind = 'show'
     WHEN 'top-rated' THEN is_widely_rated
-    WHEN 'classics' THEN kind = 'movie' AND year <= ${LAST_CLASSIC_YEAR}
+    WHEN 'classics' THEN kind = 'movie' AND coalesce(year, 0) BETWEEN 1 AND ${LAST_CLASSIC_YEAR}
     ELSE true
   END`;
 

@@ -2,8 +2,7 @@ import type { Pool } from 'pg';
 
 import { countryCodeSchema } from '../../titles/codes.ts';
 import type { ImportCounts, ImportListener } from '../importReport.ts';
-import { extractJson } from '../jsonLines.ts';
-import { readLines } from '../readLines.ts';
+import { readJsonRecords } from '../jsonRecords.ts';
 import { languageCodeSchema } from '../schemas.ts';
 import {
   IMPORT_BATCH_SIZE,
@@ -57,11 +56,11 @@ function createReferencedItem(entity: Entity): ReferencedItem {
   };
 }
 
-function parseReferencedItem(lineText: string, referencedIds: Set<number>): ReferencedItem | null {
-  const leadingId = LEADING_ID_PATTERN.exec(lineText)?.[1];
+function parseReferencedItem(json: string, referencedIds: Set<number>): ReferencedItem | null {
+  const leadingId = LEADING_ID_PATTERN.exec(json)?.[1];
   if (leadingId && !referencedIds.has(getNumericId(leadingId))) return null;
   try {
-    const entity = parseEntity(extractJson(lineText));
+    const entity = parseEntity(json);
     return referencedIds.has(getNumericId(entity.id)) ? createReferencedItem(entity) : null;
   } catch {
     // `stageTitles` has reported the lines that hold no entity.
@@ -76,8 +75,8 @@ async function stageReferencedItems(
 ): Promise<void> {
   await createItemTable(connection);
   const items: ReferencedItem[] = [];
-  for await (const { lineNumber, text } of readLines(filePath)) {
-    const item = parseReferencedItem(text, referencedIds);
+  for await (const { lineNumber, json } of readJsonRecords(filePath)) {
+    const item = parseReferencedItem(json, referencedIds);
     if (item) items.push(item);
     if (items.length === IMPORT_BATCH_SIZE) await insertItems(connection, items.splice(0));
     report.reportProgress('Reading people, genres and countries', lineNumber);
