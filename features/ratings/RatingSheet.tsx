@@ -9,6 +9,7 @@ import { Sheet } from '@/components/Sheet';
 import { Skeleton } from '@/components/Skeleton';
 import { Text } from '@/components/Text';
 import { TextButton } from '@/components/TextButton';
+import { AddToListRow } from '@/features/custom-lists/AddToListAction';
 import { TitleSyncMarker } from '@/features/lists/TitleSyncMarker';
 import { WriteReviewRow } from '@/features/reviews/WriteReviewAction';
 import { useTitleSummary } from '@/features/titles/useTitleSummary';
@@ -102,6 +103,7 @@ export function RatingSheet({ titleId }: { titleId: string }) {
               <View>
                 <WatchDateRow title={title} />
                 <WriteReviewRow title={title} />
+                <AddToListRow title={title} />
               </View>
             </View>
           </>

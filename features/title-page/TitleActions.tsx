@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import { View } from 'react-native';
 
 import { IconAction } from '@/components/IconAction';
+import { AddToListAction } from '@/features/custom-lists/AddToListAction';
 import { WriteReviewAction } from '@/features/reviews/WriteReviewAction';
 import type { Schemas } from '@/lib/api/types';
 import { useTranslation } from '@/lib/i18n/useTranslation';
@@ -12,6 +13,7 @@ export function TitleActions({ title }: { title: Schemas['Title'] }) {
   return (
     <View className="flex-row gap-2">
       <WriteReviewAction title={title} />
+      <AddToListAction title={title} />
       {title.trailerUrl !== null && (
         <IconAction
           icon="play-circle-outline"
