@@ -9,6 +9,7 @@ import { navigateBack } from '@/components/navigateBack';
 import { ScreenHeader } from '@/components/ScreenHeader';
 import { ScreenLayout } from '@/components/ScreenLayout';
 import { SaveIndicator } from '@/features/drafts/SaveIndicator';
+import { useStableCallback } from '@/features/drafts/useStableCallback';
 import { UploadStatus } from '@/features/images/UploadStatus';
 import { useImageUpload } from '@/features/images/useImageUpload';
 import { TitlePicker } from '@/features/titles/TitlePicker';
@@ -86,6 +87,12 @@ function Editor({ storedDraft }: { storedDraft: Draft }) {
   }
 
   const imageUpload = useImageUpload({ onUploaded: insertImage });
+  const toolbarHandlers = {
+    onCommand: useStableCallback((command: EditCommand) => pageRef.current?.sendCommand(command)),
+    onPressLink: useStableCallback(() => openSheet('link')),
+    onPressImage: useStableCallback(imageUpload.pickAndUpload),
+    onPressTitleCard: useStableCallback(() => openSheet('titleCard')),
+  };
 
   const header = (
     <ScreenHeader
@@ -130,13 +137,7 @@ function Editor({ storedDraft }: { storedDraft: Draft }) {
         </View>
         <UploadStatus upload={imageUpload} />
         <LengthStatus title={draft.title} bodyHtml={draft.bodyHtml} />
-        <EditorToolbar
-          state={toolbarState}
-          onCommand={(command) => pageRef.current?.sendCommand(command)}
-          onPressLink={() => openSheet('link')}
-          onPressImage={imageUpload.pickAndUpload}
-          onPressTitleCard={() => openSheet('titleCard')}
-        />
+        <EditorToolbar state={toolbarState} {...toolbarHandlers} />
       </ScreenLayout>
       {sheetName === 'link' && (
         <LinkSheet

@@ -1,4 +1,4 @@
-import { useRef, useState } from 'react';
+import { memo, useRef, useState } from 'react';
 import { ScrollView, View, type NativeScrollEvent } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -84,7 +84,7 @@ function Tools({
 }
 
 /** The tools scroll sideways. A pinned arrow pages through them and shows that there are more. */
-export function EditorToolbar(toolsProps: EditorToolbarProps) {
+function Toolbar(toolsProps: EditorToolbarProps) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const scrollViewRef = useRef<ScrollView>(null);
@@ -125,3 +125,6 @@ export function EditorToolbar(toolsProps: EditorToolbarProps) {
     </View>
   );
 }
+
+/** Memoized because the editor screen renders several times a second during typing. */
+export const EditorToolbar = memo(Toolbar);

@@ -1,6 +1,8 @@
 import { useCallback, useEffect, useRef, useState } from 'react';
 import { AppState } from 'react-native';
 
+import { useStableCallback } from './useStableCallback';
+
 /** Counted from the first unsaved change, so continuous typing cannot postpone a save. */
 export const AUTOSAVE_DELAY_MS = 600;
 
@@ -17,11 +19,7 @@ export function useAutosave<Fields extends object>(
   const [status, setStatus] = useState<AutosaveStatus>('stored');
   const unsavedChangesRef = useRef<Partial<Fields>>(undefined);
   const timeoutRef = useRef<ReturnType<typeof setTimeout>>(undefined);
-  const saveChangesRef = useRef(saveChanges);
-
-  useEffect(() => {
-    saveChangesRef.current = saveChanges;
-  });
+  const storeChanges = useStableCallback(saveChanges);
 
   const takeUnsavedChanges = useCallback(() => {
     const changes = unsavedChangesRef.current;
@@ -37,7 +35,7 @@ export function useAutosave<Fields extends object>(
     if (!changes) return true;
 
     try {
-      await saveChangesRef.current(changes);
+      await storeChanges(changes);
       setStatus(unsavedChangesRef.current ? 'unsaved' : 'stored');
       return true;
     } catch (error) {
@@ -46,7 +44,7 @@ export function useAutosave<Fields extends object>(
       setStatus('failed');
       return false;
     }
-  }, [takeUnsavedChanges]);
+  }, [storeChanges, takeUnsavedChanges]);
 
   const queueChanges = useCallback(
     (changes: Partial<Fields>): void => {
