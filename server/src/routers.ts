@@ -25,6 +25,7 @@ import { quizRouter } from './features/quizzes/routes.ts';
 import { ratingRouter } from './features/ratings/routes.ts';
 import { reviewDraftRouter } from './features/reviews/draftRoutes.ts';
 import { reviewRouter } from './features/reviews/routes.ts';
+import { sharePageRouter } from './features/share-pages/routes.ts';
 import { suggestionRouter } from './features/suggestions/routes.ts';
 import { titleBrowseRouter } from './features/title-browse/routes.ts';
 import { titleSearchRouter } from './features/title-search/routes.ts';
@@ -60,6 +61,7 @@ export const routers: Router[] = [
   quizRouter,
   reviewDraftRouter,
   reviewRouter,
+  sharePageRouter,
   suggestionRouter,
   titleBrowseRouter,
   userRouter,

@@ -29,7 +29,7 @@ const processor = rehype()
   .use(rehypeSanitize, ALLOWLIST)
   .freeze();
 
-function createElement(
+export function createElement(
   tagName: string,
   children: ElementContent[] = [],
   properties: Properties = {},
