@@ -2,7 +2,9 @@ import type { DeviceAdapters } from '@/lib/device/DeviceAdapters';
 
 import { browserAddressBook } from './addressBook';
 import { BrowserDatePicker } from './BrowserDatePicker';
+import { BrowserMarkerMap } from './BrowserMarkerMap';
 import { browserEditorHost } from './editorHost';
+import { browserGeolocation } from './geolocation';
 import { browserPush } from './push';
 import { browserSecureStorage } from './secureStorage';
 import { browserShareSheet } from './shareSheet';
@@ -11,6 +13,8 @@ export const browserAdapters: DeviceAdapters = {
   addressBook: browserAddressBook,
   DatePicker: BrowserDatePicker,
   editorHost: browserEditorHost,
+  geolocation: browserGeolocation,
+  MarkerMap: BrowserMarkerMap,
   push: browserPush,
   secureStorage: browserSecureStorage,
   shareSheet: browserShareSheet,

@@ -2,7 +2,9 @@ import type { ComponentType } from 'react';
 
 import type { AddressBook } from './addressBook';
 import type { EditorHost } from './editorHost';
+import type { Geolocation } from './geolocation';
 import type { DatePickerProps } from './NativeDatePicker';
+import type { MarkerMapProps } from './NativeMarkerMap';
 import type { Push } from './push';
 import type { SecureStorage } from './secureStorage';
 import type { ShareSheet } from './shareSheet';
@@ -12,6 +14,9 @@ export interface DeviceAdapters {
   addressBook: AddressBook;
   DatePicker: ComponentType<DatePickerProps>;
   editorHost: EditorHost;
+  geolocation: Geolocation;
+  /** Null when this build cannot show a map. */
+  MarkerMap: ComponentType<MarkerMapProps> | null;
   push: Push;
   secureStorage: SecureStorage;
   shareSheet: ShareSheet;

@@ -1,7 +1,9 @@
 import { nativeAddressBook } from './addressBook';
 import type { DeviceAdapters } from './DeviceAdapters';
 import { nativeEditorHost } from './editorHost';
+import { nativeGeolocation } from './geolocation';
 import { NativeDatePicker } from './NativeDatePicker';
+import { isNativeMapAvailable, NativeMarkerMap } from './NativeMarkerMap';
 import { nativePush } from './push';
 import { nativeSecureStorage } from './secureStorage';
 import { nativeShareSheet } from './shareSheet';
@@ -10,6 +12,8 @@ export const nativeAdapters: DeviceAdapters = {
   addressBook: nativeAddressBook,
   DatePicker: NativeDatePicker,
   editorHost: nativeEditorHost,
+  geolocation: nativeGeolocation,
+  MarkerMap: isNativeMapAvailable() ? NativeMarkerMap : null,
   push: nativePush,
   secureStorage: nativeSecureStorage,
   shareSheet: nativeShareSheet,

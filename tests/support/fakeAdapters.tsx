@@ -3,6 +3,7 @@ import { RichEditor } from 'react-native-pell-rich-editor';
 
 import type { AddressBook, ContactAddresses } from '@/lib/device/addressBook';
 import type { DeviceAdapters } from '@/lib/device/DeviceAdapters';
+import type { Geolocation } from '@/lib/device/geolocation';
 import type { DatePickerProps } from '@/lib/device/NativeDatePicker';
 import type { SecureStorage } from '@/lib/device/secureStorage';
 
@@ -17,6 +18,17 @@ export function createFakeAddressBook(addresses: Partial<ContactAddresses> | nul
   return {
     requestPermission: jest.fn(async () => addresses !== null),
     readAddresses: async () => ({ emails: [], phoneNumbers: [], ...addresses }),
+    openSettings: jest.fn(async () => {}),
+  };
+}
+
+/** Denies the permission unless `readPosition` is given. */
+export function createFakeGeolocation(readPosition?: Geolocation['readPosition']): Geolocation {
+  return {
+    hasPermission: async () => readPosition !== undefined,
+    requestPermission: jest.fn(async () => readPosition !== undefined),
+    readPosition:
+      readPosition ?? (() => Promise.reject(new Error('Location permission is denied'))),
     openSettings: jest.fn(async () => {}),
   };
 }
@@ -40,6 +52,8 @@ export function createFakeAdapters(): DeviceAdapters {
     addressBook: createFakeAddressBook(null),
     DatePicker: FakeDatePicker,
     editorHost: { RichEditor, loadFontUrl: async () => 'data:font/ttf;base64,' },
+    geolocation: createFakeGeolocation(),
+    MarkerMap: null,
     push: createFakePush(),
     secureStorage: createFakeSecureStorage(),
     shareSheet: { shareLink: jest.fn(async () => {}), shareFile: jest.fn(async () => {}) },
