@@ -1,13 +1,16 @@
 import { expect, test } from '../support/fixtures';
 import { saveScreenshot } from '../support/saveScreenshot';
 
+const SCROLL_DISTANCE = 1000;
+
 test('radar', async ({ page, signInAsDemoUser, messages: { radar, catalog } }) => {
   await signInAsDemoUser('member');
   await page.goto('/lists/radar');
   await expect(page.getByText(radar.popular.heading)).toBeVisible();
   await saveScreenshot(page, 'radar');
 
-  await page.getByText(radar.popular.heading).evaluate((element) => element.scrollIntoView());
+  await page.getByRole('img', { name: radar.chart }).hover();
+  await page.mouse.wheel(0, SCROLL_DISTANCE);
   await saveScreenshot(page, 'radar-suggestions');
 
   await page.getByRole('button', { name: `${catalog.genres.drama}:` }).click();

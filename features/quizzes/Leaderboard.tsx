@@ -6,6 +6,7 @@ import { QueryView } from '@/components/QueryView';
 import { RowListSkeleton } from '@/components/RowListSkeleton';
 import { Text } from '@/components/Text';
 import { UserRow } from '@/components/UserRow';
+import { openProfile } from '@/features/profile/profileNavigation';
 import type { Schemas } from '@/lib/api/types';
 import { useFormatter } from '@/lib/i18n/useFormatter';
 import { useTranslation } from '@/lib/i18n/useTranslation';
@@ -39,7 +40,12 @@ function LeaderboardRow({ entry, subtitle }: LeaderboardRowProps) {
         {formatNumber(entry.rank)}
       </Text>
       <View className="flex-1">
-        <UserRow user={entry.user} subtitle={subtitle} avatarSize={AVATAR_SIZE} />
+        <UserRow
+          user={entry.user}
+          subtitle={subtitle}
+          avatarSize={AVATAR_SIZE}
+          onPress={() => openProfile(entry.user)}
+        />
       </View>
       <View accessible className="items-end">
         <Text hasTabularDigits variant="rowTitle" weight="bold">

@@ -62,7 +62,7 @@ function ScoreSummary({ attempt }: { attempt: Schemas['QuizAttempt'] }) {
         <Text role="heading" variant="subheading">
           {t(`quizzes.scoreTiers.${getScoreTier(correctCount)}`)}
         </Text>
-        <Text color="foreground-muted">
+        <Text variant="metadata" color="foreground-muted">
           {joinMetadata([
             t('quizzes.correctCount', { correctCount, questionCount }),
             durationLabel,

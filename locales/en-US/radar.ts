@@ -23,7 +23,7 @@ export const radar = {
     oneGenre: '%{first} you haven’t watched yet',
     twoGenres: '%{first} and %{second} you haven’t watched yet',
   },
-  reason: 'You rate %{genre}\u00A0%{score}',
+  reason: 'You give %{score} to\u00A0%{genre}',
   noSuggestionsTitle: 'You’ve seen it all',
   noSuggestionsMessage:
     'There’s nothing left to suggest in your top genres. Try something different.',

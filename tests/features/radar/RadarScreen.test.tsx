@@ -48,7 +48,7 @@ it.each([
 it('says why a title is suggested', async () => {
   await renderRadar();
 
-  expect(screen.getByText('You rate Drama 4.0')).toBeOnTheScreen();
+  expect(screen.getByText('You give 4.0 to Drama')).toBeOnTheScreen();
 });
 
 it('drops a suggestion that is rated offline', async () => {
