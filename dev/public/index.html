@@ -45,6 +45,10 @@
       div[style*='overflow: hidden'] {
         overflow: clip !important;
       }
+      /* html2canvas finds a text baseline with an inline image, which Tailwind makes a block. */
+      body > div > img {
+        display: inline !important;
+      }
     </style>
   </head>
   <body>
