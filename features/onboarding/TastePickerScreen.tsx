@@ -3,7 +3,6 @@ import { useState } from 'react';
 import { Keyboard, View } from 'react-native';
 
 import { Button } from '@/components/Button';
-import { EmptyView } from '@/components/EmptyView';
 import { PosterGrid } from '@/components/PosterGrid';
 import { PosterGridSkeleton } from '@/components/PosterGridSkeleton';
 import { ProgressBar } from '@/components/ProgressBar';
@@ -15,6 +14,8 @@ import { TabHeader } from '@/components/TabHeader';
 import { Text } from '@/components/Text';
 import { TextButton } from '@/components/TextButton';
 import { useRatingCount, useTitleScore } from '@/features/ratings/useTitleState';
+import { AddTitlePrompt } from '@/features/titles/AddTitlePrompt';
+import { AddTitleSheet } from '@/features/titles/AddTitleSheet';
 import { starterTitlesQueryOptions } from '@/features/titles/queries';
 import { useTitleSearch } from '@/features/titles/useTitleSearch';
 import type { Schemas } from '@/lib/api/types';
@@ -65,9 +66,14 @@ export function TastePickerScreen() {
   const { t } = useTranslation();
   const [searchText, setSearchText] = useState('');
   const [selectedTitle, setSelectedTitle] = useState<Schemas['TitleSummary'] | null>(null);
+  const [isAddingTitle, setIsAddingTitle] = useState(false);
   const starterTitlesQuery = useQuery(starterTitlesQueryOptions);
   const titleSearch = useTitleSearch(searchText);
   const isSearching = searchText.trim() !== '';
+
+  function loadMoreResults() {
+    if (isSearching && titleSearch.hasNextPage) void titleSearch.fetchNextPage();
+  }
 
   function selectTitle(title: Schemas['TitleSummary']) {
     Keyboard.dismiss();
@@ -104,16 +110,25 @@ export function TastePickerScreen() {
             getTitle={(title) => title}
             onPressItem={selectTitle}
             renderCaption={(title) => <ScoreCaption titleId={title.id} />}
-            ListEmptyComponent={
-              <EmptyView
-                icon="search-outline"
-                title={t('onboarding.taste.emptyTitle')}
-                message={t('onboarding.taste.emptyMessage')}
-              />
+            ListFooterComponent={
+              isSearching ? (
+                <AddTitlePrompt
+                  hasResults={titles.length > 0}
+                  onPress={() => setIsAddingTitle(true)}
+                />
+              ) : null
             }
+            onEndReached={loadMoreResults}
           />
         )}
       </QueryView>
+      {isAddingTitle && (
+        <AddTitleSheet
+          searchText={searchText}
+          onSelect={selectTitle}
+          onClose={() => setIsAddingTitle(false)}
+        />
+      )}
       {selectedTitle && (
         <QuickRatingSheet title={selectedTitle} onClose={() => setSelectedTitle(null)} />
       )}

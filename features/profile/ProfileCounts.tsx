@@ -1,11 +1,15 @@
 import { router } from 'expo-router';
 import { View } from 'react-native';
 
+import { Notice } from '@/components/Notice';
+import type { QueryState } from '@/components/QueryView';
 import { Skeleton } from '@/components/Skeleton';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { useOwnListItems } from '@/features/lists/useOwnLists';
+import { getErrorMessage } from '@/lib/api/getErrorMessage';
 import type { Schemas } from '@/lib/api/types';
+import { useIsOnline } from '@/lib/api/useIsOnline';
 import { useCurrentUser } from '@/lib/auth/useCurrentUser';
 import { useFormatter } from '@/lib/i18n/useFormatter';
 import { useTranslation } from '@/lib/i18n/useTranslation';
@@ -49,13 +53,21 @@ function OwnWatchedCount({ listId }: { listId: string }) {
   );
 }
 
-type ProfileCountsProps = { userId: string; profile: Schemas['Profile'] | undefined };
+type ProfileCountsProps = { userId: string; query: QueryState<Schemas['Profile']> };
 
-export function ProfileCounts({ userId, profile }: ProfileCountsProps) {
+export function ProfileCounts({ userId, query }: ProfileCountsProps) {
+  const { t } = useTranslation();
+  const isOnline = useIsOnline();
   const currentUser = useCurrentUser();
   const isOwn = currentUser?.id === userId;
+  const profile = query.data;
   const watchedList = profile?.watchedList;
 
+  if (!profile && !isOnline) return null;
+  if (!profile && query.error) {
+    const retryAction = { label: t('common.retry'), onPress: () => query.refetch() };
+    return <Notice tone="danger" message={getErrorMessage(query.error)} action={retryAction} />;
+  }
   return (
     <View
       className={`flex-row flex-wrap gap-y-2 ${isOwn || watchedList ? 'justify-between gap-x-3' : 'gap-x-10'}`}

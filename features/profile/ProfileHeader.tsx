@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { Button } from '@/components/Button';
 import { joinMetadata } from '@/components/joinMetadata';
 import { Notice } from '@/components/Notice';
+import type { QueryState } from '@/components/QueryView';
 import { Text } from '@/components/Text';
 import { UserAvatar } from '@/components/UserAvatar';
 import { FollowButton } from '@/features/follows/FollowButton';
@@ -18,9 +19,9 @@ import { useShareProfile } from './useShareProfile';
 export const AVATAR_SIZE = 82;
 
 type ProfileHeaderProps = {
-  /** What is known of the user, which may be less than `profile` or newer than it. */
+  /** What is known of the user, which may be less than `query.data` or newer than it. */
   user: Schemas['UserSummary'] & Partial<Pick<Schemas['Profile'], 'bio' | 'city'>>;
-  profile: Schemas['Profile'] | undefined;
+  query: QueryState<Schemas['Profile']>;
 };
 
 function OwnerActions({ user }: { user: CurrentUser }) {
@@ -60,7 +61,7 @@ function OwnerActions({ user }: { user: CurrentUser }) {
   );
 }
 
-export function ProfileHeader({ user, profile }: ProfileHeaderProps) {
+export function ProfileHeader({ user, query }: ProfileHeaderProps) {
   const { t } = useTranslation();
   const currentUser = useCurrentUser();
 
@@ -75,7 +76,7 @@ export function ProfileHeader({ user, profile }: ProfileHeaderProps) {
           <Text variant="metadata" color="foreground-muted">
             {joinMetadata([`@${user.handle}`, user.city])}
           </Text>
-          {profile?.followsViewer && (
+          {query.data?.followsViewer && (
             <View className="mt-1 self-start rounded-full bg-control px-2 py-0.5">
               <Text variant="metadata" color="foreground" weight="medium">
                 {t('follows.followsYou')}
@@ -86,7 +87,7 @@ export function ProfileHeader({ user, profile }: ProfileHeaderProps) {
       </View>
       {user.bio ? <Text color="foreground-muted">{user.bio}</Text> : null}
       <View className="gap-2">
-        <ProfileCounts userId={user.id} profile={profile} />
+        <ProfileCounts userId={user.id} query={query} />
         {currentUser?.id === user.id ? (
           <OwnerActions user={currentUser} />
         ) : (

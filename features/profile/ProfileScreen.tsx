@@ -26,7 +26,8 @@ type ProfileScreenProps = { userId: string; isTabRoot?: boolean };
 export function ProfileScreen({ userId, isTabRoot = false }: ProfileScreenProps) {
   const currentUser = useCurrentUser();
   const openedUser = useOpenedUser(userId);
-  const { data: profile, error, refetch } = useQuery(getProfileQueryOptions(userId));
+  const query = useQuery(getProfileQueryOptions(userId));
+  const { data: profile, error, refetch } = query;
   const [isCollapsed, setIsCollapsed] = useState(false);
   const isUnavailable = isUnavailableError(error);
   const user = currentUser?.id === userId ? currentUser : (profile ?? openedUser);
@@ -61,7 +62,7 @@ export function ProfileScreen({ userId, isTabRoot = false }: ProfileScreenProps)
         {(loadedUser) => (
           <ProfileContent
             userId={userId}
-            header={<ProfileHeader user={loadedUser} profile={profile} />}
+            header={<ProfileHeader user={loadedUser} query={query} />}
             onRefresh={() => refetch({ throwOnError: true })}
             onScroll={(offset) => setIsCollapsed(offset > COLLAPSED_SCROLL_OFFSET)}
           />

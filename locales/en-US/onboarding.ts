@@ -22,7 +22,5 @@ export const onboarding = {
     },
     notSeen: 'Haven’t seen it',
     clearRating: 'Clear rating',
-    emptyTitle: 'No titles found',
-    emptyMessage: 'Check the spelling or try the original name.',
   },
 } as const;

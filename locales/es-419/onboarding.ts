@@ -25,7 +25,5 @@ export const onboarding: Translation<typeof source> = {
     },
     notSeen: 'No la he visto',
     clearRating: 'Quitar calificación',
-    emptyTitle: 'No encontramos títulos',
-    emptyMessage: 'Revisa cómo se escribe o prueba con el nombre original.',
   },
 };

@@ -25,7 +25,5 @@ export const onboarding: Translation<typeof source> = {
     },
     notSeen: 'Ainda não vi',
     clearRating: 'Remover avaliação',
-    emptyTitle: 'Nenhum título encontrado',
-    emptyMessage: 'Confira a grafia ou tente o nome original.',
   },
 };

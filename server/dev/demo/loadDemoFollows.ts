@@ -1,4 +1,5 @@
 import { executeStatement } from '../../src/db/query.ts';
+import { computeEmailHash } from '../../src/features/friends/service.ts';
 import { createRandom } from '../random.ts';
 import { TEST_LOGINS } from '../testLogins.ts';
 import type { DemoContext, DemoUser } from './demoContext.ts';
@@ -15,7 +16,7 @@ function getFollowProbability(follower: DemoUser, followee: DemoUser): number {
 }
 
 /** The newcomer has no follows in either direction, which shows the empty states. */
-export async function loadDemoFollows({ db, users }: DemoContext): Promise<void> {
+async function insertFollows({ db, users }: DemoContext): Promise<void> {
   const random = createRandom('follows');
   const connectedUsers = users.filter((user) => user.email !== TEST_LOGINS.newcomer.email);
   const follows = connectedUsers.flatMap((follower) =>
@@ -35,4 +36,17 @@ export async function loadDemoFollows({ db, users }: DemoContext): Promise<void>
        FROM json_to_recordset($1) AS records ("followerId" uuid, "followeeId" uuid, "ageDays" float)`,
     [JSON.stringify(follows)],
   );
+}
+
+async function insertDiscoverableUsers({ db, secret, users }: DemoContext): Promise<void> {
+  await executeStatement(
+    db,
+    'INSERT INTO discoverable_users (user_id, email_hash) SELECT * FROM unnest($1::uuid[], $2::text[])',
+    [users.map((user) => user.id), users.map((user) => computeEmailHash(secret, user.email))],
+  );
+}
+
+export async function loadDemoFollows(context: DemoContext): Promise<void> {
+  await insertFollows(context);
+  await insertDiscoverableUsers(context);
 }

@@ -25,6 +25,10 @@ function computeKeyedHash(secret: string, contactHash: string): string {
   return computeHmac(secret, 'contact', contactHash);
 }
 
+export function computeEmailHash(secret: string, email: string): string {
+  return computeKeyedHash(secret, computeSha256(email));
+}
+
 export function updateDiscoverySettings(
   { db, secret }: Services,
   userId: string,
@@ -34,7 +38,7 @@ export function updateDiscoverySettings(
     if (isDiscoverable) {
       const { email } = await getCurrentUser(transaction, userId);
       await upsertDiscoverableUser(transaction, userId, {
-        emailHash: computeKeyedHash(secret, computeSha256(email)),
+        emailHash: computeEmailHash(secret, email),
         phoneHash: phoneHash && computeKeyedHash(secret, phoneHash),
       });
     } else {
