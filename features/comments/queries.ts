@@ -21,9 +21,8 @@ export function getThreadsQueryOptions(contentId: string) {
 export function getEngagementQueryOptions(contentId: string) {
   return queryOptions({
     queryKey: [...getCommentsKey(contentId), 'engagement'],
-    queryFn: ({ signal }) =>
-      unwrapResponse(
-        api.GET('/contents/{id}/engagement', { params: { path: { id: contentId } }, signal }),
-      ),
+    // Without the abort signal, leaving the screen does not cancel a count that other screens need.
+    queryFn: () =>
+      unwrapResponse(api.GET('/contents/{id}/engagement', { params: { path: { id: contentId } } })),
   });
 }

@@ -1,6 +1,7 @@
 import type { Page } from '@/lib/api/pagination';
 import { queryClient } from '@/lib/api/queryClient';
 
+import { updateCachedEngagement } from './engagementCache';
 import { getEngagementQueryOptions, getThreadsQueryOptions } from './queries';
 import {
   addReply,
@@ -46,8 +47,12 @@ function prependThread(pages: Page<Thread>[], thread: Thread): Page<Thread>[] {
   );
 }
 
-function refetchEngagement(contentId: string): void {
-  void queryClient.invalidateQueries({ queryKey: getEngagementQueryOptions(contentId).queryKey });
+/** Completes even if the comments have been closed meanwhile. */
+async function refetchCommentCount(contentId: string): Promise<void> {
+  const { queryKey } = getEngagementQueryOptions(contentId);
+  await queryClient.refetchQueries({ queryKey });
+  const engagement = queryClient.getQueryData(queryKey);
+  if (engagement) updateCachedEngagement(contentId, { commentCount: engagement.commentCount });
 }
 
 /** Adding the same comment again changes nothing. */
@@ -55,12 +60,12 @@ export async function addCachedComment(comment: Comment): Promise<void> {
   const { parentId, replyToId } = comment;
   if (replyToId) await updateThread(parentId, replyToId, (thread) => addReply(thread, comment));
   else await updatePages(parentId, (pages) => prependThread(pages, createThread(comment)));
-  refetchEngagement(parentId);
+  void refetchCommentCount(parentId);
 }
 
 export async function removeCachedComment({ id, parentId, replyToId }: Comment): Promise<void> {
   await updateThread(parentId, replyToId ?? id, (thread) => removeComment(thread, id));
-  refetchEngagement(parentId);
+  void refetchCommentCount(parentId);
 }
 
 export function addCachedReplyPage(

@@ -3,7 +3,9 @@ import { View } from 'react-native';
 
 import { Icon } from '@/components/Icon';
 import { Text } from '@/components/Text';
+import { Touchable } from '@/components/Touchable';
 import { UserAvatar } from '@/components/UserAvatar';
+import { openProfile } from '@/features/profile/profileNavigation';
 import type { Schemas } from '@/lib/api/types';
 import { useTranslation } from '@/lib/i18n/useTranslation';
 
@@ -31,26 +33,34 @@ export function AuthorByline({ author, subtitle, size = 'large', trailing }: Aut
 
   return (
     <View className="flex-row items-center gap-2.5">
-      {author ? (
-        <UserAvatar user={author} size={avatarSize} />
-      ) : (
-        <View
-          className="items-center justify-center rounded-full bg-control"
-          style={{ width: avatarSize, height: avatarSize }}
-        >
-          <Icon name="person" size={avatarSize / 2} color="foreground-subtle" />
+      {/* The negative margin keeps the touch target from adding to the row's height. */}
+      <Touchable
+        role="link"
+        disabled={!author}
+        className="-my-2 flex-1 flex-row items-center gap-2.5 py-2"
+        onPress={() => author && openProfile(author)}
+      >
+        {author ? (
+          <UserAvatar user={author} size={avatarSize} />
+        ) : (
+          <View
+            className="items-center justify-center rounded-full bg-control"
+            style={{ width: avatarSize, height: avatarSize }}
+          >
+            <Icon name="person" size={avatarSize / 2} color="foreground-subtle" />
+          </View>
+        )}
+        <View className={`flex-1 ${textClassName}`}>
+          <Text
+            variant={nameVariant}
+            color={author ? 'foreground' : 'foreground-subtle'}
+            numberOfLines={1}
+          >
+            {author?.displayName ?? t('contents.deletedUser')}
+          </Text>
+          {subtitle ? <Text variant="metadata">{subtitle}</Text> : null}
         </View>
-      )}
-      <View className={`flex-1 ${textClassName}`}>
-        <Text
-          variant={nameVariant}
-          color={author ? 'foreground' : 'foreground-subtle'}
-          numberOfLines={1}
-        >
-          {author?.displayName ?? t('contents.deletedUser')}
-        </Text>
-        {subtitle ? <Text variant="metadata">{subtitle}</Text> : null}
-      </View>
+      </Touchable>
       {trailing}
     </View>
   );

@@ -58,7 +58,10 @@ export function NotificationRow({ notification, isNew }: NotificationRowProps) {
   const { excerpt, path, subjectName, title, updatedAt } = notification;
 
   return (
-    <Touchable className="flex-row gap-3.5 py-3.5" onPress={() => router.navigate(path)}>
+    <Touchable
+      className="flex-row items-start gap-3.5 py-3.5"
+      onPress={() => router.navigate(path)}
+    >
       <ActorAvatars notification={notification} />
       <View className="flex-1 gap-1">
         <NotificationHeadline notification={notification} />

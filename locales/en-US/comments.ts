@@ -18,7 +18,7 @@ export const comments = {
   sending: 'Sending',
   unavailable: 'This comment is no longer available.',
   emptyTitle: 'No comments yet',
-  emptyMessage: 'Say what you think and get the conversation going.',
+  emptyMessage: 'Be the first to say what you think.',
   deleteTitle: 'Delete your comment?',
   deleteMessage: 'This can’t be undone. Any replies to it will stay.',
   deleteConfirm: 'Delete comment',

@@ -114,16 +114,26 @@ describe('links', () => {
     ]);
   });
 
-  it("opens a new follower's profile", async () => {
+  async function followAuthor(follower) {
     await db.query('INSERT INTO follows (follower_id, followee_id) VALUES ($1, $2)', [
-      reader.id,
+      follower.id,
       author.id,
     ]);
+    await notifyFollow(db, { followerId: follower.id, followeeId: author.id });
+  }
 
-    await notifyFollow(db, { followerId: reader.id, followeeId: author.id });
+  it("opens a new follower's profile", async () => {
+    await followAuthor(reader);
+
+    expect(await getNotifications(author)).toMatchObject([{ path: `/users/${reader.id}` }]);
+  });
+
+  it('opens the list of followers for several new ones', async () => {
+    await followAuthor(reader);
+    await followAuthor(otherReader);
 
     expect(await getNotifications(author)).toMatchObject([
-      { type: 'follow', path: `/users/${reader.id}` },
+      { path: `/users/${author.id}/followers` },
     ]);
   });
 });

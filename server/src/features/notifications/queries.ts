@@ -15,6 +15,7 @@ const MAX_EXCERPT_LENGTH = 140;
 const MAX_UNREAD_COUNT = 100;
 
 export interface NotificationRecord extends Omit<Notification, 'path'> {
+  recipientId: string;
   eventCount: number;
   /** The content of the latest event, or its parent if that content is a comment. */
   subject: { id: string; type: ContentType; communityId: string | null } | null;
@@ -31,6 +32,7 @@ interface UpdatedNotification {
 const SELECT_NOTIFICATIONS = `
   SELECT notifications.id,
          notifications.type,
+         notifications.recipient_id AS "recipientId",
          notifications.is_read AS "isRead",
          notifications.updated_at AS "updatedAt",
          totals.event_count AS "eventCount",

@@ -14,8 +14,9 @@ function getNotificationPath({
   subject,
   contentType,
   eventCount,
+  recipientId,
 }: NotificationRecord): string {
-  if (!subject) return `/users/${actor.id}`;
+  if (!subject) return eventCount > 1 ? `/users/${recipientId}/followers` : `/users/${actor.id}`;
   if (type === 'communityPost' && eventCount > 1 && subject.communityId) {
     return `/communities/${subject.communityId}`;
   }
