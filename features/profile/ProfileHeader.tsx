@@ -48,14 +48,14 @@ function OwnerActions({ user }: { user: CurrentUser }) {
         variant="secondary"
         label={t('profile.edit.heading')}
         onPress={() => router.push('/settings/profile')}
-        className="min-w-32 grow"
+        className="grow basis-32"
       />
       <Button
         size="small"
         variant="secondary"
         label={t('common.share')}
         onPress={shareProfile}
-        className="min-w-32 grow"
+        className="grow basis-32"
       />
     </View>
   );

@@ -7,6 +7,8 @@ import { startArticle } from '@/features/article-editor/editorNavigation';
 import { ArticleCard } from '@/features/articles/ArticleCard';
 import { ArticleCardsSkeleton } from '@/features/articles/ArticleSkeletons';
 import { articleKeys } from '@/features/articles/queries';
+import { ListCard, ListCardSkeleton } from '@/features/custom-lists/ListCard';
+import { listKeys } from '@/features/lists/queries';
 import { reviewKeys } from '@/features/reviews/queries';
 import { ReviewCard } from '@/features/reviews/ReviewCard';
 import { ReviewListSkeleton } from '@/features/reviews/ReviewSkeletons';
@@ -55,9 +57,20 @@ const ARTICLES_TAB: ProfileTab<Schemas['ArticleSummary']> = {
   ownerHeader: <MyArticlesRow />,
 };
 
+const LISTS_TAB: ProfileTab<Schemas['List']> = {
+  name: 'lists',
+  icon: 'albums-outline',
+  queryKeyPrefix: listKeys.public,
+  fetchPage: (request) => unwrapResponse(api.GET('/public-lists', request)),
+  renderCard: (list) => <ListCard list={list} variant="profile" />,
+  skeleton: <ListCardSkeleton />,
+  createContent: () => router.navigate('/lists'),
+};
+
 type AnyProfileTab = ProfileTab<{ id: string }>;
 
 export const PROFILE_TABS: readonly [AnyProfileTab, ...AnyProfileTab[]] = [
   REVIEWS_TAB,
   ARTICLES_TAB,
+  LISTS_TAB,
 ];

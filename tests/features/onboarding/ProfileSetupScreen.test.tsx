@@ -69,3 +69,27 @@ it('saves the profile before opening the taste picker', async () => {
     { body: { displayName: 'Ana', handle: 'ana', isOnboarded: true } },
   ]);
 });
+
+describe('the opt-in to being found by contacts', () => {
+  async function completeProfile() {
+    mockApiRoute('PATCH /me', { ...user, isOnboarded: true });
+    mockApiRoute('PUT /me/discovery', { isDiscoverable: true, hasPhoneNumber: false });
+    enterName('Ana');
+    pressContinue();
+    await waitFor(() => expect(screen).toHavePathname('/onboarding/taste'));
+  }
+
+  it('is not sent by default', async () => {
+    await completeProfile();
+
+    expect(getApiRequests('PUT /me/discovery')).toEqual([]);
+  });
+
+  it('is sent when its switch is on', async () => {
+    fireEvent.press(screen.getByText('Let friends find me'));
+
+    await completeProfile();
+
+    expect(getApiRequests('PUT /me/discovery')).toMatchObject([{ body: { isDiscoverable: true } }]);
+  });
+});
