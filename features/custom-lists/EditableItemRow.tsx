@@ -53,7 +53,7 @@ export const EditableItemRow = memo(function EditableItemRow({
         <TitlePoster title={title} width={POSTER_WIDTH} />
       </View>
       <Touchable
-        className="flex-1 justify-center gap-0.5 self-stretch pl-gap"
+        className="flex-1 justify-center gap-0.5 self-stretch py-1.5 pl-gap"
         onPress={() => onEdit(item)}
       >
         <Text variant="rowTitle" numberOfLines={2}>

@@ -12,13 +12,12 @@ import { removeItem } from './actions';
 import { EditableItemRow } from './EditableItemRow';
 import { ItemSheet } from './ItemSheet';
 import { ListSuggestions } from './ListSuggestions';
+import { useDragWindow } from './useDragWindow';
 import { useItemOrder } from './useItemOrder';
 import { useNoteEditor } from './useNoteEditor';
 
 /** In points. Only vertical movement starts the pan, which leaves iOS its swipe to go back. */
 const PAN_ACTIVATION_OFFSET = 4;
-/** Every mounted row reacts to each frame of a drag, so few are kept beyond the viewport. */
-const RENDERED_VIEWPORT_COUNT = 5;
 const CELL_ANIMATIONS = { opacity: 1 };
 const CONTENT_STYLE = { paddingHorizontal: SPACING.gutter, paddingBottom: SPACING.gap };
 
@@ -33,6 +32,7 @@ export function EditableItems({ list, items, header }: EditableItemsProps) {
   const { orderedItems, moveItem } = useItemOrder(list.id, items);
   const { editedItem, openItem, closeItem } = useNoteEditor(list.id);
   const editedIndex = orderedItems.findIndex((item) => item.titleId === editedItem?.titleId);
+  const dragWindowProps = useDragWindow();
   const panGesture = useMemo(
     () => Gesture.Pan().activeOffsetY([-PAN_ACTIVATION_OFFSET, PAN_ACTIVATION_OFFSET]),
     [],
@@ -57,7 +57,7 @@ export function EditableItems({ list, items, header }: EditableItemsProps) {
         panGesture={panGesture}
         shouldUpdateActiveItem
         cellAnimations={CELL_ANIMATIONS}
-        windowSize={RENDERED_VIEWPORT_COUNT}
+        {...dragWindowProps}
         contentContainerStyle={CONTENT_STYLE}
         ListHeaderComponent={header}
         ListEmptyComponent={

@@ -50,12 +50,12 @@ export function ListHeading({ list, watchedCount }: ListHeadingProps) {
             {list.description}
           </Text>
         )}
-        {targetCount !== null && (
+        {targetCount !== null && itemCount < targetCount && (
           <ProgressRow
             color="accent"
             progress={itemCount / targetCount}
             label={t('customLists.rankedProgress', {
-              value: Math.min(itemCount, targetCount),
+              value: itemCount,
               total: targetCount,
             })}
           />

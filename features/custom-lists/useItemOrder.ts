@@ -1,4 +1,4 @@
-import { startTransition, useCallback, useOptimistic } from 'react';
+import { startTransition, useCallback, useLayoutEffect, useOptimistic, useRef } from 'react';
 import { AccessibilityInfo } from 'react-native';
 import { reorderItems, type ReorderableListReorderEvent } from 'react-native-reorderable-list';
 
@@ -12,12 +12,17 @@ import { enqueueMutation } from '@/lib/offline/mutationQueue';
 /** A dropped row must render at its new index at once, while the queue is still storing the order. */
 export function useItemOrder(listId: string, items: Schemas['ListItem'][]) {
   const [orderedItems, setOrderedItems] = useOptimistic(items);
+  // Keeps `moveItem` stable, so that an edit of one item does not render every row.
+  const itemsRef = useRef(orderedItems);
+  useLayoutEffect(() => {
+    itemsRef.current = orderedItems;
+  }, [orderedItems]);
 
   const moveItem = useCallback(
     ({ from, to }: ReorderableListReorderEvent) => {
-      if (from === to || !orderedItems[from] || !orderedItems[to]) return;
+      if (from === to || !itemsRef.current[from] || !itemsRef.current[to]) return;
 
-      const movedItems = reorderItems(orderedItems, from, to);
+      const movedItems = reorderItems(itemsRef.current, from, to);
       const titleIds = movedItems.map((item) => item.titleId);
       playToggleHaptic();
       AccessibilityInfo.announceForAccessibility(
@@ -30,7 +35,7 @@ export function useItemOrder(listId: string, items: Schemas['ListItem'][]) {
         );
       });
     },
-    [listId, orderedItems, setOrderedItems],
+    [listId, setOrderedItems],
   );
 
   return { orderedItems, moveItem };

@@ -5,7 +5,7 @@ import { getOwnItemsQueryOptions } from './queries';
 
 type List = Schemas['List'];
 
-/** An item takes about 550 bytes, so this many fill 3.3 MB of the 4 MB persisted cache. */
+/** An item takes about 570 bytes, so this many fill 3.4 MB of the 4 MB persisted cache. */
 export const MAX_PREFETCHED_ITEM_COUNT = 6000;
 
 /** Returns the custom lists that fit beside the system lists, most recently changed first. */
