@@ -6,6 +6,8 @@ import { QueryView } from '@/components/QueryView';
 import { Skeleton } from '@/components/Skeleton';
 import { useRefreshControl } from '@/components/useRefreshControl';
 import { useScrollPadding } from '@/components/useScrollPadding';
+import { ListingCarousel, useAvailableTitles } from '@/features/nearby/ListingCarousel';
+import { NearbyTile } from '@/features/nearby/NearbyTile';
 import { QuizzesTile } from '@/features/quizzes/QuizzesTile';
 import { CollectionCarousel } from '@/features/titles/CollectionCarousel';
 import { EmptyCatalogView } from '@/features/titles/EmptyCatalogView';
@@ -33,10 +35,12 @@ function CatalogSections({ collections }: { collections: Schemas['TitleCollectio
 
   return (
     <View className="gap-4">
-      {renderCollection('recent')}
+      <ListingCarousel tab="theaters" />
       <GenreShortcuts />
       {renderCollection('latin-america')}
       <CountryShortcuts />
+      <ListingCarousel tab="tv" />
+      {renderCollection('recent')}
       {renderCollection('popular')}
       {renderCollection('shows')}
       {renderCollection('top-rated')}
@@ -51,8 +55,13 @@ export function ExploreSections() {
   const scrollPadding = useScrollPadding();
   const collectionsQuery = useQuery(titleCollectionsQueryOptions);
   const facetsQuery = useQuery(titleFacetsQueryOptions);
+  const availableTitlesQuery = useAvailableTitles();
   const refreshControl = useRefreshControl(() =>
-    Promise.all([collectionsQuery.refetch({ throwOnError: true }), facetsQuery.refetch()]),
+    Promise.all([
+      collectionsQuery.refetch({ throwOnError: true }),
+      facetsQuery.refetch(),
+      availableTitlesQuery.refetch(),
+    ]),
   );
 
   return (
@@ -64,6 +73,7 @@ export function ExploreSections() {
         refreshControl={refreshControl}
       >
         <View className="flex-row gap-gap pb-gap pt-1">
+          <NearbyTile />
           <QuizzesTile />
         </View>
         <QueryView query={collectionsQuery} skeleton={<CatalogSkeleton />}>

@@ -19,6 +19,7 @@ export { images } from './images';
 export { lists } from './lists';
 export { myWriting } from './myWriting';
 export { navigation } from './navigation';
+export { nearby } from './nearby';
 export { notifications } from './notifications';
 export { onboarding } from './onboarding';
 export { people } from './people';

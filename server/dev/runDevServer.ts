@@ -1,4 +1,5 @@
 import cors from 'cors';
+import { millisecondsInHour } from 'date-fns/constants';
 
 import { readConfig, serverConfigSchema } from '../src/config.ts';
 import { createServer } from '../src/createServer.ts';
@@ -6,6 +7,7 @@ import { connectToDatabase } from '../src/db/connection.ts';
 import { startWorker } from '../src/jobs/worker.ts';
 import { prepareDatabase } from '../src/prepareDatabase.ts';
 import { waitForShutdownSignal } from '../src/processLifecycle.ts';
+import { refreshDemoListings } from './demo/listings/refreshDemoListings.ts';
 import { loadDemoData } from './demo/loadDemoData.ts';
 import { createDevRouter } from './devRoutes.ts';
 import { createDevServices } from './devServices.ts';
@@ -28,6 +30,7 @@ export async function runDevServer(databaseUrl: string, mediaDirectory: string):
   const db = await connectToDatabase(databaseUrl);
   const services = createDevServices(db, mediaDirectory);
   await prepareDatabase(db);
+  await refreshDemoListings(db);
   await loadDemoData(services);
 
   // Only the browser preview needs CORS.
@@ -35,9 +38,13 @@ export async function runDevServer(databaseUrl: string, mediaDirectory: string):
   const middleware = [allowBrowser, createDevRouter(services.mailer)];
   const server = await createServer(services, { port, middleware });
   const worker = await startWorker(services);
+  const listingsInterval = setInterval(() => {
+    refreshDemoListings(db).catch((error: unknown) => services.logger.error(error));
+  }, millisecondsInHour);
   printInstructions(server.port);
 
   await shutdownSignal;
+  clearInterval(listingsInterval);
   await Promise.all([server.close(), worker.stop()]);
   await db.end();
 }

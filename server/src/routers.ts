@@ -5,6 +5,7 @@ import { articleAuthorRouter } from './features/articles/authorRoutes.ts';
 import { articleRouter } from './features/articles/routes.ts';
 import { artworkRouter } from './features/artwork/routes.ts';
 import { authRouter } from './features/auth/routes.ts';
+import { cityRouter } from './features/cities/routes.ts';
 import { commentRouter } from './features/comments/routes.ts';
 import { membershipRouter } from './features/communities/memberRoutes.ts';
 import { communityRouter } from './features/communities/routes.ts';
@@ -13,6 +14,7 @@ import { friendRouter } from './features/friends/routes.ts';
 import { healthRouter } from './features/health/routes.ts';
 import { imageRouter } from './features/images/routes.ts';
 import { likeRouter } from './features/likes/routes.ts';
+import { listingRouter } from './features/listings/routes.ts';
 import { customListRouter } from './features/lists/customListRoutes.ts';
 import { listItemRouter } from './features/lists/itemRoutes.ts';
 import { listRouter } from './features/lists/routes.ts';
@@ -45,6 +47,7 @@ export const routers: Router[] = [
   articleAuthorRouter,
   articleRouter,
   authRouter,
+  cityRouter,
   commentRouter,
   communityRouter,
   customListRouter,
@@ -52,6 +55,7 @@ export const routers: Router[] = [
   friendRouter,
   imageRouter,
   likeRouter,
+  listingRouter,
   membershipRouter,
   notificationRouter,
   personRouter,

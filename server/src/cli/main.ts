@@ -6,12 +6,15 @@ import {
   importTitlesCommand,
   importWikidataCommand,
 } from './catalogCommands.ts';
+import { importBroadcastsCommand, importShowtimesCommand } from './listingCommands.ts';
 import { migrateCommand } from './migrateCommand.ts';
 
 const program = new Command('npm run cli --').description('Operator commands for a Platea server');
 program.addCommand(attachMediaCommand);
 program.addCommand(importTitlesCommand);
 program.addCommand(importWikidataCommand);
+program.addCommand(importBroadcastsCommand);
+program.addCommand(importShowtimesCommand);
 program.addCommand(migrateCommand);
 
 program.parseAsync().catch(exitWithError);

@@ -1,5 +1,6 @@
 import { deleteExpiredCredentialsJob } from '../features/auth/jobs.ts';
 import { removeUnreferencedImagesJob } from '../features/images/jobs.ts';
+import { deleteExpiredListingsJob, linkListedTitlesJob } from '../features/listings/jobs.ts';
 import { fanOutNotificationJob, sendPushJob } from '../features/notifications/jobs.ts';
 import { deleteExpiredIdempotencyKeysJob } from '../features/sync/jobs.ts';
 import type { Job } from './job.ts';
@@ -7,7 +8,9 @@ import type { Job } from './job.ts';
 export const jobs: Job[] = [
   deleteExpiredCredentialsJob,
   deleteExpiredIdempotencyKeysJob,
+  deleteExpiredListingsJob,
   fanOutNotificationJob,
+  linkListedTitlesJob,
   removeUnreferencedImagesJob,
   sendPushJob,
 ];

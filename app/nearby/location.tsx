@@ -1,0 +1,1 @@
+export { ChangeLocationScreen as default } from '@/features/nearby/ChangeLocationScreen';

@@ -1,0 +1,28 @@
+import { EmptyView } from '@/components/EmptyView';
+import { QueryView } from '@/components/QueryView';
+import { useTranslation } from '@/lib/i18n/useTranslation';
+
+import { ListingsSkeleton } from './ListingsSkeleton';
+import { NoListingsView } from './NoListingsView';
+import type { DaySchedule } from './useDaySchedule';
+
+/** Every state of a schedule that has no theater to show. */
+export function EmptySchedule({ schedule }: { schedule: DaySchedule }) {
+  const { t } = useTranslation();
+
+  return (
+    <QueryView query={schedule.query} skeleton={<ListingsSkeleton />}>
+      {({ date }) =>
+        date === null ? (
+          <NoListingsView tab="theaters" nearestCity={schedule.nearestCity} />
+        ) : (
+          <EmptyView
+            icon="moon-outline"
+            title={t('nearby.dayOverTitle')}
+            message={t('nearby.dayOverMessage')}
+          />
+        )
+      }
+    </QueryView>
+  );
+}
