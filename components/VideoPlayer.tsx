@@ -18,23 +18,34 @@ type VideoPlayerProps = {
   path: string;
   /** Sets the size. */
   className: string;
+  shouldAutoplay?: boolean;
+  /** True while the player is out of view on a focused screen. */
+  isHidden?: boolean;
+  /** Replaces the default message, which blames the connection. */
+  errorMessage?: string;
 };
 
-/** Plays while its screen is focused, with the platform's controls. */
-export function VideoPlayer({ path, className }: VideoPlayerProps) {
+/** Plays with the platform's controls, and pauses whenever it is off screen. */
+export function VideoPlayer({
+  path,
+  className,
+  shouldAutoplay = true,
+  isHidden = false,
+  errorMessage,
+}: VideoPlayerProps) {
   const { t } = useTranslation();
-  const isFocused = useIsFocused();
+  const isOnScreen = useIsFocused() && !isHidden;
   const url = resolveMediaUrl(path);
   const player = useVideoPlayer(url);
   const { status } = useEvent(player, 'statusChange', { status: player.status });
 
   useEffect(() => {
-    if (isFocused) {
-      player.play();
-    } else {
-      player.pause();
-    }
-  }, [isFocused, player]);
+    if (shouldAutoplay) player.play();
+  }, [shouldAutoplay, player]);
+
+  useEffect(() => {
+    if (!isOnScreen) player.pause();
+  }, [isOnScreen, player]);
 
   async function reloadVideo() {
     await player.replaceAsync(url);
@@ -55,7 +66,7 @@ export function VideoPlayer({ path, className }: VideoPlayerProps) {
           className="absolute inset-0 items-center justify-center gap-2 bg-surface px-gutter"
         >
           <Text color="foreground-muted" className="text-center">
-            {t('common.playbackFailed')}
+            {errorMessage ?? t('common.playbackFailed')}
           </Text>
           <Button
             label={t('common.retry')}

@@ -4,18 +4,22 @@ import { browserAddressBook } from './addressBook';
 import { BrowserDatePicker } from './BrowserDatePicker';
 import { BrowserMarkerMap } from './BrowserMarkerMap';
 import { browserEditorHost } from './editorHost';
+import { browserFileAccess } from './fileAccess';
 import { browserGeolocation } from './geolocation';
 import { browserPush } from './push';
 import { browserSecureStorage } from './secureStorage';
 import { browserShareSheet } from './shareSheet';
+import { browserVideoPicker } from './videoPicker';
 
 export const browserAdapters: DeviceAdapters = {
   addressBook: browserAddressBook,
   DatePicker: BrowserDatePicker,
   editorHost: browserEditorHost,
+  fileAccess: browserFileAccess,
   geolocation: browserGeolocation,
   MarkerMap: BrowserMarkerMap,
   push: browserPush,
   secureStorage: browserSecureStorage,
   shareSheet: browserShareSheet,
+  videoPicker: browserVideoPicker,
 };

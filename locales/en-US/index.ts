@@ -33,3 +33,4 @@ export { search } from './search';
 export { settings } from './settings';
 export { sync } from './sync';
 export { titles } from './titles';
+export { videos } from './videos';

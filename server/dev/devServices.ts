@@ -1,9 +1,12 @@
 import type { Pool } from 'pg';
 
 import { createDiskStorage } from '../src/adapters/storage.ts';
+import type { VideoTranscoder } from '../src/adapters/video.ts';
+import { ffmpegTranscoder, isFfmpegInstalled } from '../src/adapters/videoFfmpeg.ts';
 import { createRateLimiter, type RateLimiter } from '../src/http/rateLimiter.ts';
 import { createLogger } from '../src/logger.ts';
 import type { Services } from '../src/services.ts';
+import { copyingTranscoder } from './copyingTranscoder.ts';
 import { loggingPushSender } from './loggingPushSender.ts';
 import { createMailbox, type Mailbox } from './mailbox.ts';
 
@@ -17,6 +20,14 @@ function createRaisedRateLimiter(db: Pool): RateLimiter {
   };
 }
 
+function selectVideoTranscoder(): VideoTranscoder {
+  if (isFfmpegInstalled()) return ffmpegTranscoder;
+  console.warn(
+    'ffmpeg or ffprobe is not on PATH: videos are stored unchanged, without thumbnails.',
+  );
+  return copyingTranscoder;
+}
+
 export function createDevServices(
   db: Pool,
   mediaDirectory: string,
@@ -27,6 +38,7 @@ export function createDevServices(
     mailer: createMailbox(),
     pushSenders: { ios: loggingPushSender, android: loggingPushSender },
     storage: createDiskStorage(mediaDirectory),
+    videoTranscoder: selectVideoTranscoder(),
     rateLimiter: createRaisedRateLimiter(db),
     secret: 'development-only-secret',
   };

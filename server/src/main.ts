@@ -1,6 +1,7 @@
 import { createSmtpMailer } from './adapters/mail.ts';
 import { createPushSenders } from './adapters/pushSenders.ts';
 import { createDiskStorage } from './adapters/storage.ts';
+import { ffmpegTranscoder, isFfmpegInstalled } from './adapters/videoFfmpeg.ts';
 import { readConfig, serverConfigSchema } from './config.ts';
 import { createServer } from './createServer.ts';
 import { connectToDatabase } from './db/connection.ts';
@@ -13,6 +14,7 @@ import type { Services } from './services.ts';
 
 async function main(): Promise<void> {
   const config = readConfig(serverConfigSchema);
+  if (!isFfmpegInstalled()) throw new Error('ffmpeg and ffprobe must be on PATH to process videos');
   const db = await connectToDatabase(config.DATABASE_URL);
   await prepareDatabase(db);
 
@@ -22,6 +24,7 @@ async function main(): Promise<void> {
     mailer: createSmtpMailer(config.SMTP_URL, config.MAIL_FROM),
     pushSenders: await createPushSenders(),
     storage: createDiskStorage(config.MEDIA_DIRECTORY),
+    videoTranscoder: ffmpegTranscoder,
     rateLimiter: createRateLimiter(db),
     secret: config.SECRET,
   };

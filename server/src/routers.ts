@@ -33,6 +33,7 @@ import { titleBrowseRouter } from './features/title-browse/routes.ts';
 import { titleSearchRouter } from './features/title-search/routes.ts';
 import { titleRouter } from './features/titles/routes.ts';
 import { userRouter } from './features/users/routes.ts';
+import { videoRouter } from './features/videos/routes.ts';
 
 /** Express tries these in order, so the most requested come first. */
 export const routers: Router[] = [
@@ -69,4 +70,5 @@ export const routers: Router[] = [
   suggestionRouter,
   titleBrowseRouter,
   userRouter,
+  videoRouter,
 ];

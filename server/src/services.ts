@@ -4,6 +4,7 @@ import type { Logger } from 'pino';
 import type { Mailer } from './adapters/mail.ts';
 import type { PushSenders } from './adapters/push.ts';
 import type { MediaStorage } from './adapters/storage.ts';
+import type { VideoTranscoder } from './adapters/video.ts';
 import type { RateLimiter } from './http/rateLimiter.ts';
 
 /** Everything that routes and jobs depend on. Each entry point assembles its own. */
@@ -13,6 +14,7 @@ export interface Services {
   mailer: Mailer;
   pushSenders: PushSenders;
   storage: MediaStorage;
+  videoTranscoder: VideoTranscoder;
   rateLimiter: RateLimiter;
   /** The key of every HMAC. */
   secret: string;

@@ -52,10 +52,21 @@ export function createFakeAdapters(): DeviceAdapters {
     addressBook: createFakeAddressBook(null),
     DatePicker: FakeDatePicker,
     editorHost: { RichEditor, loadFontUrl: async () => 'data:font/ttf;base64,' },
+    fileAccess: {
+      getSizeBytes: async () => 0,
+      readBytes: async (_uri, { length }) => new Uint8Array(length),
+      downloadToCache: jest.fn(async ({ fileName }) => `file:///cache/${fileName}`),
+    },
     geolocation: createFakeGeolocation(),
     MarkerMap: null,
     push: createFakePush(),
     secureStorage: createFakeSecureStorage(),
     shareSheet: { shareLink: jest.fn(async () => {}), shareFile: jest.fn(async () => {}) },
+    videoPicker: {
+      pickVideo: async () => null,
+      recordVideo: async () => null,
+      requestCameraPermission: async () => false,
+      openSettings: jest.fn(async () => {}),
+    },
   };
 }

@@ -13,6 +13,7 @@ import { loadDemoQuizAttempts } from './loadDemoQuizAttempts.ts';
 import { loadDemoReviews } from './loadDemoReviews.ts';
 import { loadDemoTrailers } from './loadDemoTrailers.ts';
 import { loadDemoUsers } from './loadDemoUsers.ts';
+import { loadDemoVideos } from './loadDemoVideos.ts';
 
 /** Loads the demo members and their activity, unless the database already has members. */
 export async function loadDemoData({ db: pool, storage, secret }: Services): Promise<void> {
@@ -29,6 +30,7 @@ export async function loadDemoData({ db: pool, storage, secret }: Services): Pro
     await loadDemoReviews(context);
     await loadDemoLists(context);
     await loadDemoCommunities(context);
+    await loadDemoVideos(context);
     await loadDemoQuizAttempts(context);
     await loadDemoLikes(context);
     await loadDemoComments(context);

@@ -3,14 +3,22 @@ import { removeUnreferencedImagesJob } from '../features/images/jobs.ts';
 import { deleteExpiredListingsJob, linkListedTitlesJob } from '../features/listings/jobs.ts';
 import { fanOutNotificationJob, sendPushJob } from '../features/notifications/jobs.ts';
 import { deleteExpiredIdempotencyKeysJob } from '../features/sync/jobs.ts';
+import {
+  deleteExpiredUploadsJob,
+  processVideoJob,
+  resumeInterruptedVideosJob,
+} from '../features/videos/jobs.ts';
 import type { Job } from './job.ts';
 
 export const jobs: Job[] = [
   deleteExpiredCredentialsJob,
   deleteExpiredIdempotencyKeysJob,
   deleteExpiredListingsJob,
+  deleteExpiredUploadsJob,
   fanOutNotificationJob,
   linkListedTitlesJob,
+  processVideoJob,
   removeUnreferencedImagesJob,
+  resumeInterruptedVideosJob,
   sendPushJob,
 ];

@@ -8,6 +8,7 @@ import { findList } from '../lists/queries.ts';
 import { findProfile } from '../profiles/queries.ts';
 import { findReview, listReviews } from '../reviews/queries.ts';
 import { findTitle } from '../titles/queries.ts';
+import { findVideo } from '../videos/queries.ts';
 import { renderArticleBody } from './renderArticleBody.ts';
 import type { SharePage } from './sharePage.ts';
 import { formatCount, formatScore, WORDING } from './wording.ts';
@@ -54,6 +55,21 @@ const findArticlePage: PageFinder = async (db, viewer, articleId) => {
     language: article.language,
     sanitizedHtml: renderArticleBody(article),
     coverUrl: article.coverUrl ?? article.titles[0]?.backdropUrl,
+  };
+};
+
+const findVideoPage: PageFinder = async (db, viewer, videoId) => {
+  const video = await findVideo(db, viewer, videoId);
+  if (!video) return null;
+  return {
+    overline: WORDING[viewer.locale].video,
+    heading: video.author.displayName,
+    metadata: video.titles.map((title) => title.name),
+    description: video.caption || WORDING[viewer.locale].video,
+    language: video.language,
+    text: video.caption,
+    coverUrl: video.thumbUrl,
+    videoUrl: video.mediaUrl,
   };
 };
 
@@ -125,6 +141,7 @@ export const PAGE_FINDERS = new Map([
   ['titles', findTitlePage],
   ['reviews', findReviewPage],
   ['articles', findArticlePage],
+  ['videos', findVideoPage],
   ['lists', findListPage],
   ['users', findProfilePage],
   ['communities', findCommunityPage],

@@ -1,0 +1,48 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { PosterCarousel } from '@/components/PosterCarousel';
+import { Text } from '@/components/Text';
+import { ArticleTitleCard } from '@/features/articles/ArticleTitleCard';
+import { AuthorByline } from '@/features/contents/AuthorByline';
+import { HiddenNotice } from '@/features/contents/HiddenNotice';
+import { FollowButton } from '@/features/follows/FollowButton';
+import { useFormatter } from '@/lib/i18n/useFormatter';
+
+import type { Video } from './queries';
+
+/** More cards than this would push the comments out of reach. */
+const MAX_TITLE_CARD_COUNT = 2;
+
+type VideoDetailsProps = {
+  video: Video;
+  /** Shown between the caption and the linked titles. */
+  actions?: ReactNode;
+};
+
+export function VideoDetails({ video, actions }: VideoDetailsProps) {
+  const { formatRelativeTime } = useFormatter();
+  const { author, caption, titles } = video;
+
+  return (
+    <View className="gap-gap py-4">
+      <HiddenNotice content={video} />
+      <AuthorByline
+        author={author}
+        subtitle={formatRelativeTime(video.publishedAt ?? video.createdAt)}
+        trailing={<FollowButton user={author} variant="outline" />}
+      />
+      {caption !== '' && (
+        <Text selectable accessibilityLanguage={video.language}>
+          {caption}
+        </Text>
+      )}
+      {actions}
+      {titles.length > MAX_TITLE_CARD_COUNT ? (
+        <PosterCarousel titles={titles} />
+      ) : (
+        titles.map((title) => <ArticleTitleCard key={title.id} title={title} />)
+      )}
+    </View>
+  );
+}
