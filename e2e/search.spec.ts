@@ -21,3 +21,15 @@ test('finds a cached title while offline', async ({ page, context }) => {
 
   await expect(page.getByText(name, { exact: true })).toBeVisible();
 });
+
+test('a search whose result was opened is offered after a restart', async ({ page }) => {
+  await page.goto('/explore');
+  await page.getByRole('searchbox').fill('subtitle club');
+  await page.getByRole('button', { name: /^The Subtitle Club/ }).click();
+  await page.getByRole('heading', { name: 'The Subtitle Club' }).waitFor();
+
+  await page.goto('/explore');
+  await page.getByRole('searchbox').click();
+
+  await expect(page.getByRole('button', { name: 'subtitle club', exact: true })).toBeVisible();
+});

@@ -3,6 +3,7 @@ import { useEffect, useState } from 'react';
 import { View } from 'react-native';
 
 import { Button } from '@/components/Button';
+import { DiscardChangesGuard } from '@/components/DiscardChangesGuard';
 import { FormField } from '@/components/FormField';
 import { FormLayout } from '@/components/FormLayout';
 import { navigateBack } from '@/components/navigateBack';
@@ -10,7 +11,6 @@ import { ScreenHeader } from '@/components/ScreenHeader';
 import { Text } from '@/components/Text';
 import { RequestErrorNotice } from '@/features/auth/RequestErrorNotice';
 import { CoverField } from '@/features/images/CoverField';
-import { DiscardChangesGuard } from '@/features/profile/DiscardChangesGuard';
 import { LIMITS } from '@/lib/api/generated/limits';
 import { useTranslation } from '@/lib/i18n/useTranslation';
 

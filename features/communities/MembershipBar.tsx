@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
@@ -9,9 +9,15 @@ import { useTranslation } from '@/lib/i18n/useTranslation';
 import { MembershipButton } from './MembershipButton';
 import type { Community } from './queries';
 
+/** Below this width, a third avatar would wrap the member count. */
+const NARROW_SCREEN_WIDTH = 360;
+const NARROW_AVATAR_COUNT = 2;
+
 /** The link to the member list, beside the viewer's own membership. */
 export function MembershipBar({ community }: { community: Community }) {
   const { t } = useTranslation();
+  const isNarrow = useWindowDimensions().width < NARROW_SCREEN_WIDTH;
+  const members = community.previewMembers.slice(0, isNarrow ? NARROW_AVATAR_COUNT : undefined);
 
   return (
     <View className="flex-row items-center gap-2">
@@ -20,7 +26,7 @@ export function MembershipBar({ community }: { community: Community }) {
         onPress={() => router.push(`/communities/${community.id}/members`)}
       >
         <View className="flex-row pl-1">
-          {community.previewMembers.map((user) => (
+          {members.map((user) => (
             <View key={user.id} className="-ml-1 rounded-full border border-background">
               <UserAvatar user={user} size={24} />
             </View>

@@ -6,7 +6,7 @@ export function getCommunityColors(communityId: string) {
   const hue = HUES[Number.parseInt(communityId, 16) % HUES.length];
   return {
     light: `hsl(${hue}, 90%, 88%)`,
-    medium: `hsl(${hue}, 66%, 54%)`,
+    medium: `hsl(${hue}, 56%, 56%)`,
     dark: `hsl(${hue}, 52%, 19%)`,
   };
 }

@@ -3,6 +3,7 @@ import { useEffect, useState } from 'react';
 import { Keyboard, View } from 'react-native';
 
 import { Button } from '@/components/Button';
+import { DiscardChangesGuard } from '@/components/DiscardChangesGuard';
 import { FormField } from '@/components/FormField';
 import { FormLayout } from '@/components/FormLayout';
 import { IconButton } from '@/components/IconButton';
@@ -11,7 +12,6 @@ import { ScreenHeader } from '@/components/ScreenHeader';
 import { TitleRow } from '@/components/TitleRow';
 import { RequestErrorNotice } from '@/features/auth/RequestErrorNotice';
 import { useOnlineMutation } from '@/features/mutations/useOnlineMutation';
-import { DiscardChangesGuard } from '@/features/profile/DiscardChangesGuard';
 import { TitlePicker } from '@/features/titles/TitlePicker';
 import { LIMITS } from '@/lib/api/generated/limits';
 import { playSuccessHaptic } from '@/lib/device/haptics';

@@ -2,6 +2,7 @@ import { useEffect, useState } from 'react';
 import { useStore } from 'zustand';
 
 import { Button } from '@/components/Button';
+import { DiscardChangesGuard } from '@/components/DiscardChangesGuard';
 import { FormField } from '@/components/FormField';
 import { FormLayout } from '@/components/FormLayout';
 import { navigateBack } from '@/components/navigateBack';
@@ -19,7 +20,6 @@ import { useTranslation } from '@/lib/i18n/useTranslation';
 import { countCharacters } from '@/lib/text/countCharacters';
 
 import { AvatarField } from './AvatarField';
-import { DiscardChangesGuard } from './DiscardChangesGuard';
 import { NameFields } from './NameFields';
 import { ProfileVisitorView } from './ProfileVisitorView';
 import { useProfileForm } from './useProfileForm';

@@ -1,33 +1,31 @@
-import { router } from 'expo-router';
-import { ScrollView } from 'react-native';
+import { useState } from 'react';
 
-import { AverageRating } from '@/components/AverageRating';
-import { TitleRow } from '@/components/TitleRow';
-import { useScrollPadding } from '@/components/useScrollPadding';
-import { TitleSearchResults } from '@/features/titles/TitleSearchResults';
-import { requireSignIn } from '@/lib/auth/requireSignIn';
+import { FilteredResults } from './FilteredResults';
+import { FilterRow } from './FilterRow';
+import { GroupedResults } from './GroupedResults';
+import type { SearchFilter } from './queries';
+import { RecentSearchList } from './RecentSearchList';
+import { TitleResults } from './TitleResults';
 
-export function SearchResults({ searchText }: { searchText: string }) {
-  const scrollPadding = useScrollPadding();
+type SearchResultsProps = { searchText: string; onSelectRecent: (query: string) => void };
 
-  function openAddTitleSheet() {
-    requireSignIn(() => router.push({ pathname: '/sheets/add-title', params: { searchText } }));
+/** The filters, above the matches for `searchText` or, while it is blank, the recent searches. */
+export function SearchResults({ searchText, onSelectRecent }: SearchResultsProps) {
+  const [filter, setFilter] = useState<SearchFilter>('all');
+  const query = searchText.trim();
+
+  function renderResults() {
+    if (query === '') return <RecentSearchList onSelect={onSelectRecent} />;
+    if (filter === 'all') return <GroupedResults query={query} onSeeAll={setFilter} />;
+    if (filter === 'titles') return <TitleResults query={query} />;
+    // The key keeps one type's results from serving as the placeholder of another's.
+    return <FilteredResults key={filter} query={query} type={filter} />;
   }
 
   return (
-    <ScrollView
-      className="-mx-gutter"
-      contentContainerStyle={scrollPadding}
-      keyboardShouldPersistTaps="handled"
-      keyboardDismissMode="on-drag"
-    >
-      <TitleSearchResults
-        searchText={searchText}
-        onAddTitle={openAddTitleSheet}
-        renderTitle={(title) => (
-          <TitleRow title={title} trailing={<AverageRating average={title.avgRating} />} />
-        )}
-      />
-    </ScrollView>
+    <>
+      <FilterRow filter={filter} onChange={setFilter} />
+      {renderResults()}
+    </>
   );
 }

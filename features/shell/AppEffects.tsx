@@ -2,6 +2,7 @@ import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { useEffect } from 'react';
 
 import { useNotificationEffects } from '@/features/notifications/useNotificationEffects';
+import { useRecentSearchesCleanup } from '@/features/search/recentSearches';
 import { useAccountLocaleSync } from '@/features/settings/useAccountLocaleSync';
 import { useSocketConnection } from '@/lib/realtime/useSocketConnection';
 
@@ -11,6 +12,7 @@ export function AppEffects() {
   useAccountLocaleSync();
   useSocketConnection();
   useNotificationEffects();
+  useRecentSearchesCleanup();
 
   return null;
 }

@@ -29,6 +29,12 @@ export const common = {
   offlineMessage: 'It isn’t saved on your phone yet. It will load as soon as you’re back online.',
   unavailableTitle: 'This isn’t available',
   unavailableMessage: 'It may have been deleted, hidden or made private.',
+  discard: {
+    title: 'Discard your changes?',
+    message: 'What you’ve entered here won’t be saved.',
+    confirm: 'Discard',
+    cancel: 'Keep editing',
+  },
   titleKinds: {
     movie: 'Movie',
     show: 'Show',

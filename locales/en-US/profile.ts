@@ -47,12 +47,6 @@ export const profile = {
     cityHint: 'Optional. Anyone can see it on your profile.',
     tooLong: 'Use up to %{maxLength} characters.',
   },
-  discard: {
-    title: 'Discard your changes?',
-    message: 'Your profile will stay as it was.',
-    confirm: 'Discard',
-    cancel: 'Keep editing',
-  },
   errors: {
     handle_taken: 'That username is taken. Try another.',
     avatar_not_found: 'That photo is no longer available. Choose it again.',

@@ -1,6 +1,7 @@
 export const search = {
   exploreHeading: 'Explore',
   placeholder: 'Titles, people, members, lists',
+  shortPlaceholder: 'Search Platea',
   filters: {
     all: 'All',
     titles: 'Titles',
@@ -10,8 +11,6 @@ export const search = {
     communities: 'Communities',
   },
   noResults: {
-    title: 'Nothing found',
-    all: 'Check the spelling, or try fewer words.',
     people: 'No cast or crew member has that name.',
     users: 'No member has that name or username.',
     lists: 'No public list has that name.',
@@ -26,7 +25,7 @@ export const search = {
   },
   titlePlaceholder: 'Search movies and shows',
   popularTitles: 'Popular picks',
-  emptyTitle: 'No titles found',
+  emptyTitle: 'Nothing found',
   emptyMessage: 'Check the spelling, or try the original name.',
   showMore: 'Show more',
   localResults: 'Searching only the titles saved on your phone.',

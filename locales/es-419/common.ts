@@ -33,6 +33,12 @@ export const common: Translation<typeof source> = {
     'Esto aún no está guardado en tu teléfono. Se cargará en cuanto vuelvas a conectarte.',
   unavailableTitle: 'Esto no está disponible',
   unavailableMessage: 'Puede que se haya eliminado, esté oculto o ahora sea privado.',
+  discard: {
+    title: '¿Descartar los cambios?',
+    message: 'Lo que hiciste aquí no se guardará.',
+    confirm: 'Descartar',
+    cancel: 'Seguir editando',
+  },
   titleKinds: {
     movie: 'Película',
     show: 'Serie',

@@ -2,7 +2,7 @@ import type { posts as source } from '../en-US/posts';
 import type { Translation } from '../Translation';
 
 export const posts: Translation<typeof source> = {
-  prompt: 'Escribe una publicación…',
+  prompt: 'Publica algo…',
   openCommunity: 'Abrir %{name}',
   composer: {
     label: 'Tu publicación',

@@ -51,12 +51,6 @@ export const profile: Translation<typeof source> = {
     cityHint: 'Opcional. Cualquiera puede verla en tu perfil.',
     tooLong: 'Usa hasta %{maxLength} caracteres.',
   },
-  discard: {
-    title: '¿Descartar los cambios?',
-    message: 'Tu perfil se quedará como estaba.',
-    confirm: 'Descartar',
-    cancel: 'Seguir editando',
-  },
   errors: {
     handle_taken: 'Ese usuario ya está en uso. Prueba con otro.',
     avatar_not_found: 'Esa foto ya no está disponible. Elígela de nuevo.',

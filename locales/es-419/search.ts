@@ -4,6 +4,7 @@ import type { Translation } from '../Translation';
 export const search: Translation<typeof source> = {
   exploreHeading: 'Explorar',
   placeholder: 'Títulos, personas, miembros, listas',
+  shortPlaceholder: 'Buscar en Platea',
   filters: {
     all: 'Todo',
     titles: 'Títulos',
@@ -13,8 +14,6 @@ export const search: Translation<typeof source> = {
     communities: 'Comunidades',
   },
   noResults: {
-    title: 'Sin resultados',
-    all: 'Revisa cómo lo escribiste o usa menos palabras.',
     people: 'Nadie del elenco ni del equipo se llama así.',
     users: 'Ningún miembro tiene ese nombre o usuario.',
     lists: 'Ninguna lista pública se llama así.',
@@ -29,7 +28,7 @@ export const search: Translation<typeof source> = {
   },
   titlePlaceholder: 'Buscar películas y series',
   popularTitles: 'Favoritos del público',
-  emptyTitle: 'No encontramos títulos',
+  emptyTitle: 'Sin resultados',
   emptyMessage: 'Revisa cómo lo escribiste o prueba con el título original.',
   showMore: 'Mostrar más',
   localResults: 'Buscando solo en los títulos guardados en tu teléfono.',

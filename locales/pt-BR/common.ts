@@ -33,6 +33,12 @@ export const common: Translation<typeof source> = {
     'Isto ainda não está salvo no seu celular. Vai carregar assim que a conexão voltar.',
   unavailableTitle: 'Isto não está disponível',
   unavailableMessage: 'Pode ter sido excluído, ocultado ou tornado privado.',
+  discard: {
+    title: 'Descartar as alterações?',
+    message: 'O que você fez aqui não será salvo.',
+    confirm: 'Descartar',
+    cancel: 'Continuar editando',
+  },
   titleKinds: {
     movie: 'Filme',
     show: 'Série',

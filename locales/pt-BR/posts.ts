@@ -2,7 +2,7 @@ import type { posts as source } from '../en-US/posts';
 import type { Translation } from '../Translation';
 
 export const posts: Translation<typeof source> = {
-  prompt: 'Escreva uma publicação…',
+  prompt: 'Publique algo…',
   openCommunity: 'Abrir %{name}',
   composer: {
     label: 'Sua publicação',

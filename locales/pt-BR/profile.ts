@@ -50,12 +50,6 @@ export const profile: Translation<typeof source> = {
     cityHint: 'Opcional. Qualquer pessoa pode ver no seu perfil.',
     tooLong: 'Use até %{maxLength} caracteres.',
   },
-  discard: {
-    title: 'Descartar as alterações?',
-    message: 'Seu perfil vai continuar como estava.',
-    confirm: 'Descartar',
-    cancel: 'Continuar editando',
-  },
   errors: {
     handle_taken: 'Esse usuário já está em uso. Tente outro.',
     avatar_not_found: 'Essa foto não está mais disponível. Escolha de novo.',

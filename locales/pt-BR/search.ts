@@ -4,6 +4,7 @@ import type { Translation } from '../Translation';
 export const search: Translation<typeof source> = {
   exploreHeading: 'Explorar',
   placeholder: 'Títulos, pessoas, membros, listas',
+  shortPlaceholder: 'Buscar no Platea',
   filters: {
     all: 'Tudo',
     titles: 'Títulos',
@@ -13,8 +14,6 @@ export const search: Translation<typeof source> = {
     communities: 'Comunidades',
   },
   noResults: {
-    title: 'Nenhum resultado',
-    all: 'Confira a grafia ou use menos palavras.',
     people: 'Ninguém do elenco ou da equipe tem esse nome.',
     users: 'Nenhum membro tem esse nome ou usuário.',
     lists: 'Nenhuma lista pública tem esse nome.',
@@ -29,7 +28,7 @@ export const search: Translation<typeof source> = {
   },
   titlePlaceholder: 'Buscar filmes e séries',
   popularTitles: 'Favoritos do público',
-  emptyTitle: 'Nenhum título encontrado',
+  emptyTitle: 'Nenhum resultado',
   emptyMessage: 'Confira a grafia ou tente o título original.',
   showMore: 'Mostrar mais',
   localResults: 'Buscando apenas nos títulos salvos no seu celular.',

@@ -27,6 +27,7 @@ import { quizRouter } from './features/quizzes/routes.ts';
 import { ratingRouter } from './features/ratings/routes.ts';
 import { reviewDraftRouter } from './features/reviews/draftRoutes.ts';
 import { reviewRouter } from './features/reviews/routes.ts';
+import { searchRouter } from './features/search/routes.ts';
 import { sharePageRouter } from './features/share-pages/routes.ts';
 import { suggestionRouter } from './features/suggestions/routes.ts';
 import { titleBrowseRouter } from './features/title-browse/routes.ts';
@@ -66,6 +67,7 @@ export const routers: Router[] = [
   quizRouter,
   reviewDraftRouter,
   reviewRouter,
+  searchRouter,
   sharePageRouter,
   suggestionRouter,
   titleBrowseRouter,

@@ -2,8 +2,14 @@ import { randomUUID } from 'node:crypto';
 
 import { beforeEach, describe, expect, it } from 'vitest';
 
-import { createComment, likeContent } from '../support/comments.ts';
-import { createCommunity, createPost, joinCommunity, sendPost } from '../support/communities.ts';
+import { createComment, likeContent, sendComment } from '../support/comments.ts';
+import {
+  banUser,
+  createCommunity,
+  createPost,
+  joinCommunity,
+  sendPost,
+} from '../support/communities.ts';
 import { blockUser, hideContent } from '../support/contents.ts';
 import { runPendingJobs, visitor } from '../support/testServer.ts';
 import { createTitle } from '../support/titles.ts';
@@ -97,6 +103,21 @@ describe('posting', () => {
 
     const response = await owner.api.get('/notifications').expect(200);
     expect(response.body.items).toMatchObject([{ path: `/posts/${post.id}` }]);
+  });
+});
+
+describe('commenting', () => {
+  it('is open to a user who is not a member', async () => {
+    await sendComment(outsider, await createPost(author, community)).expect(200);
+  });
+
+  it('is refused for a removed member', async () => {
+    const post = await createPost(owner, community);
+    await banUser(owner, community, author).expect(204);
+
+    const response = await sendComment(author, post).expect(403);
+
+    expect(response.body.code).toBe('banned_from_community');
   });
 });
 

@@ -2,6 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import BrowseRoute from '@/app/browse';
 import { ExploreScreen } from '@/features/explore/ExploreScreen';
+import { RESULT_TYPES } from '@/features/search/queries';
 import { createTitleSummary } from '@/tests/support/factories';
 import { getApiRequests, mockApiRoute, throwNetworkError } from '@/tests/support/fakeApi';
 import { advanceTime, renderScreen, setIsOnline } from '@/tests/support/renderScreen';
@@ -27,23 +28,33 @@ function typeSearchText(text: string) {
   fireEvent.changeText(screen.getByRole('searchbox'), text);
 }
 
+function submitSearchText(text: string) {
+  typeSearchText(text);
+  fireEvent(screen.getByRole('searchbox'), 'submitEditing');
+}
+
+function mockSearchResults(groups: object = {}) {
+  const emptyGroups = RESULT_TYPES.map((type) => [type, { items: [], nextCursor: null }]);
+  mockApiRoute('GET /search', { ...Object.fromEntries(emptyGroups), ...groups });
+}
+
 it('searches only for the first and last of consecutive keystrokes', async () => {
-  mockApiRoute('GET /titles', { items: [createTitleSummary({ name: 'Roma' })], nextCursor: null });
+  mockSearchResults();
   await renderExplore();
 
   ['r', 'ro', 'rom '].forEach(typeSearchText);
   await advanceTime(1000);
 
-  expect(getApiRequests('GET /titles').map((request) => request.query.query)).toEqual(['r', 'rom']);
+  expect(getApiRequests('GET /search').map((request) => request.query.query)).toEqual(['r', 'rom']);
 });
 
-it('says when no title matches', async () => {
-  mockApiRoute('GET /titles', { items: [], nextCursor: null });
+it('says when nothing matches', async () => {
+  mockSearchResults();
   await renderExplore();
 
   typeSearchText('zzzz');
 
-  expect(await screen.findByText('No titles found')).toBeOnTheScreen();
+  expect(await screen.findByText('Nothing found')).toBeOnTheScreen();
 });
 
 it('searches cached titles while offline', async () => {
@@ -56,6 +67,7 @@ it('searches cached titles while offline', async () => {
 });
 
 it('searches cached titles when the server is unreachable', async () => {
+  mockApiRoute('GET /search', throwNetworkError);
   mockApiRoute('GET /titles', throwNetworkError);
   await renderExplore();
 
@@ -64,7 +76,22 @@ it('searches cached titles when the server is unreachable', async () => {
   expect(await screen.findByText('Bacurau')).toBeOnTheScreen();
 });
 
-it('shows the next page of results on request', async () => {
+it("shows a group's other matches after See all", async () => {
+  const person = { id: 'sonia', name: 'Sônia Braga', titleCount: 1, roles: [], knownFor: bacurau };
+  mockSearchResults({ people: { items: [person], nextCursor: 'next' } });
+  mockApiRoute('GET /people', {
+    items: [person, { ...person, id: 'alice', name: 'Alice Braga' }],
+    nextCursor: null,
+  });
+  await renderExplore();
+  typeSearchText('braga');
+
+  fireEvent.press(await screen.findByText('See all'));
+
+  expect(await screen.findByText('Alice Braga')).toBeOnTheScreen();
+});
+
+it('shows the next page of titles on request', async () => {
   mockApiRoute('GET /titles', ({ query }) =>
     query.cursor
       ? { items: [createTitleSummary({ name: 'Roma' })], nextCursor: null }
@@ -72,6 +99,7 @@ it('shows the next page of results on request', async () => {
   );
   await renderExplore();
   typeSearchText('a');
+  fireEvent.press(screen.getByRole('radio', { name: 'Titles' }));
 
   fireEvent.press(await screen.findByRole('button', { name: 'Show more' }));
 
@@ -79,13 +107,25 @@ it('shows the next page of results on request', async () => {
 });
 
 it('asks a visitor to sign in before adding a title', async () => {
-  mockApiRoute('GET /titles', { items: [], nextCursor: null });
+  mockSearchResults();
   await renderExplore();
   typeSearchText('zzzz');
 
   fireEvent.press(await screen.findByRole('button', { name: 'Can’t find it? Add it' }));
 
   expect(screen).toHavePathname('/sheets/sign-in');
+});
+
+it('repeats a recent search', async () => {
+  mockSearchResults();
+  await renderExplore();
+  submitSearchText('roma');
+  typeSearchText('');
+
+  fireEvent.press(await screen.findByText('roma'));
+  await advanceTime(1000);
+
+  expect(screen.getByRole('searchbox')).toHaveDisplayValue('roma');
 });
 
 it.each([

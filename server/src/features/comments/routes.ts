@@ -71,7 +71,11 @@ commentRouter.put(
       access: MEMBER_ACCESS,
       request: { params: idParamsSchema, body: newCommentSchema },
       response: commentSchema,
-      errors: { 404: ['reply_target_not_found'], 409: ['content_not_published'] },
+      errors: {
+        403: ['banned_from_community'],
+        404: ['reply_target_not_found'],
+        409: ['content_not_published'],
+      },
     },
     ({ params, body, user, viewer }, { db }) =>
       runWithUserLock(db, user.id, (transaction) =>

@@ -1,6 +1,7 @@
 import type { Queryable } from '../../db/query.ts';
 import { HttpError, requireFound } from '../../http/HttpError.ts';
 import type { Locale } from '../../locales.ts';
+import { requireNoBan } from '../communities/memberService.ts';
 import {
   findVisibleContent,
   insertContent,
@@ -34,6 +35,7 @@ async function requireOpenParent(db: Queryable, userId: string, parentId: string
   if (!parent.isPublic || parent.isHidden) {
     throw new HttpError(409, 'content_not_published', `parentId=${parentId} is private or hidden`);
   }
+  if (parent.communityId) await requireNoBan(db, { communityId: parent.communityId, userId });
   return parent;
 }
 

@@ -3,8 +3,9 @@ import { usePreventRemove, type NavigationAction } from 'expo-router/react-navig
 import { useState } from 'react';
 import { Keyboard } from 'react-native';
 
-import { ConfirmSheet } from '@/components/ConfirmSheet';
 import { useTranslation } from '@/lib/i18n/useTranslation';
+
+import { ConfirmSheet } from './ConfirmSheet';
 
 /** While `hasChanges`, asks before any navigation removes the screen, including a Back gesture. */
 export function DiscardChangesGuard({ hasChanges }: { hasChanges: boolean }) {
@@ -20,10 +21,10 @@ export function DiscardChangesGuard({ hasChanges }: { hasChanges: boolean }) {
   if (!preventedAction) return null;
   return (
     <ConfirmSheet
-      title={t('profile.discard.title')}
-      message={t('profile.discard.message')}
-      confirmLabel={t('profile.discard.confirm')}
-      cancelLabel={t('profile.discard.cancel')}
+      title={t('common.discard.title')}
+      message={t('common.discard.message')}
+      confirmLabel={t('common.discard.confirm')}
+      cancelLabel={t('common.discard.cancel')}
       isDestructive
       onConfirm={() => navigation.dispatch(preventedAction)}
       onClose={() => setPreventedAction(null)}
