@@ -4,7 +4,7 @@ import type { Page } from '@playwright/test';
 
 import { expect, test } from './support/fixtures';
 import { addListItem, readListItems, tapScore } from './support/lists';
-import { getServerUrl } from './support/servers';
+import { blockApi, countStorageKeys, waitForEmptyQueue } from './support/offline';
 import { findTitle } from './support/titles';
 
 async function openTitlePage(page: Page, name: string) {
@@ -12,22 +12,6 @@ async function openTitlePage(page: Page, name: string) {
   await page.goto(`/titles/${title.id}`);
   await expect(page.getByRole('heading', { name: 'Cast' })).toBeVisible();
   return title;
-}
-
-/** Unlike `context.setOffline`, this leaves the app's own files reachable for a reload. */
-async function blockApi(page: Page): Promise<void> {
-  await page.route(`${getServerUrl('E2E_API_URL')}/**`, (route) => route.abort());
-}
-
-function countStorageKeys(page: Page, substring: string): Promise<number> {
-  return page.evaluate(
-    (text) => Object.keys(localStorage).filter((key) => key.includes(text)).length,
-    substring,
-  );
-}
-
-async function waitForEmptyQueue(page: Page): Promise<void> {
-  await expect.poll(() => countStorageKeys(page, 'platea:queue:')).toBe(0);
 }
 
 test('shows an offline list edit as pending and syncs it once', async ({ page, context, user }) => {

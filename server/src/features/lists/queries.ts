@@ -23,7 +23,7 @@ export interface SystemListIds {
 }
 
 const TILE_PREVIEW_TITLE_COUNT = 3;
-const CARD_PREVIEW_TITLE_COUNT = 5;
+export const CARD_PREVIEW_TITLE_COUNT = 5;
 
 /** Selects the fields of `listSchema` from `contents` and `lists`, for viewer $1 and locale $2. */
 function getListColumns(previewTitleCount: number): string {
