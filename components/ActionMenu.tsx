@@ -10,11 +10,18 @@ import { Sheet } from './Sheet';
 import { useSheet } from './SheetContext';
 
 /** `onPress` is called after the menu has closed, so it may navigate or open another sheet. */
-export type MenuAction = LabeledAction & { icon: IconName; isDestructive?: boolean };
+export type MenuAction = LabeledAction & {
+  icon: IconName;
+  description?: string;
+  isDestructive?: boolean;
+};
 
 type ActionMenuProps = {
   title: string;
   actions: readonly MenuAction[];
+  /** The button's icon and screen-reader label. They default to those of an overflow button. */
+  icon?: IconName;
+  label?: string;
   variant?: ComponentProps<typeof IconButton>['variant'];
 };
 
@@ -31,8 +38,14 @@ function ActionRows({ actions }: { actions: readonly MenuAction[] }) {
   ));
 }
 
-/** An overflow button with its sheet. Renders nothing if there is no action. */
-export function ActionMenu({ title, actions, variant }: ActionMenuProps) {
+/** A button with its sheet. Renders nothing if there is no action. */
+export function ActionMenu({
+  title,
+  actions,
+  icon = 'ellipsis-horizontal',
+  label,
+  variant,
+}: ActionMenuProps) {
   const { t } = useTranslation();
   const [isOpen, setIsOpen] = useState(false);
 
@@ -40,8 +53,8 @@ export function ActionMenu({ title, actions, variant }: ActionMenuProps) {
   return (
     <>
       <IconButton
-        icon="ellipsis-horizontal"
-        label={t('common.moreOptions')}
+        icon={icon}
+        label={label ?? t('common.moreOptions')}
         variant={variant}
         onPress={() => setIsOpen(true)}
       />

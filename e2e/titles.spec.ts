@@ -15,5 +15,5 @@ test('goes back to Home from a title opened from a link', async ({ page }) => {
 
   await page.getByRole('button', { name: 'Back', exact: true }).click();
 
-  await expect(page.getByText('Featured today')).toBeVisible();
+  await expect(page.getByRole('tab', { name: 'For You' })).toBeVisible();
 });

@@ -2,12 +2,6 @@ import { test } from '../support/fixtures';
 import { saveScreenshot } from '../support/saveScreenshot';
 import { findTitle } from '../support/titles';
 
-test('home', async ({ page, messages }) => {
-  await page.goto('/');
-  await page.getByText(messages.home.featuredToday).waitFor();
-  await saveScreenshot(page, 'home');
-});
-
 test('explore', async ({ page, context, messages }) => {
   await page.goto('/explore');
   await page.locator('img').first().waitFor();

@@ -1,4 +1,5 @@
 import { articleKeys } from '@/features/articles/queries';
+import { removeOwnFeedItem } from '@/features/feed/queries';
 import { api, unwrapResponse } from '@/lib/api/client';
 import { queryClient } from '@/lib/api/queryClient';
 import type { Schemas } from '@/lib/api/types';
@@ -68,6 +69,7 @@ export const deleteArticleMutation: MutationDefinition<ArticlePayload> = {
   getAffectedQueryKeys: () => [draftKeys.lists],
   writeResult: (_result, { articleId }) => {
     updateCachedLists(articleId);
+    removeOwnFeedItem(articleId);
     queryClient.removeQueries({ queryKey: draftKeys.detail(articleId) });
     void queryClient.invalidateQueries({ queryKey: articleKeys.all });
   },

@@ -3,14 +3,12 @@ import { router } from 'expo-router';
 import { View } from 'react-native';
 
 import { Divider } from '@/components/Divider';
+import { MenuRow } from '@/components/MenuRow';
 import { SectionTitle } from '@/components/SectionTitle';
-import { Skeleton } from '@/components/Skeleton';
 import type { Schemas } from '@/lib/api/types';
 import { useTranslation } from '@/lib/i18n/useTranslation';
 
 import { ArticleCard } from './ArticleCard';
-import { ArticleCardsSkeleton } from './ArticleSkeletons';
-import { FeaturedArticleCard } from './FeaturedArticleCard';
 import { getArticleListQueryOptions, type ArticleFilters } from './queries';
 
 const SECTION_ARTICLE_COUNT = 3;
@@ -18,7 +16,6 @@ const SECTION_ARTICLE_COUNT = 3;
 type ArticleSectionProps = {
   heading: string;
   articles: Schemas['ArticleSummary'][] | undefined;
-  featuredArticle?: Schemas['ArticleSummary'];
   onSeeAll?: () => void;
 };
 
@@ -26,15 +23,10 @@ function getSectionQueryOptions(filters: ArticleFilters) {
   return getArticleListQueryOptions({ ...filters, limit: SECTION_ARTICLE_COUNT });
 }
 
-function ArticleSection({
-  heading,
-  articles = [],
-  featuredArticle,
-  onSeeAll,
-}: ArticleSectionProps) {
+function ArticleSection({ heading, articles = [], onSeeAll }: ArticleSectionProps) {
   const { t } = useTranslation();
 
-  if (!featuredArticle && articles.length === 0) {
+  if (articles.length === 0) {
     return null;
   }
   return (
@@ -43,11 +35,6 @@ function ArticleSection({
         title={heading}
         action={onSeeAll && { label: t('common.seeAll'), onPress: onSeeAll }}
       />
-      {featuredArticle && (
-        <View className="pb-2">
-          <FeaturedArticleCard article={featuredArticle} />
-        </View>
-      )}
       {articles.map((article, index) => (
         <View key={article.id}>
           {index > 0 && <Divider />}
@@ -58,31 +45,19 @@ function ArticleSection({
   );
 }
 
-/** The latest articles in the reader's language, or in any language while that one has none. */
+/** Links to the article list. It shows no articles, because the feed around it already has them. */
 export function HomeArticlesSection() {
-  const { t, locale } = useTranslation();
-  const localeQuery = useInfiniteQuery(getSectionQueryOptions({ language: locale }));
-  const isLocaleEmpty = localeQuery.data?.length === 0;
-  const fallbackQuery = useInfiniteQuery({ ...getSectionQueryOptions({}), enabled: isLocaleEmpty });
-  const { data = [], isLoading } = isLocaleEmpty ? fallbackQuery : localeQuery;
-  const [featuredArticle, ...otherArticles] = data;
+  const { t } = useTranslation();
 
-  if (isLoading) {
-    return (
-      <View>
-        <SectionTitle title={t('articles.latest')} />
-        <Skeleton className="h-56 rounded-card" />
-        <ArticleCardsSkeleton cardCount={SECTION_ARTICLE_COUNT - 1} />
-      </View>
-    );
-  }
   return (
-    <ArticleSection
-      heading={t('articles.latest')}
-      featuredArticle={featuredArticle}
-      articles={otherArticles}
-      onSeeAll={() => router.push('/articles')}
-    />
+    <View className="py-2">
+      <MenuRow
+        icon="newspaper-outline"
+        label={t('articles.latest')}
+        description={t('articles.subtitle')}
+        onPress={() => router.push('/articles')}
+      />
+    </View>
   );
 }
 

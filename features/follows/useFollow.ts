@@ -1,6 +1,7 @@
 import { useMutationState, useQuery } from '@tanstack/react-query';
 
 import { waitForActiveReads } from '@/features/comments/waitForActiveReads';
+import { feedKeys } from '@/features/feed/queries';
 import { useOnlineMutation } from '@/features/mutations/useOnlineMutation';
 import { profileKeys } from '@/features/profile/queries';
 import { api, unwrapResponse } from '@/lib/api/client';
@@ -9,6 +10,8 @@ import { getCurrentUser } from '@/lib/auth/session';
 import { useCurrentUser } from '@/lib/auth/useCurrentUser';
 
 import { followeeIdsQueryOptions, followKeys } from './queries';
+
+export const FOLLOW_MUTATION_KEY = ['follow'];
 
 async function saveFollow(userId: string, shouldFollow: boolean): Promise<void> {
   const viewerId = getCurrentUser()?.id;
@@ -26,6 +29,7 @@ async function saveFollow(userId: string, shouldFollow: boolean): Promise<void> 
     return shouldFollow ? otherIds?.concat(userId) : otherIds;
   });
   void queryClient.invalidateQueries({ queryKey: profileKeys.all });
+  void queryClient.invalidateQueries({ queryKey: feedKeys.following });
   // An open list keeps its rows, so that the tap can be undone.
   void queryClient.invalidateQueries({ queryKey: followKeys.lists, refetchType: 'none' });
 }
@@ -38,7 +42,7 @@ export function useFollow(userId: string) {
     enabled: isSignedIn,
   });
 
-  const mutationKey = ['follow', userId];
+  const mutationKey = [...FOLLOW_MUTATION_KEY, userId];
   const { mutate } = useOnlineMutation({
     mutationKey,
     mutationFn: (shouldFollow: boolean) => saveFollow(userId, shouldFollow),

@@ -1,78 +1,55 @@
-import { useQuery } from '@tanstack/react-query';
+import { useState } from 'react';
 import { View } from 'react-native';
 
-import { IconButton } from '@/components/IconButton';
-import { PosterCarouselSkeleton } from '@/components/PosterCarouselSkeleton';
-import { QueryView } from '@/components/QueryView';
 import { ScreenLayout } from '@/components/ScreenLayout';
-import { Skeleton } from '@/components/Skeleton';
 import { TabHeader } from '@/components/TabHeader';
+import { TabSelector } from '@/components/TabSelector';
 import { Wordmark } from '@/components/Wordmark';
-import { startArticle } from '@/features/article-editor/editorNavigation';
-import { HomeArticlesSection } from '@/features/articles/ArticleSections';
 import { NotificationBell } from '@/features/notifications/NotificationBell';
-import { CollectionCarousel } from '@/features/titles/CollectionCarousel';
-import { EmptyCatalogView } from '@/features/titles/EmptyCatalogView';
-import { titleCollectionsQueryOptions } from '@/features/titles/queries';
+import { TrendsTab } from '@/features/trends/TrendsTab';
 import { useTranslation } from '@/lib/i18n/useTranslation';
 
-import { FeaturedTitleCard } from './FeaturedTitleCard';
-import { selectFeaturedTitle } from './selectFeaturedTitle';
+import { CreateMenu } from './CreateMenu';
+import { FollowingTab } from './FollowingTab';
+import { ForYouTab } from './ForYouTab';
+import { TabPanel } from './TabPanel';
 
-function HomeSkeleton() {
-  return (
-    <View className="gap-4">
-      <Skeleton className="h-56 rounded-card" />
-      <PosterCarouselSkeleton />
-      <PosterCarouselSkeleton />
-    </View>
-  );
-}
+const HOME_TABS = ['forYou', 'following', 'trends'] as const;
 
 export function HomeScreen() {
   const { t } = useTranslation();
-  const collectionsQuery = useQuery(titleCollectionsQueryOptions);
+  const [selectedTab, setSelectedTab] = useState<(typeof HOME_TABS)[number]>('forYou');
 
   return (
     <ScreenLayout
-      isScrollable
       header={
         <TabHeader
           title={<Wordmark />}
           actions={
             <>
-              <IconButton
-                icon="add"
-                label={t('articleEditor.writeArticle')}
-                onPress={() => startArticle()}
-              />
+              <CreateMenu />
               <NotificationBell />
             </>
           }
         />
       }
-      onRefresh={() => collectionsQuery.refetch({ throwOnError: true })}
     >
-      <QueryView query={collectionsQuery} skeleton={<HomeSkeleton />}>
-        {(collections) => {
-          const featuredTitle = selectFeaturedTitle(
-            collections[0]?.titles ?? [],
-            collectionsQuery.dataUpdatedAt,
-          );
-          if (!featuredTitle) {
-            return <EmptyCatalogView onRetry={() => void collectionsQuery.refetch()} />;
-          }
-          return (
-            <View className="gap-4">
-              <FeaturedTitleCard title={featuredTitle} />
-              {collections.map((collection) => (
-                <CollectionCarousel key={collection.key} collection={collection} />
-              ))}
-              <HomeArticlesSection />
-            </View>
-          );
-        }}
-      </QueryView>
+      <TabSelector
+        tabs={HOME_TABS.map((value) => ({ value, label: t(`home.tabs.${value}`) }))}
+        value={selectedTab}
+        onChange={setSelectedTab}
+      />
+      <View className="-mx-gutter flex-1">
+        <TabPanel isSelected={selectedTab === 'forYou'}>
+          <ForYouTab onOpenTrends={() => setSelectedTab('trends')} />
+        </TabPanel>
+        <TabPanel isSelected={selectedTab === 'following'}>
+          <FollowingTab />
+        </TabPanel>
+        <TabPanel isSelected={selectedTab === 'trends'}>
+          <TrendsTab />
+        </TabPanel>
+      </View>
     </ScreenLayout>
   );
 }

@@ -3,6 +3,7 @@ import { deleteArticleMutation } from '@/features/article-editor/mutations';
 import { cacheDraft } from '@/features/article-editor/queries';
 import { removeQueuedSaves } from '@/features/article-editor/queuedSaves';
 import { articleKeys } from '@/features/articles/queries';
+import { removeOwnFeedItem } from '@/features/feed/queries';
 import { saveEdit } from '@/features/mutations/saveEdit';
 import { useOnlineMutation } from '@/features/mutations/useOnlineMutation';
 import { api, unwrapResponse } from '@/lib/api/client';
@@ -22,6 +23,7 @@ export function useUnpublishArticle() {
       unwrapResponse(api.POST('/articles/{id}/unpublish', { params: { path: { id: articleId } } })),
     onSuccess: (draft) => {
       cacheDraft(draft);
+      removeOwnFeedItem(draft.id);
       void queryClient.invalidateQueries({ queryKey: articleKeys.all });
       showToast({ message: translate('myWriting.unpublished') });
     },

@@ -1,3 +1,4 @@
+import { feedKeys, removeOwnFeedItem } from '@/features/feed/queries';
 import { getTitleStateQueryKeys, writeTitleState } from '@/features/lists/listCache';
 import { isUnavailableError } from '@/lib/api/ApiError';
 import { api, unwrapResponse } from '@/lib/api/client';
@@ -44,6 +45,7 @@ export async function publishReview(
   }
   queryClient.setQueryData(getReviewQueryOptions(review.id).queryKey, review);
   await writeOwnReview(titleId, review.id);
+  void queryClient.invalidateQueries({ queryKey: feedKeys.forYou });
   return review;
 }
 
@@ -55,5 +57,6 @@ export async function deleteReview({ id, titleId }: Schemas['ReviewReference']):
     if (!isUnavailableError(error)) throw error;
   }
   await writeOwnReview(titleId, null);
+  removeOwnFeedItem(id);
   void queryClient.invalidateQueries({ queryKey: reviewKeys.detail(id) });
 }

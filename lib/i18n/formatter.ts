@@ -29,6 +29,7 @@ function createFormatter(locale: Locale) {
     month: 'short',
     day: 'numeric',
   });
+  const monthAndDayFormat = new Intl.DateTimeFormat(languageTag, { month: 'long', day: 'numeric' });
   const timeFormat = new Intl.DateTimeFormat(languageTag, { hour: 'numeric', minute: '2-digit' });
   const collator = new Intl.Collator(languageTag, { sensitivity: 'base', numeric: true });
 
@@ -55,6 +56,11 @@ function createFormatter(locale: Locale) {
   /** Formats `YYYY-MM-DD`. `parseISO` reads it as local midnight, where `new Date` reads UTC. */
   function formatCalendarDate(calendarDate: string): string {
     return dateFormat.format(parseISO(calendarDate));
+  }
+
+  /** Formats `YYYY-MM-DD` without its year: January 4. */
+  function formatMonthAndDay(calendarDate: string): string {
+    return monthAndDayFormat.format(parseISO(calendarDate));
   }
 
   function formatDate(instant: Instant): string {
@@ -113,6 +119,7 @@ function createFormatter(locale: Locale) {
     formatCompactNumber,
     formatScore,
     formatCalendarDate,
+    formatMonthAndDay,
     formatDate,
     formatTime,
     formatRelativeTime,

@@ -33,4 +33,5 @@ export { search } from './search';
 export { settings } from './settings';
 export { sync } from './sync';
 export { titles } from './titles';
+export { trends } from './trends';
 export { videos } from './videos';

@@ -9,6 +9,7 @@ import { cityRouter } from './features/cities/routes.ts';
 import { commentRouter } from './features/comments/routes.ts';
 import { membershipRouter } from './features/communities/memberRoutes.ts';
 import { communityRouter } from './features/communities/routes.ts';
+import { feedRouter } from './features/feed/routes.ts';
 import { followRouter } from './features/follows/routes.ts';
 import { friendRouter } from './features/friends/routes.ts';
 import { healthRouter } from './features/health/routes.ts';
@@ -33,6 +34,7 @@ import { suggestionRouter } from './features/suggestions/routes.ts';
 import { titleBrowseRouter } from './features/title-browse/routes.ts';
 import { titleSearchRouter } from './features/title-search/routes.ts';
 import { titleRouter } from './features/titles/routes.ts';
+import { trendRouter } from './features/trends/routes.ts';
 import { userRouter } from './features/users/routes.ts';
 import { videoRouter } from './features/videos/routes.ts';
 
@@ -42,6 +44,7 @@ export const routers: Router[] = [
   titleSearchRouter,
   listItemRouter,
   ratingRouter,
+  feedRouter,
   listRouter,
   artworkRouter,
   healthRouter,
@@ -71,6 +74,7 @@ export const routers: Router[] = [
   sharePageRouter,
   suggestionRouter,
   titleBrowseRouter,
+  trendRouter,
   userRouter,
   videoRouter,
 ];

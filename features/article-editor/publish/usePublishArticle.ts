@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 
 import { showToast } from '@/components/showToast';
 import { articleKeys } from '@/features/articles/queries';
+import { feedKeys } from '@/features/feed/queries';
 import { useOnlineMutation } from '@/features/mutations/useOnlineMutation';
 import { api, unwrapResponse } from '@/lib/api/client';
 import { queryClient } from '@/lib/api/queryClient';
@@ -29,6 +30,7 @@ export function usePublishArticle(onPublished: () => void) {
       cacheDraft({ ...article, hasUnpublishedChanges: false, updatedAt: new Date().toISOString() });
       queryClient.setQueryData(articleKeys.detail(article.id), article);
       void queryClient.invalidateQueries({ queryKey: articleKeys.lists });
+      void queryClient.invalidateQueries({ queryKey: feedKeys.forYou });
 
       playSuccessHaptic();
       showToast({ message: translate('articleEditor.publish.success') });

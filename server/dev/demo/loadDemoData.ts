@@ -12,6 +12,7 @@ import { loadDemoNotifications } from './loadDemoNotifications.ts';
 import { loadDemoQuizAttempts } from './loadDemoQuizAttempts.ts';
 import { loadDemoReviews } from './loadDemoReviews.ts';
 import { loadDemoTrailers } from './loadDemoTrailers.ts';
+import { loadDemoTrends } from './loadDemoTrends.ts';
 import { loadDemoUsers } from './loadDemoUsers.ts';
 import { loadDemoVideos } from './loadDemoVideos.ts';
 
@@ -35,6 +36,7 @@ export async function loadDemoData({ db: pool, storage, secret }: Services): Pro
     await loadDemoLikes(context);
     await loadDemoComments(context);
     await loadDemoNotifications(context);
+    await loadDemoTrends(context);
   });
   await pool.query('VACUUM ANALYZE');
 }

@@ -6,6 +6,8 @@ export interface Job {
   name: string;
   /** A crontab expression in UTC, for a job that also runs by itself. */
   schedule?: string;
+  /** Also runs whenever a worker starts, which covers a new database and missed scheduled runs. */
+  runsAtStartup?: boolean;
   runJob: (services: Services, payload: unknown) => Promise<unknown>;
 }
 

@@ -3,6 +3,7 @@ import { removeUnreferencedImagesJob } from '../features/images/jobs.ts';
 import { deleteExpiredListingsJob, linkListedTitlesJob } from '../features/listings/jobs.ts';
 import { fanOutNotificationJob, sendPushJob } from '../features/notifications/jobs.ts';
 import { deleteExpiredIdempotencyKeysJob } from '../features/sync/jobs.ts';
+import { buildTrendRecapsJob } from '../features/trends/jobs.ts';
 import {
   deleteExpiredUploadsJob,
   processVideoJob,
@@ -11,6 +12,7 @@ import {
 import type { Job } from './job.ts';
 
 export const jobs: Job[] = [
+  buildTrendRecapsJob,
   deleteExpiredCredentialsJob,
   deleteExpiredIdempotencyKeysJob,
   deleteExpiredListingsJob,

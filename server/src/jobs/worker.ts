@@ -1,6 +1,7 @@
 import { Logger, parseCronItems, run, type Runner, type RunnerOptions } from 'graphile-worker';
 
 import type { Services } from '../services.ts';
+import { enqueueJob } from './job.ts';
 import { jobs } from './jobs.ts';
 
 const JOB_CONCURRENCY = 3;
@@ -24,7 +25,11 @@ export function createWorkerOptions(services: Services): RunnerOptions {
   };
 }
 
-export function startWorker(services: Services): Promise<Runner> {
+export async function startWorker(services: Services): Promise<Runner> {
+  for (const { name, runsAtStartup } of jobs) {
+    if (runsAtStartup) await enqueueJob(services.db, name, {}, { jobKey: name });
+  }
+
   const cronItems = jobs.flatMap(({ name, schedule }) =>
     schedule ? [{ task: name, match: schedule }] : [],
   );

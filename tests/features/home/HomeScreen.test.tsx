@@ -1,20 +1,38 @@
-import { fireEvent, screen } from 'expo-router/testing-library';
+import { act, fireEvent, screen } from 'expo-router/testing-library';
 
 import { HomeScreen } from '@/features/home/HomeScreen';
+import { deleteReview } from '@/features/reviews/actions';
+import { createReview } from '@/tests/features/reviews/factories';
 import { createCurrentUser, createTitleSummary } from '@/tests/support/factories';
 import { mockApiRoute } from '@/tests/support/fakeApi';
-import { renderScreen, setIsOnline } from '@/tests/support/renderScreen';
+import { advanceTime, renderScreen, setIsOnline } from '@/tests/support/renderScreen';
 
 const title = createTitleSummary({ name: 'Coco' });
 
+const WEEKS = ['2027-01-04', '2026-12-28'];
+
+function mockTrends() {
+  mockApiRoute('GET /trends', ({ query: { weekOf = WEEKS[0] } }) => ({
+    weeks: WEEKS,
+    recap: {
+      weekOf,
+      entries: [
+        { titleId: title.id, title, rank: 1, previousRank: 4, blurb: `Blurb of ${weekOf}` },
+      ],
+    },
+  }));
+}
+
 beforeEach(() => {
+  mockApiRoute('GET /feed', { items: [], nextCursor: null });
+  mockApiRoute('GET /trends', { weeks: [], recap: null });
   mockApiRoute('GET /title-collections', {
     items: [{ key: 'popular', titles: [title] }],
     nextCursor: null,
   });
 });
 
-it('opens the featured title', async () => {
+it('features a title on a server without posts', async () => {
   await renderScreen(<HomeScreen />);
 
   fireEvent.press(await screen.findByText('Featured today'));
@@ -54,4 +72,57 @@ it('explains an empty catalog', async () => {
   await renderScreen(<HomeScreen />);
 
   expect(await screen.findByText('No titles yet')).toBeOnTheScreen();
+});
+
+it('opens the article list', async () => {
+  await renderScreen(<HomeScreen />);
+
+  fireEvent.press(await screen.findByText('Latest articles'));
+
+  expect(screen).toHavePathname('/articles');
+});
+
+it('removes a review from the feed when its author deletes it', async () => {
+  const review = createReview({ excerpt: 'Every staircase is an argument.' });
+  const items = [{ id: review.id, type: 'review', content: review }];
+  mockApiRoute('GET /feed', { items, nextCursor: null });
+  mockApiRoute('DELETE /reviews/{id}', null);
+  await renderScreen(<HomeScreen />, { user: createCurrentUser() });
+  await screen.findByText('Every staircase is an argument.');
+
+  await act(() => deleteReview(review));
+  await advanceTime(0);
+
+  expect(screen.queryByText('Every staircase is an argument.')).toBeNull();
+});
+
+it('invites a visitor to sign in on Following', async () => {
+  await renderScreen(<HomeScreen />);
+
+  fireEvent.press(screen.getByText('Following'));
+  fireEvent.press(await screen.findByText('Sign in'));
+
+  expect(screen).toHavePathname('/sheets/sign-in');
+});
+
+it('opens Trends from the trending carousel', async () => {
+  mockTrends();
+  mockApiRoute('GET /title-collections', { items: [], nextCursor: null });
+  await renderScreen(<HomeScreen />);
+
+  fireEvent.press(await screen.findByText('See all'));
+
+  expect(await screen.findByText('Week of January 4')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Up from number 4')).toBeOnTheScreen();
+});
+
+it('shows the recap of a chosen week', async () => {
+  mockTrends();
+  await renderScreen(<HomeScreen />);
+  fireEvent.press(screen.getByText('Trends'));
+
+  fireEvent.press(await screen.findByText('Week of January 4'));
+  fireEvent.press(await screen.findByText('Week of December 28'));
+
+  expect(await screen.findByText('Blurb of 2026-12-28')).toBeOnTheScreen();
 });

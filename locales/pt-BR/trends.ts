@@ -1,0 +1,21 @@
+import type { trends as source } from '../en-US/trends';
+import type { Translation } from '../Translation';
+
+export const trends: Translation<typeof source> = {
+  heading: 'O que todo mundo está vendo',
+  pastHeading: 'O que todo mundo viu',
+  weekOf: 'Semana de %{date}',
+  chooseWeek: 'Escolha uma semana',
+  previousWeek: 'Semana anterior',
+  movement: {
+    new: 'Novo',
+    up: 'Subiu da posição %{previousRank}',
+    down: 'Caiu da posição %{previousRank}',
+  },
+  empty: {
+    title: 'Nada em alta ainda',
+    message:
+      'O ranking semanal vem das avaliações, resenhas e listas da comunidade. As suas também contam.',
+    action: 'Buscar algo para avaliar',
+  },
+};
