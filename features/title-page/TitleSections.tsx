@@ -2,8 +2,10 @@ import { View } from 'react-native';
 
 import { Text } from '@/components/Text';
 import { TitleArticlesSection } from '@/features/articles/ArticleSections';
+import { TitleListingsSection } from '@/features/nearby/TitleListingsSection';
 import { TitleReviewsSection } from '@/features/reviews/TitleReviewsSection';
 import { UnapprovedTitleNotice } from '@/features/titles/UnapprovedTitleNotice';
+import { TitleVideosSection } from '@/features/videos/TitleVideosSection';
 import type { Schemas } from '@/lib/api/types';
 
 import { AwardsSection } from './AwardsSection';
@@ -24,12 +26,14 @@ export function TitleSections({ title }: { title: Schemas['Title'] }) {
         {title.synopsis ? <Text color="foreground-muted">{title.synopsis}</Text> : null}
       </View>
       <RatingStatsSection title={title} />
+      <TitleListingsSection title={title} />
       <CastSection title={title} />
       <TitleReviewsSection title={title} />
+      <TitleArticlesSection title={title} />
+      <TitleVideosSection title={title} />
       <CrewSection title={title} />
       <AwardsSection title={title} />
       <DetailsSection title={title} />
-      <TitleArticlesSection title={title} />
       <SimilarTitlesSection title={title} />
     </View>
   );

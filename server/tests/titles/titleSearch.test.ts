@@ -56,6 +56,12 @@ it.each([
   expect(response.body.items[0]?.name).toBe(expectedName);
 });
 
+it('adds no partial corrections to a word that has matches', async () => {
+  const { items } = await searchTitles('cine');
+
+  expect(items.map(({ name }) => name)).toEqual(['Cinema Paradiso']);
+});
+
 it('continues on the next page without gaps or repeats', async () => {
   const expectedPage = await searchTitles('it', { limit: 4 });
 

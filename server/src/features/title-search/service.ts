@@ -62,7 +62,10 @@ async function findMatches(
 
   const correctedMatches = await listTitleMatches(db, viewer, correctedTerms, search);
   const matchedIds = matches.map((match) => match.id);
-  const addedMatches = correctedMatches.filter((match) => !matchedIds.includes(match.id));
+  // Beside real matches, only a whole name is a likely correction: "cine" is no typo of "Nine-Nine".
+  const addedMatches = correctedMatches.filter(
+    (match) => matches.length === 0 || (match.isExact && !matchedIds.includes(match.id)),
+  );
   return createLastPage([...matches, ...addedMatches].slice(0, search.limit));
 }
 
