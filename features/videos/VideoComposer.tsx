@@ -4,11 +4,11 @@ import { useEffect, useEffectEvent, useState } from 'react';
 import { Keyboard, View } from 'react-native';
 
 import { Button } from '@/components/Button';
+import { DiscardChangesGuard } from '@/components/DiscardChangesGuard';
 import { FormField } from '@/components/FormField';
 import { FormLayout } from '@/components/FormLayout';
 import { ScreenHeader } from '@/components/ScreenHeader';
 import { LinkedTitlesField } from '@/features/article-editor/publish/LinkedTitlesField';
-import { DiscardChangesGuard } from '@/features/profile/DiscardChangesGuard';
 import { LIMITS } from '@/lib/api/generated/limits';
 import { useTranslation } from '@/lib/i18n/useTranslation';
 import { countCharacters } from '@/lib/text/countCharacters';
