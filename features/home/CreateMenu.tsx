@@ -6,6 +6,7 @@ import { TemplatePickerSheet } from '@/features/custom-lists/TemplatePickerSheet
 import { useListLimitGuard } from '@/features/custom-lists/useListLimitGuard';
 import { openReviewEditor } from '@/features/reviews/reviewNavigation';
 import { TitlePicker } from '@/features/titles/TitlePicker';
+import { startVideo } from '@/features/videos/actions';
 import { requireSignIn } from '@/lib/auth/requireSignIn';
 import { useTranslation } from '@/lib/i18n/useTranslation';
 
@@ -27,6 +28,12 @@ export function CreateMenu() {
       label: t('home.create.article.label'),
       description: t('home.create.article.description'),
       onPress: startArticle,
+    },
+    {
+      icon: 'videocam-outline',
+      label: t('home.create.video.label'),
+      description: t('home.create.video.description'),
+      onPress: () => startVideo(),
     },
     {
       icon: 'albums-outline',

@@ -1,5 +1,6 @@
 import type { QueryKey } from '@tanstack/react-query';
 
+import { removeOwnFeedItem } from '@/features/feed/queries';
 import { getTitleQueryOptions, titleKeys } from '@/features/titles/queries';
 import { queryClient } from '@/lib/api/queryClient';
 import type { Schemas } from '@/lib/api/types';
@@ -85,6 +86,7 @@ export function writeOwnList(newList: Schemas['List']): void {
     return lists.map((list) => (list.id === newList.id ? newList : list));
   });
   scheduleRefetch(listKeys.public);
+  if (!newList.isPublic) removeOwnFeedItem(newList.id);
 }
 
 export function writeCreatedList(list: Schemas['List']): void {
@@ -100,4 +102,5 @@ export function removeOwnList(listId: string): void {
   queryClient.setQueryData(listKeys.ownItems(listId), []);
   queryClient.removeQueries({ queryKey: listKeys.detail(listId) });
   scheduleRefetch(listKeys.public);
+  removeOwnFeedItem(listId);
 }

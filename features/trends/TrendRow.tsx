@@ -19,7 +19,8 @@ const SKELETON_ROW_COUNT = 5;
 
 export function TrendRow({ entry }: { entry: Schemas['TrendEntry'] }) {
   const { t } = useTranslation();
-  const { title, rank } = entry;
+  const { title, rank, availability } = entry;
+  const detail = availability ? t(`trends.availability.${availability}`) : title.year;
   const ratingShortcut = useRatingShortcut(title);
 
   return (
@@ -46,7 +47,7 @@ export function TrendRow({ entry }: { entry: Schemas['TrendEntry'] }) {
           <RankMovement entry={entry} />
         </View>
         <Text variant="metadata">
-          {joinMetadata([t(`common.titleKinds.${title.kind}`), title.year])}
+          {joinMetadata([t(`common.titleKinds.${title.kind}`), detail])}
         </Text>
         <Text variant="label" weight="regular" color="foreground-muted" className="pt-1">
           {entry.blurb}

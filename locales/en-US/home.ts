@@ -34,6 +34,10 @@ export const home = {
       label: 'Article',
       description: 'Share news or an opinion',
     },
+    video: {
+      label: 'Video',
+      description: 'Record or upload a short clip',
+    },
     list: {
       label: 'List',
       description: 'Rank or collect your favorites',

@@ -4,6 +4,11 @@ export const trends = {
   weekOf: 'Week of %{date}',
   chooseWeek: 'Choose a week',
   previousWeek: 'Previous week',
+  onAirShows: 'Shows on air',
+  availability: {
+    on_air: 'On air',
+    in_theaters: 'In theaters',
+  },
   movement: {
     new: 'New',
     up: 'Up from number %{previousRank}',

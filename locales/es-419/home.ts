@@ -37,6 +37,10 @@ export const home: Translation<typeof source> = {
       label: 'Artículo',
       description: 'Comparte una noticia o tu opinión',
     },
+    video: {
+      label: 'Video',
+      description: 'Graba o sube un clip corto',
+    },
     list: {
       label: 'Lista',
       description: 'Ordena o reúne tus favoritos',

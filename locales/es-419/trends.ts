@@ -7,6 +7,11 @@ export const trends: Translation<typeof source> = {
   weekOf: 'Semana del %{date}',
   chooseWeek: 'Elige una semana',
   previousWeek: 'Semana anterior',
+  onAirShows: 'Series al aire',
+  availability: {
+    on_air: 'Al aire',
+    in_theaters: 'En cartelera',
+  },
   movement: {
     new: 'Nuevo',
     up: 'Sube desde el puesto %{previousRank}',

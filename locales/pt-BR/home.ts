@@ -37,6 +37,10 @@ export const home: Translation<typeof source> = {
       label: 'Artigo',
       description: 'Compartilhe uma notícia ou sua opinião',
     },
+    video: {
+      label: 'Vídeo',
+      description: 'Grave ou envie um vídeo curto',
+    },
     list: {
       label: 'Lista',
       description: 'Ordene ou reúna seus favoritos',

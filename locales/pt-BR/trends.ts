@@ -7,6 +7,11 @@ export const trends: Translation<typeof source> = {
   weekOf: 'Semana de %{date}',
   chooseWeek: 'Escolha uma semana',
   previousWeek: 'Semana anterior',
+  onAirShows: 'Séries no ar',
+  availability: {
+    on_air: 'No ar',
+    in_theaters: 'Nos cinemas',
+  },
   movement: {
     new: 'Novo',
     up: 'Subiu da posição %{previousRank}',

@@ -31,6 +31,7 @@ CREATE TABLE trend_entries (
   recap_id uuid NOT NULL REFERENCES trend_recaps ON DELETE CASCADE,
   title_id uuid NOT NULL REFERENCES titles ON DELETE CASCADE,
   rank integer NOT NULL CHECK (rank > 0),
+  availability text CHECK (availability IN ('on_air', 'in_theaters')),
   rating_count integer NOT NULL,
   average_score numeric,
   review_count integer NOT NULL,
@@ -40,4 +41,12 @@ CREATE TABLE trend_entries (
   PRIMARY KEY (recap_id, rank),
   UNIQUE (title_id, recap_id),
   CHECK ((average_score IS NULL) = (rating_count = 0))
+);
+
+CREATE TABLE trend_on_air_shows (
+  recap_id uuid NOT NULL REFERENCES trend_recaps ON DELETE CASCADE,
+  title_id uuid NOT NULL REFERENCES titles ON DELETE CASCADE,
+  rank integer NOT NULL CHECK (rank > 0),
+  PRIMARY KEY (recap_id, rank),
+  UNIQUE (title_id, recap_id)
 );

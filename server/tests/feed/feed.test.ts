@@ -5,7 +5,7 @@ import { beforeEach, describe, expect, it } from 'vitest';
 import { WINDOW_SIZE } from '../../src/features/feed/schemas.ts';
 import { publishArticle, saveArticleDraft } from '../support/articles.ts';
 import { blockUser, hideContent } from '../support/contents.ts';
-import { createUnapprovedTitle, markContentImported } from '../support/feed.ts';
+import { createReadyVideo, createUnapprovedTitle, markContentImported } from '../support/feed.ts';
 import { followUser } from '../support/follows.ts';
 import { createList, markWatched, rateTitle } from '../support/lists.ts';
 import { publishReview } from '../support/reviews.ts';
@@ -56,6 +56,7 @@ describe.each(['/feed', '/feed/following'])('GET %s', (path) => {
   it.each([
     ['review', () => publishReview(author, title)],
     ['article', () => publishArticle(author)],
+    ['video', () => createReadyVideo(author)],
     ['list', () => createList(author, { isPublic: true, titles: [title] })],
   ])('lists a published %s', async (type, publishContent) => {
     const { id } = await publishContent();

@@ -1,14 +1,16 @@
-import { beforeEach, describe, expect, it, onTestFinished } from 'vitest';
+import { beforeAll, beforeEach, describe, expect, it, onTestFinished } from 'vitest';
 
+import { seedCities } from '../../src/features/cities/seed.ts';
 import { getBlurb } from '../../src/features/trends/getBlurb.ts';
 import { buildTrendRecapsJob } from '../../src/features/trends/jobs.ts';
 import { startWorker } from '../../src/jobs/worker.ts';
 import { hideContent } from '../support/contents.ts';
 import { createUnapprovedTitle, markContentImported } from '../support/feed.ts';
+import { importProgrammes, importShowtimeRows } from '../support/listings.ts';
 import { addToWatchlist, createList, rateTitle } from '../support/lists.ts';
 import { publishReview } from '../support/reviews.ts';
 import { db, services, visitor } from '../support/testServer.ts';
-import { createTitles } from '../support/titles.ts';
+import { createTitle, createTitles } from '../support/titles.ts';
 import { createUser, createUsers } from '../support/users.ts';
 
 const [title, otherTitle] = await createTitles(2);
@@ -181,6 +183,43 @@ describe('weeks', () => {
     onTestFinished(() => worker.stop());
 
     await expect.poll(getTrends, { timeout: 10_000 }).toHaveProperty('recap.entries.length', 1);
+  });
+});
+
+describe('availability', () => {
+  let movie;
+  let show;
+
+  beforeAll(async () => {
+    const { rows } = await db.query('SELECT current_date + 2 AS date');
+    const [{ date }] = rows;
+    await seedCities(db);
+    movie = await createTitle({ originalName: 'Bacurau' });
+    show = await createTitle({ originalName: 'Pantanal', kind: 'show' });
+    await importShowtimeRows([{ title: 'Bacurau', year: movie.year, starts_at: `${date} 19:30` }]);
+    await importProgrammes([
+      { title: 'Pantanal', start: `${date.replaceAll('-', '')}200000 -0300` },
+    ]);
+  });
+
+  it.each([
+    ['pt-BR', ['in_theaters', 'on_air']],
+    ['es-419', [null, null]],
+  ])('marks titles listed in Brazil for %s as %j', async (locale, expected) => {
+    await addRatings(movie, 4);
+    await addRatings(show, 3);
+
+    const { recap } = await buildTrends({ locale });
+
+    expect(recap.entries.map((entry) => entry.availability)).toEqual(expected);
+  });
+
+  it('lists a show on air that has no activity', async () => {
+    await addRatings(movie, 3);
+
+    const { recap } = await buildTrends({ locale: 'pt-BR' });
+
+    expect(recap.onAirShows).toMatchObject([{ id: show.id }]);
   });
 });
 

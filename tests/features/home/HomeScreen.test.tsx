@@ -16,6 +16,7 @@ function mockTrends() {
     weeks: WEEKS,
     recap: {
       weekOf,
+      onAirShows: [],
       entries: [
         { titleId: title.id, title, rank: 1, previousRank: 4, blurb: `Blurb of ${weekOf}` },
       ],

@@ -1,6 +1,7 @@
 import { queryRows, type Queryable } from '../../db/query.ts';
 import { createPage, type Page, type PageRequest, type TimeCursor } from '../../http/pagination.ts';
 import type { Locale } from '../../locales.ts';
+import { CARD_PREVIEW_TITLE_COUNT } from '../lists/queries.ts';
 import type { FeedItemType, Source } from './schemas.ts';
 
 export interface SourceRead extends Source {
@@ -22,7 +23,6 @@ export interface Candidate {
 /** Must equal the bound of the partial index on `ratings (user_id, edited_at)`. */
 const MIN_LIKED_HALF_STARS = 8;
 const LIKED_TITLE_COUNT = 40;
-const CARD_PREVIEW_TITLE_COUNT = 5;
 
 /** Reads each source from its position and returns all the rows, newest first. */
 export function listCandidates(

@@ -5,6 +5,7 @@ import { createPage, type Page, type PageRequest, type TimeCursor } from '../../
 import { listArticleSummaries } from '../articles/queries.ts';
 import { listListSummaries } from '../lists/queries.ts';
 import { listReviewSummaries } from '../reviews/queries.ts';
+import { listVideosByIds } from '../videos/queries.ts';
 import { listCandidates, listFolloweeContents } from './queries.ts';
 import { rankCandidates } from './rankCandidates.ts';
 import type { FeedItem, FeedItemType, ForYouCursor } from './schemas.ts';
@@ -19,14 +20,16 @@ function toFeedItems<Type extends FeedItemType, Content extends { id: string }>(
 
 /** Returns the items in the order of `contentIds`, without those withdrawn since they were ranked. */
 async function listFeedItems(db: Pool, viewer: Viewer, contentIds: string[]): Promise<FeedItem[]> {
-  const [reviews, articles, lists] = await Promise.all([
+  const [reviews, articles, videos, lists] = await Promise.all([
     listReviewSummaries(db, viewer, contentIds),
     listArticleSummaries(db, viewer, contentIds),
+    listVideosByIds(db, viewer, contentIds),
     listListSummaries(db, viewer, contentIds),
   ]);
   return [
     ...toFeedItems('review', reviews),
     ...toFeedItems('article', articles),
+    ...toFeedItems('video', videos),
     ...toFeedItems('list', lists),
   ]
     .filter((item) => !item.content.isHidden)

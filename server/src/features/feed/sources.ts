@@ -6,6 +6,7 @@ import { feedItemTypeSchema, WINDOW_SIZE, type FeedItemType, type Source } from 
 const SOURCE_WEIGHTS: Record<FeedItemType, { ownLanguage: number; otherLanguage: number }> = {
   review: { ownLanguage: 36, otherLanguage: 2 },
   article: { ownLanguage: 6, otherLanguage: 1 },
+  video: { ownLanguage: 4, otherLanguage: 1 },
   list: { ownLanguage: 4, otherLanguage: 1 },
 };
 

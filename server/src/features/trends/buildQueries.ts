@@ -1,5 +1,6 @@
 import { executeStatement, queryRows, type Queryable } from '../../db/query.ts';
-import { localeSchema } from '../../locales.ts';
+import { localeSchema, type Locale } from '../../locales.ts';
+import { LATIN_AMERICAN_COUNTRIES } from '../titles/codes.ts';
 
 const ENTRY_COUNT = 20;
 const MAX_BACKFILL_WEEK_COUNT = 5;
@@ -7,6 +8,13 @@ const MAX_BACKFILL_WEEK_COUNT = 5;
 const MIN_ANONYMOUS_USER_COUNT = 3;
 /** A user of the recap's locale counts this many additional times in the ranking. */
 const LOCALE_BONUS = 3;
+
+/** The countries whose listings decide what is on air or in theaters. */
+const COUNTRIES_BY_LOCALE: Record<Locale, string[]> = {
+  'en-US': ['US'],
+  'es-419': LATIN_AMERICAN_COUNTRIES.filter((countryCode) => countryCode !== 'BR'),
+  'pt-BR': ['BR'],
+};
 
 /** Blocks other builds, but not readers, until the transaction ends. */
 export async function lockRecaps(db: Queryable): Promise<void> {
@@ -28,11 +36,16 @@ export async function listOutdatedWeeks(db: Queryable): Promise<string[]> {
   return rows.map((row) => row.weekOf);
 }
 
-/** Leaves one recap without entries for each locale. */
+/** Leaves one empty recap for each locale. */
 export async function resetRecaps(db: Queryable, weekOf: string): Promise<void> {
   await executeStatement(
     db,
-    'DELETE FROM trend_entries WHERE recap_id IN (SELECT id FROM trend_recaps WHERE week_of = $1)',
+    `WITH recaps AS (
+       SELECT id FROM trend_recaps WHERE week_of = $1
+     ), shows_delete AS (
+       DELETE FROM trend_on_air_shows USING recaps WHERE recap_id = recaps.id
+     )
+     DELETE FROM trend_entries USING recaps WHERE recap_id = recaps.id`,
     [weekOf],
   );
   await executeStatement(
@@ -43,7 +56,7 @@ export async function resetRecaps(db: Queryable, weekOf: string): Promise<void> 
 }
 
 /** The current week covers the last seven days, so that its recap is not empty on a Monday. */
-export async function insertEntries(db: Queryable, weekOf: string): Promise<void> {
+export async function insertRankings(db: Queryable, weekOf: string): Promise<void> {
   await executeStatement(
     db,
     `WITH period AS (
@@ -91,13 +104,32 @@ export async function insertEntries(db: Queryable, weekOf: string): Promise<void
               row_number() OVER (PARTITION BY recap_id ORDER BY score DESC, popularity DESC, title_id) AS rank
          FROM totals JOIN titles ON titles.id = title_id
         WHERE titles.is_approved
+     ), available AS (
+       SELECT recaps.id AS recap_id, title_id,
+              CASE WHEN bool_or(is_in_theaters) THEN 'in_theaters' ELSE 'on_air' END AS availability
+         FROM title_availability
+         JOIN trend_recaps AS recaps ON recaps.week_of = $1 AND ($5::jsonb -> recaps.locale) ? country_code
+        GROUP BY recaps.id, title_id
+     ), ranked_shows AS (
+       SELECT recap_id, title_id,
+              row_number() OVER (PARTITION BY recap_id ORDER BY score DESC NULLS LAST, popularity DESC, title_id) AS rank
+         FROM available LEFT JOIN totals USING (recap_id, title_id) JOIN titles ON titles.id = title_id
+        WHERE availability = 'on_air' AND titles.kind = 'show' AND titles.is_approved
+     ), shows_insert AS (
+       INSERT INTO trend_on_air_shows (recap_id, title_id, rank) SELECT * FROM ranked_shows WHERE rank <= $4
      )
      INSERT INTO trend_entries (recap_id, title_id, rank, average_score, rating_count, review_count,
-                                watched_count, watchlist_count, custom_list_count)
+                                watched_count, watchlist_count, custom_list_count, availability)
      SELECT recap_id, title_id, rank, average_score, rating_count, review_count,
-            watched_count, watchlist_count, custom_list_count
-       FROM ranked
+            watched_count, watchlist_count, custom_list_count, availability
+       FROM ranked LEFT JOIN available USING (recap_id, title_id)
       WHERE rank <= $4`,
-    [weekOf, MIN_ANONYMOUS_USER_COUNT, LOCALE_BONUS, ENTRY_COUNT],
+    [
+      weekOf,
+      MIN_ANONYMOUS_USER_COUNT,
+      LOCALE_BONUS,
+      ENTRY_COUNT,
+      JSON.stringify(COUNTRIES_BY_LOCALE),
+    ],
   );
 }

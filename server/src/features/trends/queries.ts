@@ -1,5 +1,6 @@
 import { queryRows, type Queryable } from '../../db/query.ts';
 import type { Locale } from '../../locales.ts';
+import type { TitleSummary } from '../titles/schemas.ts';
 import type { TrendEntry } from './schemas.ts';
 
 const MAX_LISTED_WEEK_COUNT = 52;
@@ -44,7 +45,7 @@ export function listEntries(
 ): Promise<(Omit<TrendEntry, 'blurb'> & TrendFigures)[]> {
   return queryRows(
     db,
-    `SELECT entries.rank, history.*,
+    `SELECT entries.rank, availability, history.*,
             title_id AS "titleId",
             (SELECT summary FROM localized_titles($2) WHERE id = title_id) AS title,
             count(*) OVER (ORDER BY review_count DESC) = 1 AS "isMostReviewed",
@@ -65,4 +66,16 @@ export function listEntries(
       ORDER BY entries.rank`,
     [recap.id, recap.locale, recap.weekOf],
   );
+}
+
+export async function listOnAirShows(db: Queryable, recap: RecapRecord): Promise<TitleSummary[]> {
+  const rows = await queryRows<{ summary: TitleSummary }>(
+    db,
+    `SELECT (SELECT summary FROM localized_titles($2) WHERE id = title_id)
+       FROM trend_on_air_shows
+      WHERE recap_id = $1
+      ORDER BY rank`,
+    [recap.id, recap.locale],
+  );
+  return rows.map((row) => row.summary);
 }

@@ -12,6 +12,7 @@ const trendEntrySchema = z
     title: titleSummarySchema,
     rank: z.int(),
     previousRank: z.int().nullable().meta({ description: 'Null if unranked the week before.' }),
+    availability: z.enum(['on_air', 'in_theaters']).nullable(),
     blurb: z.string(),
   })
   .meta({ id: 'TrendEntry' });
@@ -23,6 +24,7 @@ const trendRecapSchema = z
     weekOf: weekSchema,
     locale: localeSchema,
     entries: z.array(trendEntrySchema),
+    onAirShows: z.array(titleSummarySchema),
   })
   .meta({ id: 'TrendRecap' });
 

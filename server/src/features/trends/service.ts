@@ -3,9 +3,9 @@ import type { PoolClient } from 'pg';
 import type { Queryable } from '../../db/query.ts';
 import { requireFound } from '../../http/HttpError.ts';
 import type { Locale } from '../../locales.ts';
-import { insertEntries, listOutdatedWeeks, lockRecaps, resetRecaps } from './buildQueries.ts';
+import { insertRankings, listOutdatedWeeks, lockRecaps, resetRecaps } from './buildQueries.ts';
 import { getBlurb } from './getBlurb.ts';
-import { listEntries, listRecaps } from './queries.ts';
+import { listEntries, listOnAirShows, listRecaps } from './queries.ts';
 import type { Trends } from './schemas.ts';
 
 /** Rebuilds the current week, and completes the weeks that have ended since the last run. */
@@ -13,7 +13,7 @@ export async function buildRecaps(transaction: PoolClient): Promise<void> {
   await lockRecaps(transaction);
   for (const weekOf of await listOutdatedWeeks(transaction)) {
     await resetRecaps(transaction, weekOf);
-    await insertEntries(transaction, weekOf);
+    await insertRankings(transaction, weekOf);
   }
 }
 
@@ -28,5 +28,5 @@ export async function getTrends(db: Queryable, locale: Locale, weekOf?: string):
 
   const rows = await listEntries(db, recap);
   const entries = rows.map((row) => ({ ...row, blurb: getBlurb(row, locale) }));
-  return { weeks, recap: { ...recap, entries } };
+  return { weeks, recap: { ...recap, entries, onAirShows: await listOnAirShows(db, recap) } };
 }
