@@ -1,80 +1,11 @@
-import { randomUUID } from 'expo-crypto';
-
-import { ApiError, HTTP_STATUS } from '@/lib/api/ApiError';
 import { api, unwrapResponse } from '@/lib/api/client';
 import type { Schemas } from '@/lib/api/types';
-
-const UPLOAD_TIMEOUT_MS = 120_000;
-
-interface UploadOptions {
-  signal: AbortSignal;
-  /** Receives a fraction from 0 to 1. */
-  onProgress: (progress: number) => void;
-}
-
-function sendRequest(request: XMLHttpRequest, body?: Blob): Promise<void> {
-  return new Promise((resolve, reject) => {
-    function rejectWithCode(code: string) {
-      reject(new ApiError({ status: HTTP_STATUS.noResponse, code }));
-    }
-    request.onload = () => resolve();
-    request.onerror = () => rejectWithCode('network_error');
-    request.onabort = () => rejectWithCode('network_error');
-    request.ontimeout = () => rejectWithCode('request_timeout');
-    request.send(body);
-  });
-}
-
-async function readLocalFile(uri: string): Promise<Blob> {
-  const request = new XMLHttpRequest();
-  request.open('GET', uri);
-  request.responseType = 'blob';
-  await sendRequest(request);
-
-  const file: unknown = request.response;
-  if (file instanceof Blob) return file;
-  throw new Error(`Reading uri=${uri} returned no Blob`);
-}
-
-/** React Native's FormData cannot send a Blob, so the body is assembled from its parts. */
-function createMultipartBody(file: Blob): Blob {
-  const boundary = randomUUID();
-  const partHeaders = [
-    'Content-Disposition: form-data; name="file"; filename="image.jpg"',
-    'Content-Type: image/jpeg',
-  ].join('\r\n');
-  return new Blob([`--${boundary}\r\n${partHeaders}\r\n\r\n`, file, `\r\n--${boundary}--\r\n`], {
-    type: `multipart/form-data; boundary=${boundary}`,
-  });
-}
-
-/** Sends the API request with `body` through XMLHttpRequest, since `fetch` reports no progress. */
-async function sendWithProgress(
-  { method, url, headers }: Request,
-  body: Blob,
-  { signal, onProgress }: UploadOptions,
-): Promise<Response> {
-  const request = new XMLHttpRequest();
-  request.open(method, url);
-  request.timeout = UPLOAD_TIMEOUT_MS;
-  headers.set('Content-Type', body.type);
-  headers.forEach((value, name) => request.setRequestHeader(name, value));
-  request.upload.onprogress = ({ loaded }) => onProgress(loaded / body.size);
-  signal.addEventListener('abort', () => request.abort());
-
-  await sendRequest(request, body);
-  return new Response(request.responseText, { status: request.status });
-}
+import { createUploadRequest, type UploadOptions } from '@/lib/api/uploadFile';
 
 export async function uploadImage(
   jpegUri: string,
   options: UploadOptions,
 ): Promise<Schemas['UploadedImage']> {
-  const file = await readLocalFile(jpegUri);
-  return unwrapResponse(
-    api.POST('/images', {
-      body: { file },
-      fetch: (request) => sendWithProgress(request, createMultipartBody(file), options),
-    }),
-  );
+  const request = await createUploadRequest({ uri: jpegUri, name: 'image.jpg' }, options);
+  return unwrapResponse(api.POST('/images', request));
 }

@@ -9,11 +9,14 @@ import { cityRouter } from './features/cities/routes.ts';
 import { commentRouter } from './features/comments/routes.ts';
 import { membershipRouter } from './features/communities/memberRoutes.ts';
 import { communityRouter } from './features/communities/routes.ts';
+import { exportRouter } from './features/exports/routes.ts';
 import { feedRouter } from './features/feed/routes.ts';
 import { followRouter } from './features/follows/routes.ts';
 import { friendRouter } from './features/friends/routes.ts';
 import { healthRouter } from './features/health/routes.ts';
 import { imageRouter } from './features/images/routes.ts';
+import { importRouter } from './features/imports/routes.ts';
+import { importSummaryRouter } from './features/imports/summaryRoutes.ts';
 import { likeRouter } from './features/likes/routes.ts';
 import { listingRouter } from './features/listings/routes.ts';
 import { customListRouter } from './features/lists/customListRoutes.ts';
@@ -56,9 +59,12 @@ export const routers: Router[] = [
   commentRouter,
   communityRouter,
   customListRouter,
+  exportRouter,
   followRouter,
   friendRouter,
   imageRouter,
+  importRouter,
+  importSummaryRouter,
   likeRouter,
   listingRouter,
   membershipRouter,

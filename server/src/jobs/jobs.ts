@@ -1,5 +1,10 @@
 import { deleteExpiredCredentialsJob } from '../features/auth/jobs.ts';
 import { removeUnreferencedImagesJob } from '../features/images/jobs.ts';
+import {
+  removeExpiredImportsJob,
+  resumeStalledImportsJob,
+  runImportStepJob,
+} from '../features/imports/jobs.ts';
 import { deleteExpiredListingsJob, linkListedTitlesJob } from '../features/listings/jobs.ts';
 import { fanOutNotificationJob, sendPushJob } from '../features/notifications/jobs.ts';
 import { deleteExpiredIdempotencyKeysJob } from '../features/sync/jobs.ts';
@@ -20,7 +25,10 @@ export const jobs: Job[] = [
   fanOutNotificationJob,
   linkListedTitlesJob,
   processVideoJob,
+  removeExpiredImportsJob,
   removeUnreferencedImagesJob,
   resumeInterruptedVideosJob,
+  resumeStalledImportsJob,
+  runImportStepJob,
   sendPushJob,
 ];

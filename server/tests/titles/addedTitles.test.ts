@@ -133,8 +133,8 @@ describe('findOrCreateTitles', () => {
     [{ name: 'Limit', imdbId: IMDB_ID }, true],
     [{ imdbId: IMDB_ID, year: 1930 }, true],
     [{ kind: undefined }, true],
-    [{ name: 'Other', imdbId: IMDB_ID, year: 1930 }, false],
-    [{ imdbId: IMDB_ID, year: null }, false],
+    [{ name: 'Other', imdbId: IMDB_ID, year: 1930 }, true],
+    [{ imdbId: IMDB_ID, year: null }, true],
     [{ imdbId: 'tt0000002' }, false],
   ])('matches %j to the catalog title: %s', async (overrides, isMatch) => {
     const title = await createCatalogTitle();

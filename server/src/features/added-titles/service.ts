@@ -2,18 +2,19 @@ import { randomUUID } from 'node:crypto';
 
 import type { Pool } from 'pg';
 
+import type { Queryable } from '../../db/query.ts';
 import { lockCatalog, type StoredTitle } from '../catalog/lookupQueries.ts';
 import { loadTitleIndex, type TitleIndex } from '../catalog/titleIndex.ts';
 import { runWithUserLock } from '../sync/service.ts';
 import { refreshTitles } from '../titles/queries.ts';
-import { matchReference } from './matchReference.ts';
+import { getReferenceNames, matchFileReferences, matchReference } from './matchReference.ts';
 import {
   insertAddedTitles,
   insertSubmissions,
   updateClaimedIds,
   type AddedTitle,
 } from './queries.ts';
-import type { TitleReference } from './schemas.ts';
+import type { TitleMatch, TitleReference } from './schemas.ts';
 
 interface ReferencePlan {
   /** One for each reference, in order. */
@@ -39,26 +40,52 @@ function createAddedTitle(reference: TitleReference, index: TitleIndex): AddedTi
   };
 }
 
+/** With these ids, the title no longer matches a namesake that has different ones. */
+function claimIds<Title extends StoredTitle>(title: Title, reference: TitleReference): Title {
+  return {
+    ...title,
+    claimedImdbId: title.claimedImdbId ?? reference.imdbId ?? null,
+    claimedLetterboxdUri: title.claimedLetterboxdUri ?? reference.letterboxdUri ?? null,
+  };
+}
+
 function planReferences(references: TitleReference[], index: TitleIndex): ReferencePlan {
   const plan: ReferencePlan = { titleIds: [], titlesById: new Map(), addedTitles: [] };
   for (const reference of references) {
-    let title = matchReference(reference, index);
+    let [title] = matchReference(reference, index);
     if (!title) {
       const addedTitle = createAddedTitle(reference, index);
       plan.addedTitles.push(addedTitle);
       title = addedTitle;
     }
-    // With these ids, the title no longer matches a later namesake that has different ones.
-    const claimedTitle = {
-      ...title,
-      claimedImdbId: title.claimedImdbId ?? reference.imdbId ?? null,
-      claimedLetterboxdUri: title.claimedLetterboxdUri ?? reference.letterboxdUri ?? null,
-    };
+    const claimedTitle = claimIds(title, reference);
     index.setTitle(claimedTitle);
     plan.titlesById.set(title.id, claimedTitle);
     plan.titleIds.push(title.id);
   }
   return plan;
+}
+
+function loadReferenceIndex(db: Queryable, references: TitleReference[]): Promise<TitleIndex> {
+  return loadTitleIndex(
+    db,
+    references.flatMap(getReferenceNames),
+    references.flatMap((reference) => [reference.imdbId, reference.letterboxdUri]),
+  );
+}
+
+async function savePlan(
+  db: Queryable,
+  userId: string,
+  { titlesById, addedTitles }: ReferencePlan,
+): Promise<void> {
+  await insertAddedTitles(db, addedTitles);
+  await updateClaimedIds(db, [...titlesById.values()]);
+  await insertSubmissions(db, userId, [...titlesById.keys()]);
+  await refreshTitles(
+    db,
+    addedTitles.map((title) => title.id),
+  );
 }
 
 /**
@@ -72,20 +99,32 @@ export function findOrCreateTitles(
 ): Promise<string[]> {
   return runWithUserLock(pool, userId, async (transaction) => {
     await lockCatalog(transaction);
-    const index = await loadTitleIndex(
-      transaction,
-      references.map((reference) => reference.name),
-      references.flatMap((reference) => [reference.imdbId, reference.letterboxdUri]),
-    );
-    const { titleIds, titlesById, addedTitles } = planReferences(references, index);
-
-    await insertAddedTitles(transaction, addedTitles);
-    await updateClaimedIds(transaction, [...titlesById.values()]);
-    await insertSubmissions(transaction, userId, [...titlesById.keys()]);
-    await refreshTitles(
-      transaction,
-      addedTitles.map((title) => title.id),
-    );
-    return titleIds;
+    const plan = planReferences(references, await loadReferenceIndex(transaction, references));
+    await savePlan(transaction, userId, plan);
+    return plan.titleIds;
   });
+}
+
+/** Returns a match for each of a file's references, in order, without writing anything. */
+export async function matchTitles(
+  db: Queryable,
+  references: TitleReference[],
+): Promise<TitleMatch[]> {
+  return matchFileReferences(references, await loadReferenceIndex(db, references));
+}
+
+/** Adds an unapproved title although others match, because the user has rejected those. */
+export async function createDistinctTitle(
+  db: Queryable,
+  userId: string,
+  reference: TitleReference,
+): Promise<string> {
+  const index = await loadReferenceIndex(db, [reference]);
+  const title = claimIds(createAddedTitle(reference, index), reference);
+  await savePlan(db, userId, {
+    titleIds: [title.id],
+    titlesById: new Map([[title.id, title]]),
+    addedTitles: [title],
+  });
+  return title.id;
 }
