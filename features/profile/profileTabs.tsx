@@ -12,6 +12,10 @@ import { listKeys } from '@/features/lists/queries';
 import { reviewKeys } from '@/features/reviews/queries';
 import { ReviewCard } from '@/features/reviews/ReviewCard';
 import { ReviewListSkeleton } from '@/features/reviews/ReviewSkeletons';
+import { startVideo } from '@/features/videos/actions';
+import { videoKeys } from '@/features/videos/queries';
+import { VideoCard } from '@/features/videos/VideoCard';
+import { VideoCardSkeleton } from '@/features/videos/VideoSkeletons';
 import { api, unwrapResponse } from '@/lib/api/client';
 import type { Page } from '@/lib/api/pagination';
 import type { Schemas } from '@/lib/api/types';
@@ -57,6 +61,16 @@ const ARTICLES_TAB: ProfileTab<Schemas['ArticleSummary']> = {
   ownerHeader: <MyArticlesRow />,
 };
 
+const VIDEOS_TAB: ProfileTab<Schemas['Video']> = {
+  name: 'videos',
+  icon: 'videocam-outline',
+  queryKeyPrefix: videoKeys.lists,
+  fetchPage: (request) => unwrapResponse(api.GET('/videos', request)),
+  renderCard: (video) => <VideoCard video={video} />,
+  skeleton: <VideoCardSkeleton />,
+  createContent: startVideo,
+};
+
 const LISTS_TAB: ProfileTab<Schemas['List']> = {
   name: 'lists',
   icon: 'albums-outline',
@@ -72,5 +86,6 @@ type AnyProfileTab = ProfileTab<{ id: string }>;
 export const PROFILE_TABS: readonly [AnyProfileTab, ...AnyProfileTab[]] = [
   REVIEWS_TAB,
   ARTICLES_TAB,
+  VIDEOS_TAB,
   LISTS_TAB,
 ];

@@ -41,6 +41,8 @@ export function useVideoUpload() {
 
   const mutation = useOnlineMutation({
     mutationFn: async ({ upload, controller: { signal } }: UploadAttempt) => {
+      // A retry that was scheduled before the cancellation still runs.
+      if (signal.aborted) throw new Error(`uploadId=${upload.uploadId} is canceled`);
       try {
         await saveRecentUpload(upload);
         await uploadVideo(upload, { fileAccess, signal, onProgress: handleProgress });

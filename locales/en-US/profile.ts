@@ -29,6 +29,12 @@ export const profile = {
       ownEmptyMessage: 'Share news or an opinion with other fans.',
       create: 'Write an article',
     },
+    videos: {
+      label: 'Videos',
+      emptyTitle: 'No videos yet',
+      ownEmptyMessage: 'Record your take on a movie or show, in up to 3 minutes.',
+      create: 'Upload video',
+    },
     lists: {
       label: 'Lists',
       emptyTitle: 'No public lists yet',

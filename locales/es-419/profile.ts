@@ -33,6 +33,12 @@ export const profile: Translation<typeof source> = {
       ownEmptyMessage: 'Comparte una noticia o tu opinión con la comunidad.',
       create: 'Escribir un artículo',
     },
+    videos: {
+      label: 'Videos',
+      emptyTitle: 'Aún no hay videos',
+      ownEmptyMessage: 'Graba tu opinión sobre una película o serie, en 3 minutos o menos.',
+      create: 'Subir video',
+    },
     lists: {
       label: 'Listas',
       emptyTitle: 'Aún no hay listas públicas',

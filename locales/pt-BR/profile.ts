@@ -32,6 +32,12 @@ export const profile: Translation<typeof source> = {
       ownEmptyMessage: 'Compartilhe uma notícia ou sua opinião com a comunidade.',
       create: 'Escrever um artigo',
     },
+    videos: {
+      label: 'Vídeos',
+      emptyTitle: 'Nenhum vídeo ainda',
+      ownEmptyMessage: 'Grave sua opinião sobre um filme ou série, em até 3 minutos.',
+      create: 'Enviar vídeo',
+    },
     lists: {
       label: 'Listas',
       emptyTitle: 'Nenhuma lista pública ainda',

@@ -41,5 +41,6 @@ export function createDevServices(
     videoTranscoder: selectVideoTranscoder(),
     rateLimiter: createRaisedRateLimiter(db),
     secret: 'development-only-secret',
+    contactEmail: 'hello@platea.example',
   };
 }

@@ -13,6 +13,7 @@ export const serverConfigSchema = commandConfigSchema.extend({
   SECRET: z.string().min(MIN_SECRET_LENGTH),
   SMTP_URL: z.url({ protocol: /^smtps?$/ }),
   MAIL_FROM: z.string().min(1),
+  CONTACT_EMAIL: z.email(),
   TRUSTED_PROXY_COUNT: z.coerce.number().int().min(0).default(0),
   LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error']).default('info'),
 });

@@ -27,6 +27,7 @@ async function main(): Promise<void> {
     videoTranscoder: ffmpegTranscoder,
     rateLimiter: createRateLimiter(db),
     secret: config.SECRET,
+    contactEmail: config.CONTACT_EMAIL,
   };
   const worker = await startWorker(services);
   const server = await createServer(services, {

@@ -18,4 +18,6 @@ export interface Services {
   rateLimiter: RateLimiter;
   /** The key of every HMAC. */
   secret: string;
+  /** The address at which members reach the operator. */
+  contactEmail: string;
 }
