@@ -10,11 +10,13 @@ type RadioRowProps = {
   label: string;
   /** Follows `label` on the same line, or wraps below it. */
   detail?: string;
+  /** A line of its own below `label`. */
+  description?: string;
   isSelected: boolean;
   onPress: () => void;
 };
 
-export function RadioRow({ label, detail, isSelected, onPress }: RadioRowProps) {
+export function RadioRow({ label, detail, description, isSelected, onPress }: RadioRowProps) {
   function handlePress() {
     playSelectionHaptic();
     onPress();
@@ -30,6 +32,11 @@ export function RadioRow({ label, detail, isSelected, onPress }: RadioRowProps) 
       <View className="flex-1 flex-row flex-wrap items-baseline gap-x-2">
         <Text variant="rowTitle">{label}</Text>
         {detail ? <Text variant="metadata">{detail}</Text> : null}
+        {description ? (
+          <Text variant="metadata" className="w-full">
+            {description}
+          </Text>
+        ) : null}
       </View>
       <SelectionMark isSelected={isSelected} />
     </Touchable>

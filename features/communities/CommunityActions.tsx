@@ -8,6 +8,7 @@ import { navigateBack } from '@/components/navigateBack';
 import { showToast } from '@/components/showToast';
 import { useShareLink } from '@/components/useShareLink';
 import { useOnlineMutation } from '@/features/mutations/useOnlineMutation';
+import { useReportActions } from '@/features/reports/useReportActions';
 import { useTranslation } from '@/lib/i18n/useTranslation';
 
 import { deleteCommunity } from './actions';
@@ -70,15 +71,25 @@ export function CommunityActions({ community }: { community: Community }) {
   const { t } = useTranslation();
   const shareLink = useShareLink();
   const shareMessage = t('communities.shareMessage', { name: community.name });
+  const reportActions = useReportActions(
+    { targetType: 'community', targetId: community.id },
+    community.ownerId,
+  );
 
   return (
     <>
-      <IconButton
-        icon="share-outline"
-        label={t('common.share')}
-        onPress={() => shareLink(`/communities/${community.id}`, shareMessage)}
-      />
-      {community.viewerRole === 'owner' && <OwnerMenu community={community} />}
+      {!community.isHidden && (
+        <IconButton
+          icon="share-outline"
+          label={t('common.share')}
+          onPress={() => shareLink(`/communities/${community.id}`, shareMessage)}
+        />
+      )}
+      {community.viewerRole === 'owner' ? (
+        <OwnerMenu community={community} />
+      ) : (
+        <ActionMenu title={community.name} actions={reportActions} />
+      )}
     </>
   );
 }

@@ -7,6 +7,7 @@ import { Notice } from '@/components/Notice';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { UserAvatar } from '@/components/UserAvatar';
+import { HiddenNotice } from '@/features/contents/HiddenNotice';
 import { useCurrentUser } from '@/lib/auth/useCurrentUser';
 import { useTranslation } from '@/lib/i18n/useTranslation';
 
@@ -39,6 +40,7 @@ export function CommunityHeader({ community }: { community: Community }) {
 
   return (
     <View className="gap-gap">
+      <HiddenNotice content={community} />
       <View className="overflow-hidden rounded-card border border-divider">
         <CommunityCover community={community} />
       </View>

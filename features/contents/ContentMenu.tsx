@@ -1,6 +1,7 @@
 import type { ComponentProps } from 'react';
 
 import { ActionMenu, type MenuAction } from '@/components/ActionMenu';
+import { useReportActions } from '@/features/reports/useReportActions';
 import type { Schemas } from '@/lib/api/types';
 import { useTranslation } from '@/lib/i18n/useTranslation';
 
@@ -27,8 +28,12 @@ export function ContentMenu({
 }: ContentMenuProps) {
   const { t } = useTranslation();
   const shareContent = useShareContent();
+  const reportActions = useReportActions(
+    { targetType: type, targetId: content.id },
+    content.author?.id,
+  );
 
-  const menuActions = [...actions];
+  const menuActions = [...actions, ...reportActions];
   if (shareMessage !== undefined && type !== 'comment' && !content.isHidden) {
     menuActions.unshift({
       label: t('common.share'),

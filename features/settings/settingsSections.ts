@@ -47,7 +47,20 @@ export function listSettingsSections(user: CurrentUser | null, locale: Locale): 
       },
     ];
   }
+
+  const staffSection: SettingsSection = {
+    title: t('moderation.settingsSection'),
+    rows: [
+      {
+        icon: 'shield-checkmark-outline',
+        label: t('moderation.heading'),
+        description: t('moderation.settingsDescription'),
+        href: '/moderation',
+      },
+    ],
+  };
   return [
+    ...(user.role === 'staff' ? [staffSection] : []),
     {
       title: t('settings.sections.profile'),
       rows: [

@@ -8,5 +8,7 @@ export const contents = {
     list: 'List',
     post: 'Post',
     comment: 'Comment',
+    profile: 'Profile',
+    community: 'Community',
   },
 } as const;

@@ -11,5 +11,7 @@ export const contents: Translation<typeof source> = {
     list: 'Lista',
     post: 'Publicación',
     comment: 'Comentario',
+    profile: 'Perfil',
+    community: 'Comunidad',
   },
 };

@@ -11,5 +11,7 @@ export const contents: Translation<typeof source> = {
     list: 'Lista',
     post: 'Publicação',
     comment: 'Comentário',
+    profile: 'Perfil',
+    community: 'Comunidade',
   },
 };

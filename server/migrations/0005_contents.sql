@@ -24,8 +24,10 @@ CREATE TABLE communities (
   language locale_code NOT NULL,
   cover_image_id uuid REFERENCES images ON DELETE SET NULL,
   member_count integer NOT NULL DEFAULT 0 CHECK (member_count >= 0),
-  created_at timestamptz NOT NULL DEFAULT now()
+  created_at timestamptz NOT NULL DEFAULT now(),
+  hidden_at timestamptz
 );
+CREATE INDEX ON communities (id) WHERE hidden_at IS NOT NULL;
 CREATE INDEX ON communities (owner_id);
 CREATE INDEX ON communities (cover_image_id) WHERE cover_image_id IS NOT NULL;
 

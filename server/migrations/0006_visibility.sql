@@ -19,6 +19,12 @@ LANGUAGE sql STABLE AS $$
      AND id NOT IN (SELECT id FROM blocked_users(viewer_id))
 $$;
 
+-- Only its owner sees a community that moderation has hidden.
+CREATE FUNCTION visible_communities(viewer_id uuid) RETURNS SETOF communities
+LANGUAGE sql STABLE AS $$
+  SELECT * FROM communities WHERE hidden_at IS NULL OR owner_id = viewer_id
+$$;
+
 -- What the viewer may open. Authors also see their own private and hidden content.
 CREATE FUNCTION visible_contents(viewer_id uuid) RETURNS SETOF contents
 LANGUAGE sql STABLE AS $$
@@ -29,6 +35,8 @@ LANGUAGE sql STABLE AS $$
      AND (contents.user_id = viewer_id OR (
        contents.is_public
        AND contents.hidden_at IS NULL
+       AND (contents.community_id IS NULL
+            OR contents.community_id NOT IN (SELECT id FROM communities WHERE hidden_at IS NOT NULL))
        AND authors.suspended_at IS NULL
        AND (authors.deleted_at IS NULL OR contents.type = 'comment')
        AND (contents.user_id IS NULL

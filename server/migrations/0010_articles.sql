@@ -59,7 +59,7 @@ CREATE VIEW image_references (image_id, is_public) AS
 SELECT avatar_image_id, EXISTS (SELECT FROM visible_users(NULL) AS visible WHERE visible.id = users.id)
   FROM users
  UNION ALL
-SELECT cover_image_id, true FROM communities
+SELECT cover_image_id, hidden_at IS NULL FROM communities
  UNION ALL
 SELECT cover_image_id, false FROM article_drafts
  UNION ALL

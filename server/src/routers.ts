@@ -22,6 +22,8 @@ import { listingRouter } from './features/listings/routes.ts';
 import { customListRouter } from './features/lists/customListRoutes.ts';
 import { listItemRouter } from './features/lists/itemRoutes.ts';
 import { listRouter } from './features/lists/routes.ts';
+import { moderationRouter } from './features/moderation/routes.ts';
+import { titleModerationRouter } from './features/moderation/titleRoutes.ts';
 import { notificationRouter } from './features/notifications/routes.ts';
 import { personRouter } from './features/people/routes.ts';
 import { postRouter } from './features/posts/routes.ts';
@@ -29,6 +31,7 @@ import { profileRouter } from './features/profiles/routes.ts';
 import { quizAttemptRouter } from './features/quizzes/attemptRoutes.ts';
 import { quizRouter } from './features/quizzes/routes.ts';
 import { ratingRouter } from './features/ratings/routes.ts';
+import { reportRouter } from './features/reports/routes.ts';
 import { reviewDraftRouter } from './features/reviews/draftRoutes.ts';
 import { reviewRouter } from './features/reviews/routes.ts';
 import { searchRouter } from './features/search/routes.ts';
@@ -68,18 +71,21 @@ export const routers: Router[] = [
   likeRouter,
   listingRouter,
   membershipRouter,
+  moderationRouter,
   notificationRouter,
   personRouter,
   postRouter,
   profileRouter,
   quizAttemptRouter,
   quizRouter,
+  reportRouter,
   reviewDraftRouter,
   reviewRouter,
   searchRouter,
   sharePageRouter,
   suggestionRouter,
   titleBrowseRouter,
+  titleModerationRouter,
   trendRouter,
   userRouter,
   videoRouter,

@@ -10,6 +10,7 @@ import { loadDemoLikes } from './loadDemoLikes.ts';
 import { loadDemoLists } from './loadDemoLists.ts';
 import { loadDemoNotifications } from './loadDemoNotifications.ts';
 import { loadDemoQuizAttempts } from './loadDemoQuizAttempts.ts';
+import { loadDemoReports } from './loadDemoReports.ts';
 import { loadDemoReviews } from './loadDemoReviews.ts';
 import { loadDemoTrailers } from './loadDemoTrailers.ts';
 import { loadDemoTrends } from './loadDemoTrends.ts';
@@ -35,6 +36,7 @@ export async function loadDemoData({ db: pool, storage, secret }: Services): Pro
     await loadDemoQuizAttempts(context);
     await loadDemoLikes(context);
     await loadDemoComments(context);
+    await loadDemoReports(context);
     await loadDemoNotifications(context);
     await loadDemoTrends(context);
   });

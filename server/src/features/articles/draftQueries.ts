@@ -114,9 +114,7 @@ export async function setDraftFields(
   await setField(
     fields.titleIds,
     `UPDATE article_drafts
-        SET title_ids = ARRAY(
-              SELECT id FROM titles WHERE id = ANY ($3) ORDER BY array_position($3::uuid[], id)),
-            title_ids_edited_at = $2
+        SET title_ids = resolve_title_ids($3), title_ids_edited_at = $2
       WHERE id = $1 AND title_ids_edited_at <= $2`,
   );
   await setField(

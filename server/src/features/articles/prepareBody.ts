@@ -1,5 +1,6 @@
 import type { Queryable } from '../../db/query.ts';
 import { retainOwnImages } from '../images/queries.ts';
+import { getTitleIdsByAlias } from '../moderation/titleQueries.ts';
 import type { Block } from './markup/blocks.ts';
 import { countBodyCharacters, createExcerpt, estimateReadingMinutes } from './markup/bodyText.ts';
 import { parseMarkup } from './markup/parseMarkup.ts';
@@ -23,6 +24,20 @@ function removeUnknownImages(blocks: Block[], imageIds: string[]): Block[] {
   });
 }
 
+function listTitleIds(blocks: Block[]): string[] {
+  return [...new Set(blocks.flatMap((block) => (block.type === 'titleCard' ? block.titleId : [])))];
+}
+
+/** A phone may send the card of a title that staff have since merged into another. */
+async function resolveTitleCards(db: Queryable, blocks: Block[]): Promise<Block[]> {
+  const titleIdsByAlias = await getTitleIdsByAlias(db, listTitleIds(blocks));
+  return blocks.map((block) =>
+    block.type === 'titleCard'
+      ? { ...block, titleId: titleIdsByAlias.get(block.titleId) ?? block.titleId }
+      : block,
+  );
+}
+
 /** Sanitizes `bodyHtml`, keeping only the images that `userId` uploaded. */
 export async function prepareBody(
   db: Queryable,
@@ -32,8 +47,7 @@ export async function prepareBody(
   const sentBlocks = parseMarkup(bodyHtml);
   const sentImageIds = sentBlocks.flatMap((block) => (block.type === 'image' ? block.imageId : []));
   const imageIds = await retainOwnImages(db, userId, sentImageIds);
-  const blocks = removeUnknownImages(sentBlocks, imageIds);
-  const titleIds = blocks.flatMap((block) => (block.type === 'titleCard' ? block.titleId : []));
+  const blocks = await resolveTitleCards(db, removeUnknownImages(sentBlocks, imageIds));
 
   return {
     html: serializeMarkup(blocks),
@@ -41,6 +55,6 @@ export async function prepareBody(
     excerpt: createExcerpt(blocks),
     readingMinutes: estimateReadingMinutes(blocks),
     imageIds,
-    titleIds: [...new Set(titleIds)],
+    titleIds: listTitleIds(blocks),
   };
 }

@@ -32,7 +32,8 @@ const COMMUNITY_COLUMNS = `
   communities.owner_id AS "ownerId",
   communities.member_count AS "memberCount",
   communities.created_at AS "createdAt",
-  get_image_url(communities.cover_image_id) AS "coverUrl",
+  communities.hidden_at IS NOT NULL AS "isHidden",
+  CASE WHEN communities.hidden_at IS NULL THEN get_image_url(communities.cover_image_id) END AS "coverUrl",
   to_json(ARRAY(
     SELECT (SELECT summary FROM localized_titles($2) WHERE id = title_id)
       FROM (SELECT id, published_at
@@ -68,11 +69,11 @@ export function findCommunity(
   viewer: Viewer,
   communityId: string,
 ): Promise<Community | null> {
-  return queryOptionalRow(db, `SELECT ${COMMUNITY_COLUMNS} FROM communities WHERE id = $3`, [
-    viewer.id,
-    viewer.locale,
-    communityId,
-  ]);
+  return queryOptionalRow(
+    db,
+    `SELECT ${COMMUNITY_COLUMNS} FROM visible_communities($1) AS communities WHERE id = $3`,
+    [viewer.id, viewer.locale, communityId],
+  );
 }
 
 /** Returns the communities in the viewer's language and then the others, each by member count. */
@@ -86,7 +87,7 @@ export async function listCommunities(
     `SELECT ${COMMUNITY_COLUMNS}, relevance
        FROM (VALUES (1), (0)) AS language_groups (relevance), LATERAL (
          SELECT *
-           FROM communities
+           FROM visible_communities($1)
           WHERE (language = $2)::int = relevance
             AND ($3::int IS NULL OR (relevance, member_count, id) < ($3, $4, $5))
           ORDER BY member_count DESC, id DESC
@@ -112,7 +113,7 @@ export async function searchCommunities(
   // Not prepared: the best plan depends on how common the words are.
   const { rows } = await db.query<Community & CommunityCursor>(
     `SELECT ${COMMUNITY_COLUMNS}, relevance
-       FROM communities,
+       FROM visible_communities($1) AS communities,
             normalize_search_text(name) AS name_key,
             LATERAL (SELECT CASE
               WHEN name_key = $3 THEN 2
@@ -145,7 +146,7 @@ export async function listJoinedCommunities(
   const rows = await queryRows<Community & TimeCursor>(
     db,
     `SELECT ${COMMUNITY_COLUMNS}, joined_at AS time
-       FROM memberships JOIN communities ON communities.id = community_id
+       FROM memberships JOIN visible_communities($1) AS communities ON communities.id = community_id
       WHERE user_id = $1 AND (joined_at, community_id) < ($3, $4)
       ORDER BY joined_at DESC, community_id DESC
       LIMIT $5`,

@@ -23,15 +23,16 @@ export const communitySchema = z
     description: z.string(),
     language: localeSchema,
     coverUrl: mediaUrlSchema.nullable(),
-    coverTitles: z
-      .array(titleSummarySchema)
-      .meta({
-        description: 'Titles from the first posts, whose artwork replaces a missing cover.',
-      }),
+    coverTitles: z.array(titleSummarySchema).meta({
+      description: 'Titles from the first posts, whose artwork replaces a missing cover.',
+    }),
     memberCount: z.int(),
     previewMembers: z.array(userSummarySchema),
     viewerRole: roleSchema.nullable(),
     isViewerBanned: z.boolean(),
+    isHidden: z
+      .boolean()
+      .meta({ description: 'Hidden by moderation; only its owner sees it, without the cover.' }),
     createdAt: timestampSchema,
   })
   .meta({ id: 'Community' });

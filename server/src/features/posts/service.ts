@@ -2,7 +2,11 @@ import type { Queryable } from '../../db/query.ts';
 import type { Viewer } from '../../http/access.ts';
 import { HttpError, requireFound } from '../../http/HttpError.ts';
 import { hasMembership, listMemberIds } from '../communities/memberQueries.ts';
-import { requireCommunityLock, requireOwnership } from '../communities/service.ts';
+import {
+  requireCommunity,
+  requireCommunityLock,
+  requireOwnership,
+} from '../communities/service.ts';
 import {
   insertContent,
   markContentDeleted,
@@ -35,6 +39,7 @@ export async function savePost(
   const { id, communityId } = post;
   const key: ContentKey = { id, type: 'post', userId: author.id };
   await requireCommunityLock(db, communityId);
+  await requireCommunity(db, author, communityId);
   if (!(await hasMembership(db, { communityId, userId: author.id }))) {
     throw new HttpError(
       403,

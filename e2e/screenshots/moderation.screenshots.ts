@@ -1,0 +1,63 @@
+import { test } from '../support/fixtures';
+import { createReports, pressReport } from '../support/moderation';
+import { publishReview } from '../support/reviews';
+import { saveScreenshot } from '../support/saveScreenshot';
+import { findTitle } from '../support/titles';
+import { readBody } from '../support/users';
+
+test('reporting', async ({ page, user, messages }) => {
+  const { items: communities } = await readBody(user.api.GET('/communities'));
+  await page.goto(`/communities/${communities[0]?.id}`);
+  await page.getByRole('heading', { name: communities[0]?.name }).first().waitFor();
+  await pressReport(page, { menu: messages.common.moreOptions, action: messages.reports.action });
+  await page.getByRole('radio', { name: messages.reports.reasons.spoiler }).click();
+  await saveScreenshot(page, 'report-sheet');
+
+  const review = await publishReview(user, (await findTitle('Rocky')).id);
+  await createReports({ targetType: 'review', targetId: review.id }, 5);
+  await page.goto(`/reviews/${review.id}`);
+  await page.getByText(messages.contents.hiddenNotice).waitFor();
+  await saveScreenshot(page, 'report-hidden-review');
+});
+
+test('moderating', async ({ page, signInAsDemoUser, messages: { moderation, common } }) => {
+  const pressButton = (name: string) =>
+    page.getByRole('button', { name, exact: true }).last().click();
+  const openTab = (name: string) => page.getByRole('tab', { name }).click();
+  await signInAsDemoUser('staff');
+  await page.goto('/settings');
+  await page.getByText(moderation.settingsDescription).click();
+  await page.getByText('Why pay for a ticket').waitFor();
+  await saveScreenshot(page, 'moderation-queue');
+
+  await page.getByText('Why pay for a ticket').click();
+  await page.getByText(moderation.cases.autoHiddenNotice).waitFor();
+  await saveScreenshot(page, 'moderation-case');
+
+  await pressButton(moderation.suspension.action);
+  await page.getByText(moderation.suspension.message).waitFor();
+  await saveScreenshot(page, 'moderation-suspend');
+  await pressButton(common.cancel);
+  await pressButton(common.back);
+
+  await page.getByText('Que texto burro').evaluate((element) => element.scrollIntoView());
+  await saveScreenshot(page, 'moderation-queue-scrolled');
+
+  await openTab(moderation.titles.tab);
+  const duplicateRow = page.getByTestId('pending-title').filter({ hasText: 'Central do Brazil' });
+  await duplicateRow.waitFor();
+  await saveScreenshot(page, 'moderation-titles');
+
+  await duplicateRow.getByRole('button', { name: moderation.merge.action }).click();
+  await page.getByText('Walter Salles').waitFor();
+  await saveScreenshot(page, 'moderation-merge');
+
+  await page.getByText('Walter Salles').click();
+  await page.getByRole('button', { name: common.cancel }).waitFor();
+  await saveScreenshot(page, 'moderation-merge-confirmation');
+  await pressButton(common.cancel);
+
+  await openTab(moderation.decisions.tab);
+  await page.getByText(moderation.outcomes.dismiss).first().waitFor();
+  await saveScreenshot(page, 'moderation-log');
+});

@@ -1,0 +1,58 @@
+import { router } from 'expo-router';
+import { View } from 'react-native';
+
+import { Button } from '@/components/Button';
+import type { Schemas } from '@/lib/api/types';
+import { useTranslation } from '@/lib/i18n/useTranslation';
+
+import { decideCase } from './actions';
+import type { CaseSummary } from './queries';
+import { useDecision } from './useDecision';
+
+type CaseButtonsProps = { moderationCase: CaseSummary; size: 'small' | 'large' };
+
+export function CaseButtons({
+  moderationCase: { id, targetType, targetId },
+  size,
+}: CaseButtonsProps) {
+  const { t } = useTranslation();
+  const decision = useDecision((action: Schemas['ModerationCaseAction']) => decideCase(id, action));
+  const pendingAction = decision.isPending ? decision.variables : undefined;
+
+  return (
+    <View className="flex-row gap-2.5">
+      <Button
+        label={t('moderation.cases.dismiss')}
+        icon="checkmark"
+        variant="secondary"
+        size={size}
+        className="flex-1"
+        isLoading={pendingAction === 'dismiss'}
+        disabled={pendingAction === 'hide'}
+        onPress={() => decision.mutate('dismiss')}
+      />
+      {targetType === 'profile' ? (
+        <Button
+          label={t('moderation.suspension.confirm')}
+          icon="person-remove-outline"
+          variant="danger"
+          size={size}
+          className="flex-1"
+          disabled={decision.isPending}
+          onPress={() => router.push(`/sheets/suspend/${targetId}`)}
+        />
+      ) : (
+        <Button
+          label={t('moderation.cases.hide')}
+          icon="eye-off-outline"
+          variant="danger"
+          size={size}
+          className="flex-1"
+          isLoading={pendingAction === 'hide'}
+          disabled={pendingAction === 'dismiss'}
+          onPress={() => decision.mutate('hide')}
+        />
+      )}
+    </View>
+  );
+}

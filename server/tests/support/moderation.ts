@@ -1,0 +1,23 @@
+import { updateUserRole } from '../../src/features/moderation/userQueries.ts';
+import { db } from './testServer.ts';
+import { createUser } from './users.ts';
+
+export async function createStaffUser() {
+  const user = await createUser();
+  await updateUserRole(db, user.email, 'staff');
+  return user;
+}
+
+export function sendReport(user, targetType, target, reason = 'spam') {
+  return user.api.post('/reports').send({ targetType, targetId: target.id, reason });
+}
+
+export function sendUndo(staff, decision) {
+  return staff.api.post(`/moderation/decisions/${decision.id}/undo`);
+}
+
+/** `collection` is `cases`, `titles`, `suspensions` or `decisions`. */
+export async function listModerationItems(staff, collection) {
+  const response = await staff.api.get(`/moderation/${collection}?limit=100`).expect(200);
+  return response.body.items;
+}
