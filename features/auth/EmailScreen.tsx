@@ -7,6 +7,7 @@ import { FormField } from '@/components/FormField';
 import { FormLayout } from '@/components/FormLayout';
 import { PageHeading } from '@/components/PageHeading';
 import { ScreenHeader } from '@/components/ScreenHeader';
+import { SignUpConsent } from '@/features/legal/SignUpConsent';
 import { ApiError } from '@/lib/api/ApiError';
 import { takePendingAction } from '@/lib/auth/requireSignIn';
 import { useTranslation } from '@/lib/i18n/useTranslation';
@@ -79,6 +80,7 @@ export function EmailScreen({ origin }: { origin?: SignInOrigin }) {
         submitBehavior="submit"
       />
       {!isRejected && <RequestErrorNotice error={error} onRetry={submitEmail} />}
+      <SignUpConsent />
     </FormLayout>
   );
 }

@@ -3,7 +3,7 @@ import { useEffect, useRef } from 'react';
 import { View } from 'react-native';
 
 import { Button } from '@/components/Button';
-import { Icon } from '@/components/Icon';
+import { IconList } from '@/components/IconList';
 import { Sheet } from '@/components/Sheet';
 import { useSheet } from '@/components/SheetContext';
 import { Text } from '@/components/Text';
@@ -52,17 +52,8 @@ export function SignInSheet() {
       }
     >
       <Text color="foreground-muted">{t('auth.prompt.message')}</Text>
-      <View className="gap-gap pt-gutter">
-        {BENEFITS.map(({ icon, color, textKey }) => (
-          <View key={textKey} className="flex-row items-center gap-gap">
-            <View className="h-9 w-9 items-center justify-center rounded-full bg-control">
-              <Icon name={icon} size={18} color={color} />
-            </View>
-            <Text weight="medium" className="flex-1">
-              {t(textKey)}
-            </Text>
-          </View>
-        ))}
+      <View className="pt-gutter">
+        <IconList items={BENEFITS.map(({ textKey, ...item }) => ({ ...item, text: t(textKey) }))} />
       </View>
     </Sheet>
   );

@@ -28,3 +28,9 @@ export async function signOut(): Promise<void> {
   await endSession();
   await api.POST('/auth/logout', { headers }).catch(() => undefined);
 }
+
+/** Deletes the account on the server, and then its session, queue and cache on this device. */
+export async function deleteAccount(): Promise<void> {
+  await unwrapResponse(api.DELETE('/me'));
+  await endSession();
+}

@@ -1,4 +1,6 @@
 import { ActionMenu, type MenuAction } from '@/components/ActionMenu';
+import { navigateBack } from '@/components/navigateBack';
+import { useBlockActions } from '@/features/blocking/useBlockActions';
 import type { Schemas } from '@/lib/api/types';
 import { useTranslation } from '@/lib/i18n/useTranslation';
 
@@ -8,8 +10,10 @@ import { useShareProfile } from './useShareProfile';
 export function ProfileMenu({ user }: { user: Schemas['UserSummary'] }) {
   const { t } = useTranslation();
   const shareProfile = useShareProfile(user);
+  const blockActions = useBlockActions(user, navigateBack);
   const actions: MenuAction[] = [
     { icon: 'share-outline', label: t('profile.share'), onPress: shareProfile },
+    ...blockActions,
   ];
 
   return <ActionMenu title={user.displayName} actions={actions} variant="overlay" />;

@@ -83,6 +83,15 @@ async function evictEntry(storageKey: string): Promise<void> {
   if (query?.getObserversCount() === 0) queryCache.remove(query);
 }
 
+/** Deletes the data of the matching queries from memory and storage. Mounted ones load again. */
+export function discardQueries(predicate: (query: Query) => boolean): Promise<void> {
+  const queries = queryCache.findAll({ predicate });
+  void queryClient.resetQueries({ predicate: (query) => queries.includes(query) });
+  return runExclusively(async () => {
+    for (const { queryHash } of queries) await evictEntry(userKeyPrefix + queryHash);
+  });
+}
+
 async function writeQuery(storageKey: string, query: Query): Promise<void> {
   const previousEntry = entriesByStorageKey.get(storageKey);
   const { entry, writes } = serializeQuery(storageKey, query, previousEntry);

@@ -1,7 +1,9 @@
+export { account } from './account';
 export { addTitle } from './addTitle';
 export { articleEditor } from './articleEditor';
 export { articles } from './articles';
 export { auth } from './auth';
+export { blocking } from './blocking';
 export { catalog } from './catalog';
 export { comments } from './comments';
 export { common } from './common';
@@ -16,6 +18,7 @@ export { friends } from './friends';
 export { home } from './home';
 export { imageSharing } from './imageSharing';
 export { images } from './images';
+export { legal } from './legal';
 export { lists } from './lists';
 export { moderation } from './moderation';
 export { myWriting } from './myWriting';

@@ -1,10 +1,12 @@
 import type { Router } from 'express';
 
+import { accountRouter } from './features/accounts/routes.ts';
 import { addedTitleRouter } from './features/added-titles/routes.ts';
 import { articleAuthorRouter } from './features/articles/authorRoutes.ts';
 import { articleRouter } from './features/articles/routes.ts';
 import { artworkRouter } from './features/artwork/routes.ts';
 import { authRouter } from './features/auth/routes.ts';
+import { blockRouter } from './features/blocks/routes.ts';
 import { cityRouter } from './features/cities/routes.ts';
 import { commentRouter } from './features/comments/routes.ts';
 import { membershipRouter } from './features/communities/memberRoutes.ts';
@@ -54,10 +56,12 @@ export const routers: Router[] = [
   listRouter,
   artworkRouter,
   healthRouter,
+  accountRouter,
   addedTitleRouter,
   articleAuthorRouter,
   articleRouter,
   authRouter,
+  blockRouter,
   cityRouter,
   commentRouter,
   communityRouter,

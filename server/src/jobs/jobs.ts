@@ -1,3 +1,4 @@
+import { purgeAccountJob, resumeAccountPurgesJob } from '../features/accounts/jobs.ts';
 import { deleteExpiredCredentialsJob } from '../features/auth/jobs.ts';
 import { removeUnreferencedImagesJob } from '../features/images/jobs.ts';
 import {
@@ -25,8 +26,10 @@ export const jobs: Job[] = [
   fanOutNotificationJob,
   linkListedTitlesJob,
   processVideoJob,
+  purgeAccountJob,
   removeExpiredImportsJob,
   removeUnreferencedImagesJob,
+  resumeAccountPurgesJob,
   resumeInterruptedVideosJob,
   resumeStalledImportsJob,
   runImportStepJob,

@@ -2,6 +2,7 @@ import type { Queryable } from '../../db/query.ts';
 import { HttpError, requireFound } from '../../http/HttpError.ts';
 import type { Locale } from '../../locales.ts';
 import { requireNoBan } from '../communities/memberService.ts';
+import { requireNoBlock } from '../blocks/service.ts';
 import {
   findVisibleContent,
   insertContent,
@@ -36,6 +37,7 @@ async function requireOpenParent(db: Queryable, userId: string, parentId: string
     throw new HttpError(409, 'content_not_published', `parentId=${parentId} is private or hidden`);
   }
   if (parent.communityId) await requireNoBan(db, { communityId: parent.communityId, userId });
+  await requireNoBlock(db, userId, parent.userId);
   return parent;
 }
 
@@ -53,6 +55,7 @@ async function findReplyTarget(
       `replyToId=${replyToId} is not a visible comment of parentId=${parentId}`,
     );
   }
+  await requireNoBlock(db, userId, target.userId);
   return target;
 }
 

@@ -2,6 +2,7 @@ import type { PoolClient } from 'pg';
 
 import type { Queryable } from '../../db/query.ts';
 import { HttpError, requireFound } from '../../http/HttpError.ts';
+import { requireNoBlock } from '../blocks/service.ts';
 import { notifyFollow } from '../notifications/notifyService.ts';
 import { findVisibleUser, insertFollow, listFolloweeIds, type Follow } from './queries.ts';
 
@@ -23,6 +24,7 @@ export async function followUser(transaction: PoolClient, follow: Follow): Promi
     throw new HttpError(400, 'cannot_follow_self', `userId=${followeeId} is the signed-in user`);
   }
   await requireVisibleUser(transaction, followerId, followeeId);
+  await requireNoBlock(transaction, followerId, followeeId);
   if (!(await insertFollow(transaction, follow))) return;
 
   const followeeIds = await listFolloweeIds(transaction, followerId);

@@ -71,3 +71,13 @@ export async function deleteExpiredImages(db: Queryable): Promise<string[]> {
   );
   return rows.map((row) => row.id);
 }
+
+/** Returns the ids of the deleted uploads. */
+export async function deleteUserImages(db: Queryable, userId: string): Promise<string[]> {
+  const rows = await queryRows<{ id: string }>(
+    db,
+    'DELETE FROM images WHERE user_id = $1 RETURNING id',
+    [userId],
+  );
+  return rows.map((row) => row.id);
+}

@@ -8,7 +8,12 @@ import { runInTransaction } from '../../db/transactions.ts';
 import { signUrl } from '../../http/signedUrls.ts';
 import type { Services } from '../../services.ts';
 import { encodeImage } from './encodeImage.ts';
-import { deleteExpiredImages, insertImage, retainReferencedImages } from './queries.ts';
+import {
+  deleteExpiredImages,
+  deleteUserImages,
+  insertImage,
+  retainReferencedImages,
+} from './queries.ts';
 import type { UploadedImage } from './schemas.ts';
 
 function getDirectoryKey(imageId: string): string {
@@ -50,12 +55,23 @@ export async function ensureImageFile(
   return key;
 }
 
-export async function removeUnreferencedImages({ db, storage }: Services): Promise<void> {
-  await retainReferencedImages(db);
-  // A failure to remove files rolls the rows back, so that the job's retry finds them again.
-  await runInTransaction(db, async (transaction) => {
-    for (const imageId of await deleteExpiredImages(transaction)) {
+/** A failure to remove files rolls `deleteRows` back, so that a retry finds the images again. */
+function removeImages(
+  { db, storage }: Services,
+  deleteRows: (transaction: Queryable) => Promise<string[]>,
+): Promise<void> {
+  return runInTransaction(db, async (transaction) => {
+    for (const imageId of await deleteRows(transaction)) {
       await storage.removeFiles(getDirectoryKey(imageId));
     }
   });
+}
+
+export async function removeUnreferencedImages(services: Services): Promise<void> {
+  await retainReferencedImages(services.db);
+  await removeImages(services, deleteExpiredImages);
+}
+
+export function removeUserImages(services: Services, userId: string): Promise<void> {
+  return removeImages(services, (transaction) => deleteUserImages(transaction, userId));
 }

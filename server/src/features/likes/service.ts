@@ -1,5 +1,6 @@
 import type { Queryable } from '../../db/query.ts';
 import { HttpError } from '../../http/HttpError.ts';
+import { requireNoBlock } from '../blocks/service.ts';
 import type { Engagement } from '../comments/schemas.ts';
 import { requireEngagement } from '../comments/service.ts';
 import { notifyLike } from '../notifications/notifyService.ts';
@@ -18,6 +19,7 @@ export async function likeContent(
       `contentId=${contentId} is private or hidden`,
     );
   }
+  await requireNoBlock(db, userId, content.author?.id);
   if (await insertLike(db, userId, contentId)) await notifyLike(db, userId, content);
   return requireEngagement(db, userId, contentId);
 }

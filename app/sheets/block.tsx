@@ -1,0 +1,1 @@
+export { BlockSheet as default } from '@/features/blocking/BlockSheet';
