@@ -30,6 +30,9 @@ CREATE TABLE listed_titles (
   id uuid PRIMARY KEY,
   name text NOT NULL,
   original_name text,
+  name_keys text[] NOT NULL GENERATED ALWAYS AS (
+    array_remove(ARRAY[get_name_key(name), get_name_key(original_name)], NULL)
+  ) STORED,
   kind text CHECK (kind IN ('movie', 'show')),
   year integer,
   imdb_id text,

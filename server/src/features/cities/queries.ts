@@ -3,6 +3,8 @@ import type { Locale } from '../../locales.ts';
 import type { City, Coordinates } from './schemas.ts';
 
 const MAX_CANDIDATE_COUNT = 100;
+/** Many alternate names are obscure, so a match on one counts for part of the population. */
+const ALTERNATE_NAME_WEIGHTS = { whole: 0.1, prefix: 0.01 };
 
 /** A `City` from the table `cities`, for the locale in `$1`. */
 export const CITY_COLUMNS = `
@@ -15,7 +17,6 @@ export const CITY_COLUMNS = `
 
 export type CityCandidate = City & Coordinates & { isExactMatch: boolean };
 
-/** Ranks by population, after putting last the cities that match only part of an alternate name. */
 export function listCitiesByPrefix(
   db: Queryable,
   locale: Locale,
@@ -26,9 +27,12 @@ export function listCitiesByPrefix(
     `SELECT ${CITY_COLUMNS}, lat, lng, search_names LIKE '%|' || $2 || '|%' AS "isExactMatch"
        FROM cities
       WHERE search_names LIKE '%|' || $2 || '%'
-      ORDER BY (search_names LIKE '|' || $2 || '%' OR search_names LIKE '%|' || $2 || '|%'
-                OR names_by_locale IS NOT NULL AND normalize_search_text(names_by_locale ->> $1::text) LIKE $2 || '%') DESC,
-               population DESC, id
+      ORDER BY population * CASE
+                 WHEN search_names LIKE '|' || $2 || '%'
+                   OR normalize_search_text(names_by_locale ->> $1::text) LIKE $2 || '%' THEN 1
+                 WHEN search_names LIKE '%|' || $2 || '|%' THEN ${ALTERNATE_NAME_WEIGHTS.whole}
+                 ELSE ${ALTERNATE_NAME_WEIGHTS.prefix}
+               END DESC, id
       LIMIT $3`,
     [locale, normalizedPrefix, MAX_CANDIDATE_COUNT],
   );

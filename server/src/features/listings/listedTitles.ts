@@ -32,7 +32,7 @@ export async function linkListedTitles(
                 (SELECT id FROM titles WHERE imdb_id = listed.imdb_id AND is_approved),
                 (SELECT (array_agg(titles.id))[1]
                    FROM title_search JOIN titles ON titles.id = title_search.title_id
-                  WHERE names && ARRAY[get_name_key(listed.name), get_name_key(listed.original_name)]
+                  WHERE names && listed.name_keys
                     AND titles.is_approved
                     AND (listed.kind IS NULL OR titles.kind = listed.kind)
                     AND (listed.year IS NULL OR titles.kind = 'show' OR abs(titles.year - listed.year) <= 1)

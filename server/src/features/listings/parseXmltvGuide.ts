@@ -14,6 +14,8 @@ const TIME_PATTERN =
   /^(?<date>[12]\d{7})(?<time>\d{4}|\d{6})\s*(?:(?<offset>[+-]\d{2}:?\d{2})|Z|UTC|GMT)?$/;
 const PICTURE_FORMAT_SUFFIX_PATTERN = /(\s+(SD|HD|FHD|UHD|4K|\[H\.?26[45]\]))+$/i;
 const MOVIE_CATEGORY_PATTERN = /^(movie|film|pel[ií]cula|cine)/i;
+const SHOW_CATEGORY_PATTERN =
+  /^(s[eé]rie|(tele)?novela|news|notici|jornal|informativo|talk|entrevista|varie|reality|e?sport|deport)/i;
 const MIN_MOVIE_MINUTES = 70;
 
 interface Programme {
@@ -40,9 +42,9 @@ function parseXmltvTime(text = ''): Date | null {
 }
 
 function getStatedKind(element: XmltvElement): TitleKind | undefined {
-  if (getChildTexts(element, 'category').some((text) => MOVIE_CATEGORY_PATTERN.test(text))) {
-    return 'movie';
-  }
+  const categories = getChildTexts(element, 'category');
+  if (categories.some((text) => MOVIE_CATEGORY_PATTERN.test(text))) return 'movie';
+  if (categories.some((text) => SHOW_CATEGORY_PATTERN.test(text))) return 'show';
   return getChildTexts(element, 'episode-num').some((text) => /\d/.test(text)) ? 'show' : undefined;
 }
 

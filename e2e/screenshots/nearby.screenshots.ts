@@ -1,0 +1,53 @@
+import { expect, test } from '../support/fixtures';
+import { enterCity } from '../support/nearby';
+import { saveScreenshot } from '../support/saveScreenshot';
+
+test('nearby', async ({ page, context, messages: { nearby, common } }) => {
+  test.slow();
+  const getButton = (name: string | RegExp) => page.getByRole('button', { name }).first();
+  const screening = getButton(/\d:\d\d/);
+
+  await context.grantPermissions([]);
+  await page.goto('/explore');
+  await expect(page.getByRole('heading', { name: nearby.carousels.theaters })).toBeVisible();
+  await saveScreenshot(page, 'nearby-explore');
+
+  await getButton(nearby.tileHint).click();
+  await expect(page.getByText(nearby.introTitle)).toBeVisible();
+  await saveScreenshot(page, 'nearby-intro');
+
+  await getButton(nearby.useLocation).click();
+  await expect(page.getByText(nearby.positionFailures.denied)).toBeVisible();
+  await saveScreenshot(page, 'nearby-denied');
+
+  await page.getByRole('searchbox', { name: nearby.cityField }).fill('sao');
+  await expect(getButton(/São Paulo/)).toBeVisible();
+  await saveScreenshot(page, 'nearby-suggestions');
+
+  await getButton(/São Paulo/).click();
+  await expect(screening).toBeVisible();
+  await saveScreenshot(page, 'nearby-theaters');
+
+  await getButton(nearby.showMap).click();
+  await expect(page.getByText(nearby.mapTitle)).toBeVisible();
+  await saveScreenshot(page, 'nearby-map');
+
+  await getButton(common.back).click();
+  await page.getByRole('tab', { name: nearby.tabs.tv }).click();
+  await expect(page.getByText('Canal Farol')).toBeVisible();
+  await saveScreenshot(page, 'nearby-tv');
+
+  await getButton(/São Paulo, /).click();
+  await enterCity(page, nearby.cityField, 'Palmas');
+  await expect(page.getByText(nearby.noListings.tv)).toBeVisible();
+  await page.getByRole('tab', { name: nearby.tabs.theaters }).click();
+  await expect(getButton(/Brasília/)).toBeVisible();
+  await saveScreenshot(page, 'nearby-empty');
+
+  await getButton(/Brasília/).click();
+  await screening.click();
+  await page
+    .getByText(nearby.titleSection)
+    .evaluate((heading) => heading.scrollIntoView({ block: 'center' }));
+  await saveScreenshot(page, 'nearby-title');
+});
