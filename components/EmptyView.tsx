@@ -12,9 +12,10 @@ type EmptyViewProps = {
   title: string;
   message: string;
   action?: LabeledAction;
+  secondaryAction?: LabeledAction;
 };
 
-export function EmptyView({ icon, title, message, action }: EmptyViewProps) {
+export function EmptyView({ icon, title, message, action, secondaryAction }: EmptyViewProps) {
   return (
     <View className="grow items-center justify-center gap-5 py-10">
       {icon ? (
@@ -37,6 +38,15 @@ export function EmptyView({ icon, title, message, action }: EmptyViewProps) {
           label={action.label}
           onPress={() => action.onPress()}
           className="min-w-56 max-w-full"
+        />
+      )}
+      {secondaryAction && (
+        <Button
+          variant="link"
+          size="small"
+          label={secondaryAction.label}
+          onPress={() => secondaryAction.onPress()}
+          className="-mt-3 max-w-full"
         />
       )}
     </View>

@@ -66,6 +66,7 @@ export function SystemListContent({
       {hasItems && template === 'want' && <RandomPickButton items={visibleItems} />}
     </View>
   );
+  const importAction = { label: t('imports.action'), onPress: () => router.push('/import') };
   const emptyView = hasItems ? (
     <EmptyView
       icon="funnel-outline"
@@ -78,6 +79,7 @@ export function SystemListContent({
       title={t(`lists.${template}.emptyTitle`)}
       message={t(`lists.${template}.emptyMessage`)}
       action={{ label: t('lists.findTitles'), onPress: () => router.navigate('/explore') }}
+      secondaryAction={template === 'watched' ? importAction : undefined}
     />
   );
 

@@ -1,4 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
+import { router } from 'expo-router';
 import { useState } from 'react';
 import { Keyboard, View } from 'react-native';
 
@@ -110,6 +111,18 @@ export function TastePickerScreen() {
             getTitle={(title) => title}
             onPressItem={selectTitle}
             renderCaption={(title) => <ScoreCaption titleId={title.id} />}
+            ListHeaderComponent={
+              isSearching ? null : (
+                <Button
+                  variant="secondary"
+                  size="small"
+                  icon="cloud-upload-outline"
+                  label={t('imports.action')}
+                  onPress={() => router.push('/import')}
+                  className="mb-2"
+                />
+              )
+            }
             ListFooterComponent={
               isSearching ? (
                 <AddTitlePrompt

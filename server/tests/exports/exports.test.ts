@@ -97,7 +97,11 @@ describe('an exported account', () => {
       await createComment(author, article);
       await likeContent(author, article);
       await createPost(author, await createCommunity(author));
-      await followUser(author, author === user ? otherUser : user);
+      const peer = author === user ? otherUser : user;
+      await followUser(author, peer);
+      await author.api
+        .post('/reports')
+        .send({ targetType: 'profile', targetId: peer.id, reason: 'spam' });
       await startQuestion(await createAttempt(author, quiz), 0);
       image = await uploadImage(author);
     }
@@ -116,6 +120,7 @@ describe('an exported account', () => {
     'posts',
     'following',
     'followers',
+    'reports',
     'quiz-attempts',
   ])("has only the user's own record in %s.json", (name) => {
     expect(JSON.parse(textByPath[`data/${name}.json`])).toHaveLength(1);

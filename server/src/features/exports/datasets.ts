@@ -79,6 +79,10 @@ export const DATASET_QUERIES = {
   blocks: `
     SELECT id AS "userId", summary -> 'handle' AS handle, created_at AS "createdAt"
       FROM blocks JOIN user_summaries ON id = blocked_id WHERE blocker_id = $1 ORDER BY created_at`,
+  reports: `
+    SELECT target_type AS "targetType", target_id AS "targetId", reason, status, created_at AS "createdAt"
+      FROM reports JOIN moderation_cases ON moderation_cases.id = case_id
+     WHERE reporter_id = $1 ORDER BY created_at`,
   'quiz-attempts': `
     SELECT id, (SELECT slug FROM quizzes WHERE id = quiz_id) AS quiz, score,
            duration_ms AS "durationMs", finished_at AS "finishedAt",

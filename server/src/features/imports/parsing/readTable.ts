@@ -33,6 +33,7 @@ export type TableRow = CsvRow<Column>;
 
 const IMPORTED_DATE_COLUMNS: Column[] = ['date', 'ratedOn', 'watchedOn'];
 const DATE_COLUMNS: Column[] = [...IMPORTED_DATE_COLUMNS, 'modifiedOn', 'releasedOn'];
+const ISO_DATE_PATTERN = /^\d{4}-/;
 
 export type TableKind = TargetList | 'ratings' | 'list' | 'diary' | 'reviews';
 
@@ -83,9 +84,13 @@ function detectKind(table: UnclassifiedTable, options: ImportOptions): TableKind
   return options.targetList ?? detectTargetList(table);
 }
 
+/** Leaves out ISO dates, which are most dates and say nothing about the order. */
 function listDates(rows: TableRow[], columns: Column[]) {
   return rows.flatMap(({ lineNumber, cells }) =>
-    columns.flatMap((column) => cells[column] ?? []).map((text) => ({ lineNumber, text })),
+    columns
+      .flatMap((column) => cells[column] ?? [])
+      .filter((text) => !ISO_DATE_PATTERN.test(text))
+      .map((text) => ({ lineNumber, text })),
   );
 }
 

@@ -1,0 +1,1 @@
+export { ImportStartScreen as default } from '@/features/imports/ImportStartScreen';

@@ -1,0 +1,17 @@
+import type { Page } from '@playwright/test';
+
+export interface PickedFile {
+  name: string;
+  buffer: Buffer;
+}
+
+export function createCsvFile(name: string, lines: string[]): PickedFile {
+  return { name, buffer: Buffer.from(lines.join('\n')) };
+}
+
+/** Presses the button named `buttonName` and answers the document picker with `file`. */
+export async function pickFile(page: Page, buttonName: string, file: PickedFile): Promise<void> {
+  const fileChooser = page.waitForEvent('filechooser');
+  await page.getByRole('button', { name: buttonName }).click();
+  await (await fileChooser).setFiles({ ...file, mimeType: 'application/octet-stream' });
+}

@@ -1,0 +1,40 @@
+import { View } from 'react-native';
+
+import { Card } from '@/components/Card';
+import { Icon } from '@/components/Icon';
+import { Text } from '@/components/Text';
+import type { Schemas } from '@/lib/api/types';
+import { useFormatter } from '@/lib/i18n/useFormatter';
+import { useTranslation } from '@/lib/i18n/useTranslation';
+
+const TILES = [
+  { field: 'watchedCount', icon: 'checkmark-circle', color: 'success' },
+  { field: 'ratingCount', icon: 'star', color: 'accent' },
+  { field: 'watchlistCount', icon: 'bookmark', color: 'info' },
+  { field: 'listCount', icon: 'albums', color: 'violet' },
+  { field: 'reviewCount', icon: 'create', color: 'coral' },
+] as const;
+
+/** One tile for each kind of record that the upload contains. */
+export function HistoryCounts({ preview }: { preview: Schemas['ImportPreview'] }) {
+  const { t } = useTranslation();
+  const { formatNumber } = useFormatter();
+
+  return (
+    <View className="flex-row flex-wrap gap-2">
+      {TILES.filter(({ field }) => preview[field] > 0).map(({ field, icon, color }) => (
+        <Card key={field} tint={color} className="min-w-[30%] grow">
+          <View accessible className="gap-0.5">
+            <Icon name={icon} size={18} color={color} />
+            <Text variant="subheading" hasTabularDigits>
+              {formatNumber(preview[field])}
+            </Text>
+            <Text variant="metadata" color="foreground-muted">
+              {t(`imports.counts.${field}`)}
+            </Text>
+          </View>
+        </Card>
+      ))}
+    </View>
+  );
+}

@@ -1,0 +1,77 @@
+import { useQuery } from '@tanstack/react-query';
+import { View } from 'react-native';
+
+import { Button } from '@/components/Button';
+import { Card } from '@/components/Card';
+import { Notice } from '@/components/Notice';
+import { PageHeading } from '@/components/PageHeading';
+import { PosterStack } from '@/components/PosterStack';
+import { ProgressBar } from '@/components/ProgressBar';
+import { ScreenHeader } from '@/components/ScreenHeader';
+import { ScreenLayout } from '@/components/ScreenLayout';
+import { Text } from '@/components/Text';
+import { VisitorView } from '@/components/VisitorView';
+import { starterTitlesQueryOptions } from '@/features/titles/queries';
+import { useCurrentUser } from '@/lib/auth/useCurrentUser';
+import { useTranslation } from '@/lib/i18n/useTranslation';
+
+import { MAX_FILE_MEGABYTES } from './fileLimits';
+import { RecentImports } from './RecentImports';
+import { SourceInstructions } from './SourceInstructions';
+import { useImportUpload } from './useImportUpload';
+
+function UploadFooter() {
+  const { t } = useTranslation();
+  const { chooseFile, isUploading, progress, errorMessage } = useImportUpload();
+
+  return (
+    <View className="gap-2">
+      {errorMessage && <Notice tone="danger" message={errorMessage} />}
+      {isUploading && <ProgressBar progress={progress} label={t('imports.start.uploading')} />}
+      <Button
+        icon="document-attach-outline"
+        label={t('imports.start.chooseFile')}
+        isLoading={isUploading}
+        onPress={chooseFile}
+      />
+      <Text variant="metadata" className="text-center">
+        {isUploading
+          ? t('imports.start.uploading')
+          : t('imports.start.fileHint', { megabytes: MAX_FILE_MEGABYTES })}
+      </Text>
+    </View>
+  );
+}
+
+export function ImportStartScreen() {
+  const { t } = useTranslation();
+  const user = useCurrentUser();
+  const starterTitles = useQuery(starterTitlesQueryOptions).data ?? [];
+
+  if (!user) {
+    return (
+      <ScreenLayout isScrollable header={<ScreenHeader />}>
+        <VisitorView
+          icon="cloud-upload-outline"
+          title={t('imports.heading')}
+          message={t('imports.visitorMessage')}
+        />
+      </ScreenLayout>
+    );
+  }
+  return (
+    <ScreenLayout isScrollable header={<ScreenHeader />} footer={<UploadFooter />}>
+      <View className="gap-gap">
+        <PageHeading title={t('imports.heading')} />
+        <Card tint="accent" className="gap-1">
+          <PosterStack titles={starterTitles} />
+          <Text color="foreground-muted" className="text-center">
+            {t('imports.start.introduction')}
+          </Text>
+        </Card>
+        <SourceInstructions />
+        <RecentImports />
+      </View>
+    </ScreenLayout>
+  );
+}

@@ -1,0 +1,26 @@
+import { useQuery } from '@tanstack/react-query';
+import { useEffect, useRef } from 'react';
+
+import type { Schemas } from '@/lib/api/types';
+
+import { refetchImportedData } from './actions';
+import { importsQueryOptions } from './queries';
+
+function hasImportInProgress(records: Schemas['Import'][] = []): boolean {
+  return records.some((record) => record.status === 'importing');
+}
+
+/** Refetches the user's data when an import ends, whichever screen is open. Polls only until then. */
+export function useImportRefresh(): void {
+  const { data: isImporting } = useQuery({
+    ...importsQueryOptions,
+    enabled: ({ state }) => hasImportInProgress(state.data),
+    select: hasImportInProgress,
+  });
+  const wasImporting = useRef(isImporting);
+
+  useEffect(() => {
+    if (wasImporting.current && isImporting === false) void refetchImportedData();
+    wasImporting.current = isImporting;
+  }, [isImporting]);
+}
