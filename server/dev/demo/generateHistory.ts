@@ -10,7 +10,7 @@ export interface DemoTitle {
   awardCount: number;
 }
 
-interface HistoryEntry {
+export interface HistoryEntry {
   userId: string;
   titleId: string;
   template: 'watched' | 'want';

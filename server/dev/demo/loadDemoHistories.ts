@@ -1,19 +1,9 @@
-import { executeStatement, queryRows } from '../../src/db/query.ts';
+import { executeStatement, queryRows, type Queryable } from '../../src/db/query.ts';
+import { runWithDeferredTotals } from '../runWithDeferredTotals.ts';
 import type { DemoContext } from './demoContext.ts';
-import { generateHistory, type DemoTitle } from './generateHistory.ts';
+import { generateHistory, type DemoTitle, type HistoryEntry } from './generateHistory.ts';
 
-/** Fills each user's ratings, Watched and Want to Watch. */
-export async function loadDemoHistories({ db, users }: DemoContext): Promise<void> {
-  const titles = await queryRows<DemoTitle>(
-    db,
-    `SELECT id, genres, popularity,
-            original_language AS "originalLanguage",
-            (SELECT count(*) FROM awards WHERE title_id = titles.id) AS "awardCount"
-       FROM titles
-      ORDER BY slug`,
-  );
-  const entries = users.flatMap((user) => generateHistory(user, titles));
-
+async function insertHistoryEntries(db: Queryable, entries: HistoryEntry[]): Promise<void> {
   await executeStatement(
     db,
     `WITH entries AS (
@@ -31,4 +21,18 @@ export async function loadDemoHistories({ db, users }: DemoContext): Promise<voi
        FROM entries JOIN lists USING (user_id, template)`,
     [JSON.stringify(entries)],
   );
+}
+
+/** Fills each user's ratings, Watched and Want to Watch. */
+export async function loadDemoHistories({ db, users }: DemoContext): Promise<void> {
+  const titles = await queryRows<DemoTitle>(
+    db,
+    `SELECT id, genres, popularity,
+            original_language AS "originalLanguage",
+            (SELECT count(*) FROM awards WHERE title_id = titles.id) AS "awardCount"
+       FROM titles
+      ORDER BY slug`,
+  );
+  const entries = users.flatMap((user) => generateHistory(user, titles));
+  await runWithDeferredTotals(db, () => insertHistoryEntries(db, entries));
 }
