@@ -1,6 +1,7 @@
 import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { useEffect } from 'react';
 
+import { useImportRefresh } from '@/features/imports/useImportRefresh';
 import { useNotificationEffects } from '@/features/notifications/useNotificationEffects';
 import { useRecentSearchesCleanup } from '@/features/search/recentSearches';
 import { useAccountLocaleSync } from '@/features/settings/useAccountLocaleSync';
@@ -11,6 +12,7 @@ export function AppEffects() {
   useEffect(() => hideSplashScreen(), []);
   useAccountLocaleSync();
   useSocketConnection();
+  useImportRefresh();
   useNotificationEffects();
   useRecentSearchesCleanup();
 
