@@ -7,6 +7,7 @@ import { CharacterCounter } from './CharacterCounter';
 import { FieldLabel } from './FieldLabel';
 import { Text } from './Text';
 import { TextField, type TextFieldProps } from './TextField';
+import { useErrorAnnouncement } from './useErrorAnnouncement';
 
 const MULTILINE_STYLE = { minHeight: 128, lineHeight: 23, textAlignVertical: 'top' } as const;
 
@@ -38,6 +39,7 @@ export function FormField({
   const validBorderClassName = isFocused ? 'border-accent' : 'border-divider';
   const message = error ?? hint;
   const hasCounter = maxCharacterCount !== undefined;
+  useErrorAnnouncement(error);
 
   return (
     <View className="gap-2">

@@ -4,6 +4,7 @@ import { Icon, type IconName } from './Icon';
 import type { LabeledAction } from './LabeledAction';
 import { Text } from './Text';
 import { TextButton } from './TextButton';
+import { useErrorAnnouncement } from './useErrorAnnouncement';
 
 const TONES = {
   neutral: {
@@ -30,6 +31,8 @@ export function Notice({
   action,
   className = '',
 }: NoticeProps) {
+  useErrorAnnouncement(tone === 'danger' ? message : null);
+
   return (
     <View
       role={tone === 'danger' ? 'alert' : 'status'}

@@ -93,7 +93,8 @@ export function RatingInput({ score, onChange, onPreview, starSize = 38 }: Ratin
       <View
         accessible
         collapsable={false}
-        role="slider"
+        // `role="slider"` gives iOS no adjustable trait, without which VoiceOver cannot rate.
+        accessibilityRole="adjustable"
         aria-label={t('common.yourRating')}
         // Native accessibility values are integers, so the range counts half stars.
         aria-valuemin={0}

@@ -1,8 +1,7 @@
-import { Modal, StyleSheet } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
-
+import { ModalLayer } from './ModalLayer';
 import { navigateBack } from './navigateBack';
 import { SheetPanel, type SheetPanelProps } from './SheetPanel';
+import { useKeyboardDismissal } from './useKeyboardDismissal';
 
 type SheetProps = Omit<SheetPanelProps, 'onClose'> & {
   /**
@@ -12,22 +11,18 @@ type SheetProps = Omit<SheetPanelProps, 'onClose'> & {
   onClose?: () => void;
 };
 
+function RouteSheet(panelProps: Omit<SheetPanelProps, 'onClose'>) {
+  useKeyboardDismissal();
+  return <SheetPanel onClose={navigateBack} {...panelProps} />;
+}
+
 export function Sheet({ onClose, ...panelProps }: SheetProps) {
   if (!onClose) {
-    return <SheetPanel onClose={navigateBack} {...panelProps} />;
+    return <RouteSheet {...panelProps} />;
   }
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={panelProps.title}
-      onRequestClose={onClose}
-    >
-      {/* An Android modal is a separate window, outside the app's gesture root. */}
-      <GestureHandlerRootView style={StyleSheet.absoluteFill}>
-        <SheetPanel onClose={onClose} {...panelProps} />
-      </GestureHandlerRootView>
-    </Modal>
+    <ModalLayer label={panelProps.title} onClose={onClose}>
+      <SheetPanel onClose={onClose} {...panelProps} />
+    </ModalLayer>
   );
 }

@@ -1,8 +1,19 @@
 import { useBottomSheetInternal } from '@gorhom/bottom-sheet';
 import type { Ref } from 'react';
-import { TextInput, type BlurEvent, type FocusEvent, type TextInputProps } from 'react-native';
+import {
+  Platform,
+  TextInput,
+  type BlurEvent,
+  type FocusEvent,
+  type TextInputProps,
+} from 'react-native';
 
+import { applyOpacity } from '@/lib/theme/applyOpacity';
 import { COLORS, FONT_FAMILIES, SPACING, TYPE_SCALE } from '@/lib/theme/tokens';
+
+/** iOS makes the highlight translucent by itself; Android draws it as given, behind light text. */
+const SELECTION_COLOR =
+  Platform.OS === 'android' ? applyOpacity(COLORS.accent, 0.35) : COLORS.accent;
 
 const INPUT_STYLE = {
   flex: 1,
@@ -42,7 +53,9 @@ export function TextField({ style, onFocus, onBlur, ...inputProps }: TextFieldPr
     <TextInput
       keyboardAppearance="dark"
       placeholderTextColor={COLORS['foreground-subtle']}
-      selectionColor={COLORS.accent}
+      selectionColor={SELECTION_COLOR}
+      selectionHandleColor={COLORS.accent}
+      cursorColor={COLORS.accent}
       style={[INPUT_STYLE, style]}
       onFocus={handleFocus}
       onBlur={handleBlur}

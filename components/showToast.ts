@@ -1,4 +1,4 @@
-import { AccessibilityInfo } from 'react-native';
+import { AccessibilityInfo, Keyboard } from 'react-native';
 import Toast from 'react-native-toast-message';
 
 import type { LabeledAction } from './LabeledAction';
@@ -16,6 +16,8 @@ export function showToast(content: ToastContent): void {
   Toast.show({
     type: 'message',
     props: content,
+    // The library's own keyboard avoidance works only on iOS.
+    position: Keyboard.isVisible() ? 'top' : 'bottom',
     visibilityTime: content.action ? ACTION_DURATION_MS : MESSAGE_DURATION_MS,
   });
 }

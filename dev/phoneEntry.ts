@@ -1,5 +1,3 @@
-import Constants from 'expo-constants';
-
 import { registerApp } from '@/features/shell/registerApp';
 import { setApiBaseUrl } from '@/lib/api/baseUrl';
 import { nativeAdapters } from '@/lib/device/nativeAdapters';
@@ -7,7 +5,6 @@ import { nativeAdapters } from '@/lib/device/nativeAdapters';
 import { DevPanelHost } from './panel/DevPanelHost';
 import { getDevApiUrl } from './ports';
 
-const metroUrl = new URL(`http://${Constants.expoConfig?.hostUri ?? 'localhost'}`);
-
-setApiBaseUrl(getDevApiUrl(metroUrl.hostname));
+// @expo/metro-runtime sets `location` to Metro's address, in Expo Go and in a debug build alike.
+setApiBaseUrl(getDevApiUrl(location.hostname));
 registerApp(nativeAdapters, DevPanelHost);

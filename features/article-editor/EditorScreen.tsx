@@ -23,7 +23,7 @@ import { DraftView } from './DraftView';
 import { EditorPage, type EditorPageHandle } from './EditorPage';
 import { EditorToolbar } from './EditorToolbar';
 import { LengthStatus } from './LengthStatus';
-import { LinkSheet } from './LinkSheet';
+import { LinkSheet, type LinkDraft } from './LinkSheet';
 import { isDraftSave } from './mutations';
 import type { EditCommand, ToolbarState } from './protocol';
 import { useEditedDraft } from './useEditedDraft';
@@ -45,6 +45,7 @@ function Editor({ storedDraft }: { storedDraft: Draft }) {
   const pageRef = useRef<EditorPageHandle>(null);
   const [toolbarState, setToolbarState] = useState(INITIAL_TOOLBAR_STATE);
   const [sheetName, setSheetName] = useState<'link' | 'titleCard'>();
+  const [linkDraft, setLinkDraft] = useState<LinkDraft>();
   const { draft, changeDraft, saveAndLeave, autosave } = useEditedDraft(storedDraft);
   const embedSources = useEmbedSources(draft);
 
@@ -67,6 +68,11 @@ function Editor({ storedDraft }: { storedDraft: Draft }) {
   async function leaveEditor(navigate: () => void) {
     await pauseEditing();
     await saveAndLeave(navigate);
+  }
+
+  function submitLink(command: EditCommand) {
+    setLinkDraft(undefined);
+    resumeEditing(command);
   }
 
   function insertTitleCard(title: Schemas['TitleSummary']) {
@@ -143,7 +149,9 @@ function Editor({ storedDraft }: { storedDraft: Draft }) {
         <LinkSheet
           linkHref={toolbarState.linkHref}
           hasSelectedText={toolbarState.hasSelectedText}
-          onSubmit={resumeEditing}
+          draft={linkDraft}
+          onChangeDraft={setLinkDraft}
+          onSubmit={submitLink}
           onClose={() => setSheetName(undefined)}
         />
       )}

@@ -10,16 +10,26 @@ import { useTranslation } from '@/lib/i18n/useTranslation';
 import { parseLinkAddress } from './parseLinkAddress';
 import type { EditCommand, ToolbarState } from './protocol';
 
+export interface LinkDraft {
+  /** The link that was being edited, or null for a new one. */
+  linkHref: string | null;
+  address: string;
+  text: string;
+}
+
 interface LinkFormProps extends Pick<ToolbarState, 'linkHref' | 'hasSelectedText'> {
+  /** Held by the caller, so that closing the sheet discards nothing. */
+  draft: LinkDraft | undefined;
+  onChangeDraft: (draft: LinkDraft) => void;
   /** Called after the sheet has closed. */
   onSubmit: (command: EditCommand) => void;
 }
 
-function LinkForm({ linkHref, hasSelectedText, onSubmit }: LinkFormProps) {
+function LinkForm({ linkHref, hasSelectedText, draft, onChangeDraft, onSubmit }: LinkFormProps) {
   const { t } = useTranslation();
   const { closeSheet } = useSheet();
-  const [address, setAddress] = useState(linkHref ?? '');
-  const [text, setText] = useState('');
+  const { address, text } =
+    draft?.linkHref === linkHref ? draft : { address: linkHref ?? '', text: '' };
   const [hasSubmitted, setHasSubmitted] = useState(false);
   const href = parseLinkAddress(address);
 
@@ -42,7 +52,7 @@ function LinkForm({ linkHref, hasSelectedText, onSubmit }: LinkFormProps) {
         autoCorrect={false}
         inputMode="url"
         returnKeyType="done"
-        onChangeText={setAddress}
+        onChangeText={(value) => onChangeDraft({ linkHref, address: value, text })}
         onSubmitEditing={submitLink}
       />
       {!linkHref && !hasSelectedText && (
@@ -50,7 +60,7 @@ function LinkForm({ linkHref, hasSelectedText, onSubmit }: LinkFormProps) {
           label={t('articleEditor.link.text')}
           value={text}
           returnKeyType="done"
-          onChangeText={setText}
+          onChangeText={(value) => onChangeDraft({ linkHref, address, text: value })}
           onSubmitEditing={submitLink}
         />
       )}

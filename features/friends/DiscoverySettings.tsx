@@ -22,6 +22,7 @@ export function DiscoverySettings() {
     scope: { id: 'discovery' },
   });
   const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const [phoneText, setPhoneText] = useState('');
 
   return (
     <QueryView query={query} skeleton={<Skeleton className="my-2 h-14 rounded-input" />}>
@@ -45,6 +46,8 @@ export function DiscoverySettings() {
           {isSheetOpen && (
             <PhoneNumberSheet
               hasPhoneNumber={hasPhoneNumber}
+              text={phoneText}
+              onChangeText={setPhoneText}
               onClose={() => setIsSheetOpen(false)}
             />
           )}

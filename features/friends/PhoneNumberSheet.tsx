@@ -19,16 +19,22 @@ async function savePhoneNumber(phoneNumber: string | null): Promise<void> {
   await saveDiscoverySettings({ isDiscoverable: true, phoneHash });
 }
 
-function PhoneNumberForm({ hasPhoneNumber }: { hasPhoneNumber: boolean }) {
+type PhoneNumberFormProps = {
+  hasPhoneNumber: boolean;
+  /** Held by the caller, so that closing the sheet discards nothing. */
+  text: string;
+  onChangeText: (text: string) => void;
+};
+
+function PhoneNumberForm({ hasPhoneNumber, text, onChangeText }: PhoneNumberFormProps) {
   const { t } = useTranslation();
   const { closeSheet } = useSheet();
-  const [text, setText] = useState('');
   const [hasSubmitted, setHasSubmitted] = useState(false);
   // Fixed at opening, so that the sheet keeps its height while it closes after a save.
   const [canRemove] = useState(hasPhoneNumber);
   const { mutate, isPending } = useOnlineMutation({
     mutationFn: savePhoneNumber,
-    onSuccess: () => closeSheet(),
+    onSuccess: () => closeSheet(() => onChangeText('')),
   });
   const phoneNumber = normalizePhoneNumber(text);
 
@@ -45,7 +51,7 @@ function PhoneNumberForm({ hasPhoneNumber }: { hasPhoneNumber: boolean }) {
         hint={phoneNumber ? formatIncompletePhoneNumber(phoneNumber) : t('friends.phone.hint')}
         error={hasSubmitted && !phoneNumber ? t('friends.phone.invalid') : null}
         value={text}
-        onChangeText={setText}
+        onChangeText={onChangeText}
         onSubmitEditing={submitNumber}
         inputMode="tel"
         autoComplete="tel"
@@ -66,14 +72,14 @@ function PhoneNumberForm({ hasPhoneNumber }: { hasPhoneNumber: boolean }) {
   );
 }
 
-type PhoneNumberSheetProps = { hasPhoneNumber: boolean; onClose: () => void };
+type PhoneNumberSheetProps = PhoneNumberFormProps & { onClose: () => void };
 
-export function PhoneNumberSheet({ hasPhoneNumber, onClose }: PhoneNumberSheetProps) {
+export function PhoneNumberSheet({ onClose, ...formProps }: PhoneNumberSheetProps) {
   const { t } = useTranslation();
 
   return (
     <Sheet title={t('friends.phone.heading')} onClose={onClose}>
-      <PhoneNumberForm hasPhoneNumber={hasPhoneNumber} />
+      <PhoneNumberForm {...formProps} />
     </Sheet>
   );
 }

@@ -1,8 +1,9 @@
-import type { ReactNode } from 'react';
-import { Modal, View } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { useEffect, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { ModalLayer } from '@/components/ModalLayer';
 import { ScreenFooter } from '@/components/ScreenFooter';
 import { ScreenHeader } from '@/components/ScreenHeader';
 
@@ -16,17 +17,14 @@ type ImageModalProps = {
 
 export function ImageModal({ children, title, footer, onClose }: ImageModalProps) {
   const insets = useSafeAreaInsets();
+  const opacity = useSharedValue(0);
+  const fadeStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
+
+  useEffect(() => opacity.set(withTiming(1)), [opacity]);
 
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType="fade"
-      onRequestClose={onClose}
-    >
-      {/* On Android a modal is outside the app's own gesture root. */}
-      <GestureHandlerRootView>
+    <ModalLayer label={title} onClose={onClose}>
+      <Animated.View style={[StyleSheet.absoluteFill, fadeStyle]}>
         <View className="flex-1 justify-between overflow-hidden bg-background">
           <View className="absolute inset-0 items-center justify-center">{children}</View>
           <View style={{ paddingTop: insets.top }}>
@@ -38,7 +36,7 @@ export function ImageModal({ children, title, footer, onClose }: ImageModalProps
             </View>
           ) : null}
         </View>
-      </GestureHandlerRootView>
-    </Modal>
+      </Animated.View>
+    </ModalLayer>
   );
 }

@@ -1,6 +1,7 @@
 import { Button } from '@/components/Button';
 import { PendingMarker } from '@/components/PendingMarker';
 import { Sheet } from '@/components/Sheet';
+import { useSheet } from '@/components/SheetContext';
 import { SwitchRow } from '@/components/SwitchRow';
 import { useShareContent } from '@/features/contents/useShareContent';
 import { saveEdit } from '@/features/mutations/saveEdit';
@@ -17,34 +18,41 @@ interface ListSharingSheetProps {
   onClose: () => void;
 }
 
+function setIsPublic(listId: string, isPublic: boolean): void {
+  saveEdit(updateListMutation, { listId, changes: { isPublic } });
+}
+
 /** Sharing a private list also makes it public. */
+function ShareButton({ list }: { list: Schemas['List'] }) {
+  const { t } = useTranslation();
+  const { closeSheet } = useSheet();
+  const shareContent = useShareContent();
+
+  function shareList() {
+    if (!list.isPublic) setIsPublic(list.id, true);
+    closeSheet(() => shareContent('list', list.id, getShareMessage(list, t)));
+  }
+
+  return (
+    <Button
+      icon="share-outline"
+      label={t(list.isPublic ? 'lists.sharing.shareLink' : 'lists.sharing.publishAndShare')}
+      onPress={shareList}
+    />
+  );
+}
+
 export function ListSharingSheet({ list, onClose }: ListSharingSheetProps) {
   const { t } = useTranslation();
-  const shareContent = useShareContent();
   const syncStatus = useSyncStatus(
     (mutation) =>
       isMutationOfKind(mutation, updateListMutation) && mutation.payload.listId === list.id,
   );
 
-  function setIsPublic(isPublic: boolean) {
-    saveEdit(updateListMutation, { listId: list.id, changes: { isPublic } });
-  }
-
-  function shareList() {
-    if (!list.isPublic) setIsPublic(true);
-    shareContent('list', list.id, getShareMessage(list, t));
-  }
-
   return (
     <Sheet
       title={t('lists.sharing.heading')}
-      footer={
-        <Button
-          icon="share-outline"
-          label={t(list.isPublic ? 'lists.sharing.shareLink' : 'lists.sharing.publishAndShare')}
-          onPress={shareList}
-        />
-      }
+      footer={<ShareButton list={list} />}
       onClose={onClose}
     >
       <SwitchRow
@@ -53,7 +61,7 @@ export function ListSharingSheet({ list, onClose }: ListSharingSheetProps) {
           list.isSystem ? 'lists.sharing.systemListHint' : 'lists.sharing.customListHint',
         )}
         value={list.isPublic}
-        onChange={setIsPublic}
+        onChange={(isPublic) => setIsPublic(list.id, isPublic)}
       />
       {syncStatus !== 'synced' && <PendingMarker status={syncStatus} />}
     </Sheet>

@@ -27,6 +27,10 @@ export function WatchDateRow({ title }: { title: Schemas['TitleSummary'] }) {
   function saveDate(date: Date | null) {
     const calendarDate = date && formatISO(date, { representation: 'date' });
     setWatchDate(title, calendarDate, watchedItem ? watchlistItem : null);
+  }
+
+  function selectShortcut(date: Date | null) {
+    saveDate(date);
     setMode('collapsed');
   }
 
@@ -43,15 +47,18 @@ export function WatchDateRow({ title }: { title: Schemas['TitleSummary'] }) {
         <View className="flex-row flex-wrap gap-x-2">
           <FilterChip
             label={t('ratings.watchDate.today')}
-            onPress={() => saveDate(startOfToday())}
+            onPress={() => selectShortcut(startOfToday())}
           />
           <FilterChip
             label={t('ratings.watchDate.yesterday')}
-            onPress={() => saveDate(startOfYesterday())}
+            onPress={() => selectShortcut(startOfYesterday())}
           />
           <FilterChip label={t('ratings.watchDate.otherDay')} onPress={() => setMode('calendar')} />
           {watchedOn ? (
-            <FilterChip label={t('ratings.watchDate.remove')} onPress={() => saveDate(null)} />
+            <FilterChip
+              label={t('ratings.watchDate.remove')}
+              onPress={() => selectShortcut(null)}
+            />
           ) : null}
         </View>
       )}

@@ -14,7 +14,11 @@ const NAVIGATION_THEME = {
   },
 };
 
-const SCREEN_OPTIONS: NativeStackNavigationOptions = { headerShown: false };
+const SCREEN_OPTIONS: NativeStackNavigationOptions = {
+  headerShown: false,
+  // iOS 26 would start the Back swipe anywhere, including on a slide across the rating stars.
+  fullScreenGestureEnabled: false,
+};
 
 /** A sheet draws its own backdrop and animates itself. */
 const SHEET_OPTIONS: NativeStackNavigationOptions = {

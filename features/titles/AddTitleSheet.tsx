@@ -70,7 +70,7 @@ function AddTitleForm({ searchText, onSelect }: AddTitleFormProps) {
       void queryClient.invalidateQueries({ queryKey: titleKeys.searches });
       selectTitle(title);
     },
-    // Shown in the form, because a toast would be behind the sheet.
+    // Shown in the form, with a Retry action.
     onError: () => undefined,
   });
 

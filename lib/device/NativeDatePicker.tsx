@@ -1,4 +1,5 @@
-import DateTimePicker from '@react-native-community/datetimepicker';
+import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import { useEffect, useEffectEvent } from 'react';
 import { Platform } from 'react-native';
 
 import { getRegionalLanguageTag } from '@/lib/i18n/locales';
@@ -9,21 +10,21 @@ export interface DatePickerProps {
   value: Date;
   maximumDate?: Date;
   accessibilityLabel: string;
+  /** An inline picker stays open and calls this on each change of day, month or year. */
   onChange: (date: Date) => void;
+  /** A dialog calls this once it has closed, with or without a date. Unmount the picker then. */
   onDismiss: () => void;
 }
 
-/**
- * An inline calendar on iOS and a dialog on Android. The dialog opens on mount, so callers unmount
- * the picker in both `onChange` and `onDismiss`.
- */
-export function NativeDatePicker({ onChange, ...pickerProps }: DatePickerProps) {
+function InlineCalendar({ value, maximumDate, accessibilityLabel, onChange }: DatePickerProps) {
   const locale = useLocale();
   return (
     <DateTimePicker
-      {...pickerProps}
+      value={value}
+      maximumDate={maximumDate}
+      accessibilityLabel={accessibilityLabel}
       mode="date"
-      display={Platform.OS === 'ios' ? 'inline' : 'default'}
+      display="inline"
       locale={getRegionalLanguageTag(locale)}
       themeVariant="dark"
       accentColor={COLORS.accent}
@@ -31,3 +32,27 @@ export function NativeDatePicker({ onChange, ...pickerProps }: DatePickerProps) 
     />
   );
 }
+
+/** The library's component would reset the open dialog to `value` on each render. */
+function CalendarDialog({ value, maximumDate, onChange, onDismiss }: DatePickerProps) {
+  const openDialog = useEffectEvent(() =>
+    DateTimePickerAndroid.open({
+      value,
+      maximumDate,
+      onDismiss,
+      onValueChange(_event, date) {
+        onChange(date);
+        onDismiss();
+      },
+    }),
+  );
+
+  useEffect(() => {
+    openDialog();
+    return () => void DateTimePickerAndroid.dismiss('date');
+  }, []);
+
+  return null;
+}
+
+export const NativeDatePicker = Platform.OS === 'ios' ? InlineCalendar : CalendarDialog;

@@ -1,5 +1,4 @@
 import { router } from 'expo-router';
-import { Keyboard } from 'react-native';
 
 import type { Schemas } from '@/lib/api/types';
 import { requireSignIn } from '@/lib/auth/requireSignIn';
@@ -15,6 +14,5 @@ export function openTitle(title: Schemas['TitleSummary']): void {
 export function openRatingSheet(title: Schemas['TitleSummary']): void {
   saveOpenedTitle(title);
   playToggleHaptic();
-  Keyboard.dismiss();
   requireSignIn(() => router.push(`/sheets/rate/${title.id}`));
 }

@@ -59,7 +59,9 @@ it.each([
   async ({ actionName, expected }) => {
     const onChange = await renderRatingInput(3);
 
-    fireEvent(screen.getByRole('slider'), 'accessibilityAction', { nativeEvent: { actionName } });
+    fireEvent(screen.getByRole('adjustable'), 'accessibilityAction', {
+      nativeEvent: { actionName },
+    });
 
     expect(onChange).toHaveBeenCalledWith(expected);
   },

@@ -1,8 +1,26 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { router } from 'expo-router';
+import { useState } from 'react';
 
 import { ConfirmSheet } from '@/components/ConfirmSheet';
 import { OptionSheet } from '@/components/OptionSheet';
+import { Sheet } from '@/components/Sheet';
+import { showToast } from '@/components/showToast';
 import { renderScreen } from '@/tests/support/renderScreen';
+
+function DeletionPrompt() {
+  const [isOpen, setIsOpen] = useState(true);
+  if (!isOpen) return null;
+  return (
+    <ConfirmSheet
+      title="Delete this list?"
+      message="This cannot be undone."
+      confirmLabel="Delete"
+      onConfirm={() => showToast({ message: 'List deleted' })}
+      onClose={() => setIsOpen(false)}
+    />
+  );
+}
 
 it.each([
   { buttonName: 'Delete', expectedEvents: ['close', 'confirm'] },
@@ -46,4 +64,21 @@ it('reports the value of the pressed option', async () => {
   fireEvent.press(screen.getByRole('radio', { name: 'Year' }));
 
   expect(onSelect).toHaveBeenCalledWith('year');
+});
+
+it('closes when another route opens', async () => {
+  const onClose = jest.fn();
+  await renderScreen(<Sheet onClose={onClose}>{null}</Sheet>);
+
+  act(() => router.push('/notifications'));
+
+  expect(onClose).toHaveBeenCalledTimes(1);
+});
+
+it('keeps a toast that is shown as the sheet closes', async () => {
+  await renderScreen(<DeletionPrompt />);
+
+  fireEvent.press(screen.getByRole('button', { name: 'Delete' }));
+
+  expect(screen.getByText('List deleted')).toBeOnTheScreen();
 });

@@ -14,7 +14,7 @@ const ratedItem = createListItem(title, { score: 3.5, watchedOn: '2026-07-20' })
 async function renderOfflineSheet(lists?: Parameters<typeof createUserWithLists>[0]) {
   mockApiRoute('GET /titles/{id}', title);
   await renderScreen(<RatingSheet titleId={title.id} />, { user: createUserWithLists(lists) });
-  await screen.findByRole('slider');
+  await screen.findByRole('adjustable');
   await setIsOnline(false);
 }
 
@@ -25,7 +25,7 @@ async function pressControl(role: 'button' | 'checkbox', name: string | RegExp) 
 }
 
 async function incrementScore() {
-  fireEvent(screen.getByRole('slider'), 'accessibilityAction', {
+  fireEvent(screen.getByRole('adjustable'), 'accessibilityAction', {
     nativeEvent: { actionName: 'increment' },
   });
   await advanceTime(0);
@@ -84,7 +84,7 @@ it('keeps a title watched when its rating is cleared', async () => {
 
   await pressControl('button', 'Clear');
 
-  expect(screen.getByRole('slider')).toHaveAccessibilityValue({ now: 0 });
+  expect(screen.getByRole('adjustable')).toHaveAccessibilityValue({ now: 0 });
   expect(getToggle('Watched')).toBeChecked();
 });
 
@@ -93,7 +93,7 @@ it('clears the rating when a title is unwatched', async () => {
 
   await pressControl('checkbox', 'Watched');
 
-  expect(screen.getByRole('slider')).toHaveAccessibilityValue({ now: 0 });
+  expect(screen.getByRole('adjustable')).toHaveAccessibilityValue({ now: 0 });
 });
 
 it('restores the rating and watch date on Undo', async () => {

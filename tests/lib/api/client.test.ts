@@ -28,6 +28,17 @@ it.each([
   expect(await result).toMatchObject(expected);
 });
 
+it('times out when the body never arrives', async () => {
+  jest.useFakeTimers();
+  mockApiRoute('GET /me', createCurrentUser());
+  jest.spyOn(Response.prototype, 'text').mockImplementationOnce(stallRequest);
+
+  const result = api.GET('/me').catch((error: unknown) => error);
+  await jest.advanceTimersByTimeAsync(REQUEST_TIMEOUT_MS);
+
+  expect(await result).toMatchObject({ code: 'request_timeout' });
+});
+
 it('keeps the session when a 401 arrives for a previous token', async () => {
   const user = createCurrentUser();
   await restoreSession(createFakeAdapters().secureStorage);
