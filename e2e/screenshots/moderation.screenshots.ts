@@ -12,7 +12,9 @@ test('reporting', async ({ page, user, messages }) => {
   await pressReport(page, { menu: messages.common.moreOptions, action: messages.reports.action });
   await page.getByRole('radio', { name: messages.reports.reasons.spoiler }).click();
   await saveScreenshot(page, 'report-sheet');
+});
 
+test('a hidden review', async ({ page, user, messages }) => {
   const review = await publishReview(user, (await findTitle('Rocky')).id);
   await createReports({ targetType: 'review', targetId: review.id }, 5);
   await page.goto(`/reviews/${review.id}`);
@@ -23,7 +25,6 @@ test('reporting', async ({ page, user, messages }) => {
 test('moderating', async ({ page, signInAsDemoUser, messages: { moderation, common } }) => {
   const pressButton = (name: string) =>
     page.getByRole('button', { name, exact: true }).last().click();
-  const openTab = (name: string) => page.getByRole('tab', { name }).click();
   await signInAsDemoUser('staff');
   await page.goto('/settings');
   await page.getByText(moderation.settingsDescription).click();
@@ -43,7 +44,15 @@ test('moderating', async ({ page, signInAsDemoUser, messages: { moderation, comm
   await page.getByText('Que texto burro').evaluate((element) => element.scrollIntoView());
   await saveScreenshot(page, 'moderation-queue-scrolled');
 
-  await openTab(moderation.titles.tab);
+  await page.getByRole('tab', { name: moderation.decisions.tab }).click();
+  await page.getByText(moderation.outcomes.dismiss).first().waitFor();
+  await saveScreenshot(page, 'moderation-log');
+});
+
+test('merging a title', async ({ page, signInAsDemoUser, messages: { moderation, common } }) => {
+  await signInAsDemoUser('staff');
+  await page.goto('/moderation');
+  await page.getByRole('tab', { name: moderation.titles.tab }).click();
   const duplicateRow = page.getByTestId('pending-title').filter({ hasText: 'Central do Brazil' });
   await duplicateRow.waitFor();
   await saveScreenshot(page, 'moderation-titles');
@@ -55,9 +64,4 @@ test('moderating', async ({ page, signInAsDemoUser, messages: { moderation, comm
   await page.getByText('Walter Salles').click();
   await page.getByRole('button', { name: common.cancel }).waitFor();
   await saveScreenshot(page, 'moderation-merge-confirmation');
-  await pressButton(common.cancel);
-
-  await openTab(moderation.decisions.tab);
-  await page.getByText(moderation.outcomes.dismiss).first().waitFor();
-  await saveScreenshot(page, 'moderation-log');
 });

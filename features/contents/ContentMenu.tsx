@@ -1,6 +1,7 @@
 import type { ComponentProps } from 'react';
 
 import { ActionMenu, type MenuAction } from '@/components/ActionMenu';
+import { useBlockActions } from '@/features/blocking/useBlockActions';
 import { useReportActions } from '@/features/reports/useReportActions';
 import type { Schemas } from '@/lib/api/types';
 import { useTranslation } from '@/lib/i18n/useTranslation';
@@ -32,8 +33,9 @@ export function ContentMenu({
     { targetType: type, targetId: content.id },
     content.author?.id,
   );
+  const blockActions = useBlockActions(content.author);
 
-  const menuActions = [...actions, ...reportActions];
+  const menuActions = [...actions, ...reportActions, ...blockActions];
   if (shareMessage !== undefined && type !== 'comment' && !content.isHidden) {
     menuActions.unshift({
       label: t('common.share'),

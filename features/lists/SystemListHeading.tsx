@@ -2,11 +2,13 @@ import { View } from 'react-native';
 
 import { joinMetadata } from '@/components/joinMetadata';
 import { PageHeading } from '@/components/PageHeading';
+import { HiddenNotice } from '@/features/contents/HiddenNotice';
 import type { Schemas } from '@/lib/api/types';
 import { useTranslation } from '@/lib/i18n/useTranslation';
 
 import { ListSharingButton } from './ListSharingButton';
 import type { SystemTemplate } from './systemLists';
+import { useOwnLists } from './useOwnLists';
 
 interface SystemListHeadingProps {
   listId: string;
@@ -22,6 +24,7 @@ function countWatchedThisYear(items: Schemas['ListItem'][]): number {
 
 export function SystemListHeading({ listId, template, items }: SystemListHeadingProps) {
   const { t } = useTranslation();
+  const list = useOwnLists().data?.find(({ id }) => id === listId);
   const thisYearCount = countWatchedThisYear(items ?? []);
   const subtitle = joinMetadata([
     items ? t('lists.titleCount', { count: items.length }) : t('common.loading'),
@@ -29,11 +32,14 @@ export function SystemListHeading({ listId, template, items }: SystemListHeading
   ]);
 
   return (
-    <View className="flex-row items-start gap-2">
-      <View className="flex-1">
-        <PageHeading title={t(`lists.${template}.name`)} subtitle={subtitle} />
+    <>
+      {list && <HiddenNotice content={list} className="mb-gap" />}
+      <View className="flex-row items-start gap-2">
+        <View className="flex-1">
+          <PageHeading title={t(`lists.${template}.name`)} subtitle={subtitle} />
+        </View>
+        <ListSharingButton listId={listId} />
       </View>
-      <ListSharingButton listId={listId} />
-    </View>
+    </>
   );
 }

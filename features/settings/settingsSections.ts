@@ -1,6 +1,7 @@
 import type { Href } from 'expo-router';
 
 import type { IconName } from '@/components/Icon';
+import { listLegalLinks } from '@/features/legal/legalDocuments';
 import type { CurrentUser } from '@/lib/auth/session';
 import type { Locale } from '@/lib/i18n/locales';
 import { getTranslator } from '@/lib/i18n/translate';
@@ -33,6 +34,7 @@ export function listSettingsSections(user: CurrentUser | null, locale: Locale): 
   const aboutSection: SettingsSection = {
     title: t('settings.sections.about'),
     rows: [
+      ...listLegalLinks(t),
       { icon: 'ribbon-outline', label: t('settings.credits.heading'), href: '/settings/credits' },
     ],
   };
@@ -82,6 +84,7 @@ export function listSettingsSections(user: CurrentUser | null, locale: Locale): 
           label: t('settings.privacy.heading'),
           href: '/settings/privacy',
         },
+        { icon: 'ban-outline', label: t('blocking.list.heading'), href: '/settings/blocked' },
       ],
     },
     aboutSection,
@@ -89,10 +92,23 @@ export function listSettingsSections(user: CurrentUser | null, locale: Locale): 
       title: t('settings.sections.account'),
       rows: [
         {
+          icon: 'cloud-upload-outline',
+          label: t('imports.heading'),
+          description: t('imports.sourcesHint'),
+          href: '/import',
+        },
+        { icon: 'download-outline', label: t('dataExport.heading'), href: '/export' },
+        {
           icon: 'log-out-outline',
           label: t('settings.signOut.action'),
           description: user.email,
           href: '/sheets/sign-out',
+          isDestructive: true,
+        },
+        {
+          icon: 'trash-outline',
+          label: t('account.deletion.action'),
+          href: '/settings/delete-account',
           isDestructive: true,
         },
       ],
