@@ -45,6 +45,11 @@
       div[style*='overflow: hidden'] {
         overflow: clip !important;
       }
+      /* A phone keeps covered screens laid out. Without a size, their lists load every page. */
+      div[aria-hidden='true'][style*='display: none'] {
+        display: flex !important;
+        visibility: hidden;
+      }
       /* html2canvas finds a text baseline with an inline image, which Tailwind makes a block. */
       body > div > img {
         display: inline !important;

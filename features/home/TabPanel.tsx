@@ -1,4 +1,5 @@
-import { useState, type PropsWithChildren } from 'react';
+import { useFocusEffect } from 'expo-router';
+import { useCallback, useState, type PropsWithChildren } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 const styles = StyleSheet.create({
@@ -6,10 +7,15 @@ const styles = StyleSheet.create({
   hidden: { opacity: 0, pointerEvents: 'none' },
 });
 
-/** Mounts when first selected. It then stays laid out, so that its list keeps its scroll offset. */
+/** Mounts when first shown. It then stays laid out, so that its list keeps its scroll offset. */
 export function TabPanel({ isSelected, children }: PropsWithChildren<{ isSelected: boolean }>) {
-  const [isMounted, setIsMounted] = useState(isSelected);
-  if (isSelected && !isMounted) setIsMounted(true);
+  const [isMounted, setIsMounted] = useState(false);
+  // Home lies below any screen that a deep link opens, and must not delay that screen.
+  useFocusEffect(
+    useCallback(() => {
+      if (isSelected) setIsMounted(true);
+    }, [isSelected]),
+  );
 
   if (!isMounted) return null;
   return (

@@ -30,7 +30,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   return (
     <View
       role="tablist"
-      className="flex-row border-t border-divider bg-background"
+      className="flex-row border-t border-divider bg-background px-1.5"
       style={{ paddingBottom: insets.bottom }}
     >
       {TABS.map(({ routeName, labelKey, icon }) => {
