@@ -91,7 +91,8 @@ test('pauses a video when another screen covers it', async ({ page }) => {
     .click();
   await waitForPlayback(page);
 
-  await page.getByRole('button', { name: /^Spirited Away/ }).click();
+  await page.getByText('Spirited Away', { exact: true }).last().click();
 
   await expect(getPlayer(page)).toHaveJSProperty('paused', true);
+  await expect(getPlayer(page)).toHaveJSProperty('ended', false);
 });

@@ -25,9 +25,10 @@ export function createTinyClip(durationSeconds: number): Promise<string> {
   return runFfmpeg('tiny.mp4', ['-f', 'lavfi', '-i', source, '-pix_fmt', 'yuv420p']);
 }
 
-/** Returns the path of a few seconds of 1080p film, which takes several chunks to upload. */
+/** Returns the path of two seconds of film, which takes several chunks to upload. */
 export function createFilmClip(): Promise<string> {
-  return runFfmpeg('film.mp4', ['-ss', '16', '-i', SAMPLE_CLIP_PATH, '-t', '2', '-c', 'copy']);
+  const outputOptions = ['-t', '2', '-s', '640x360', '-preset', 'ultrafast', '-crf', '10'];
+  return runFfmpeg('film.mp4', ['-ss', '16', '-i', SAMPLE_CLIP_PATH, ...outputOptions]);
 }
 
 export async function createCorruptClip(): Promise<string> {

@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 
+import { removeOwnFeedItem } from '@/features/feed/queries';
 import { api, unwrapResponse } from '@/lib/api/client';
 import { queryClient } from '@/lib/api/queryClient';
 import { requireSignIn } from '@/lib/auth/requireSignIn';
@@ -18,6 +19,7 @@ export function startVideo(): void {
 
 export async function deleteVideo(id: string): Promise<void> {
   await unwrapResponse(api.DELETE('/videos/{id}', { params: { path: { id } } }));
+  removeOwnFeedItem(id);
   await queryClient.invalidateQueries({ queryKey: videoKeys.detail(id), refetchType: 'none' });
   await refetchVideoLists();
 }

@@ -1,5 +1,6 @@
 import { queryOptions } from '@tanstack/react-query';
 
+import { feedKeys } from '@/features/feed/queries';
 import { isUnavailableError } from '@/lib/api/ApiError';
 import { api, unwrapResponse } from '@/lib/api/client';
 import { createPagedQueryOptions } from '@/lib/api/pagination';
@@ -22,7 +23,10 @@ export function refetchVideoLists(): Promise<void> {
 async function fetchVideo(id: string, signal: AbortSignal): Promise<Video> {
   const video = await unwrapResponse(api.GET('/videos/{id}', { params: { path: { id } }, signal }));
   const cachedVideo = queryClient.getQueryData<Video>(videoKeys.detail(id));
-  if (cachedVideo && cachedVideo.status !== video.status) void refetchVideoLists();
+  if (cachedVideo && cachedVideo.status !== video.status) {
+    void refetchVideoLists();
+    if (video.status === 'ready') void queryClient.invalidateQueries({ queryKey: feedKeys.forYou });
+  }
   return video;
 }
 
