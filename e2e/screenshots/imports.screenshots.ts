@@ -16,6 +16,7 @@ function pressButton(page: Page, name: string): Promise<void> {
 }
 
 test('import steps', async ({ page, context, user: _user, messages: { imports, common } }) => {
+  test.slow();
   await page.goto('/import');
   await expect(page.getByText(imports.start.introduction)).toBeVisible();
   await saveScreenshot(page, 'import-start');
@@ -62,6 +63,12 @@ test('import failures', async ({ page, user: _user, messages: { imports } }) => 
   await pickFile(page, imports.start.chooseFile, createCsvFile('profile.csv', ['Username']));
   await expect(page.getByText(imports.failureHeading)).toBeVisible();
   await saveScreenshot(page, 'import-failure');
+});
+
+test('import in the taste picker', async ({ page, user: _user, messages: { imports } }) => {
+  await page.goto('/onboarding/taste');
+  await expect(page.getByText(imports.action)).toBeVisible();
+  await saveScreenshot(page, 'import-from-taste-picker');
 });
 
 test('export', async ({ page, user: _user, messages: { dataExport } }) => {

@@ -23,12 +23,14 @@ export function HistoryCounts({ preview }: { preview: Schemas['ImportPreview'] }
   return (
     <View className="flex-row flex-wrap gap-2">
       {TILES.filter(({ field }) => preview[field] > 0).map(({ field, icon, color }) => (
-        <Card key={field} tint={color} className="min-w-[30%] grow">
-          <View accessible className="gap-0.5">
-            <Icon name={icon} size={18} color={color} />
-            <Text variant="subheading" hasTabularDigits>
-              {formatNumber(preview[field])}
-            </Text>
+        <Card key={field} tint={color} className="grow basis-2/5">
+          <View accessible>
+            <View className="flex-row flex-wrap items-center gap-2">
+              <Icon name={icon} size={18} color={color} />
+              <Text variant="subheading" hasTabularDigits>
+                {formatNumber(preview[field])}
+              </Text>
+            </View>
             <Text variant="metadata" color="foreground-muted">
               {t(`imports.counts.${field}`)}
             </Text>

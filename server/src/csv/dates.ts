@@ -1,3 +1,5 @@
+import { addDays } from 'date-fns/addDays';
+import { formatISO } from 'date-fns/formatISO';
 import { isExists } from 'date-fns/isExists';
 
 import { CsvFileError } from './CsvFileError.ts';
@@ -22,6 +24,9 @@ const MONTH_PATTERNS = [
 ];
 const YEAR_FIRST_PATTERN = /^(\d{4})[-/.](\d{1,2})[-/.](\d{1,2})$/;
 const COMPACT_PATTERN = /^(\d{4})(\d{2})(\d{2})$/;
+/** A spreadsheet cell without a date format holds the days since `SERIAL_EPOCH`. */
+const SERIAL_PATTERN = /^\d{5}$/;
+const SERIAL_EPOCH = '1899-12-30T12:00';
 const YEAR_LAST_PATTERN = /^(\d{1,2})[-/.](\d{1,2})[-/.](\d{4}|\d{2})$/;
 const DAY_AND_MONTH_NAME_PATTERN =
   /^(?:\p{L}+ )?(?<day>\d{1,2}) (?:de )?(?<month>\p{L}+) (?:de )?(?<year>\d{4}|\d{2})$/u;
@@ -54,6 +59,9 @@ function parseDateWithMonthName(text: string): string | null {
 /** Returns `YYYY-MM-DD`, or null if `text` is not a date. A time of day in `text` is ignored. */
 export function parseDate(text: string, order: DateOrder): string | null {
   const dateText = removeTime(text);
+  if (SERIAL_PATTERN.test(dateText)) {
+    return formatISO(addDays(SERIAL_EPOCH, Number(dateText)), { representation: 'date' });
+  }
   const yearFirstMatch = YEAR_FIRST_PATTERN.exec(dateText) ?? COMPACT_PATTERN.exec(dateText);
   if (yearFirstMatch) return formatDate(...yearFirstMatch.slice(1));
 

@@ -4,7 +4,7 @@ import { normalizeText } from '../text.ts';
 import { CsvFileError } from './CsvFileError.ts';
 
 const DELIMITERS = [',', ';', '\t', '|'];
-const MAX_HEADER_LINE_NUMBER = 50;
+const MAX_HEADER_RECORD_NUMBER = 50;
 
 interface CsvFormat<Column extends string> {
   /** Each column's headers, the preferred one first. Case, accents and punctuation are ignored. */
@@ -80,7 +80,7 @@ function getColumnIndexes<Column extends string>(
 }
 
 function findHeader<Column extends string>(text: string, format: CsvFormat<Column>) {
-  const options = { to_line: MAX_HEADER_LINE_NUMBER, skip_records_with_error: true };
+  const options = { to: MAX_HEADER_RECORD_NUMBER, skip_records_with_error: true };
   for (const delimiter of DELIMITERS) {
     for (const record of parseRecords(text, { ...options, delimiter })) {
       const indexesByColumn = getColumnIndexes(record.values, format);

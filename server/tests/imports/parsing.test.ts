@@ -19,6 +19,9 @@ describe('a CSV', () => {
     ['semicolons and a decimal comma', RATINGS.replaceAll(',', ';').replace('4.5', '4,5')],
     ['uppercase headers', RATINGS.replace(/^.*/, (header) => header.toUpperCase())],
     ['a preamble and empty rows', `My ratings\n\n${RATINGS},,,,\n`],
+    ['a preamble cell of many lines', `"${'Notes\n'.repeat(100)}"\n${RATINGS}`],
+    ['a spreadsheet serial date', RATINGS.replace('2024-03-14', '45365')],
+    ['a rating in exponent notation', RATINGS.replace('4.5', '4.5E+00')],
     ['a day-first date', RATINGS.replace('2024-03-14', '14/03/2024')],
     ['other column order', 'Rating,Year,Name,Date\n4.5,2018,Roma,2024-03-14'],
   ])('is read with %s', async (_description, text) => {
@@ -38,6 +41,7 @@ describe('a CSV', () => {
     [',,2017,,4', 'invalid_row', 1],
     [',Co\0co,2017,,4', 'invalid_row', 1],
     [',I, Tonya,2017,https://boxd.it/b,4', 'invalid_row', 1],
+    [',"Coco,2017,,4', 'invalid_row', 1],
     [',Coco,soon,,4', 'invalid_year', 1],
     [',Coco,2017,,7', 'invalid_rating', 0],
     [',Coco,2017,,3.7', 'invalid_rating', 0],
