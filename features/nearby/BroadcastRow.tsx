@@ -13,11 +13,13 @@ export function BroadcastRow({ broadcast, isOnNow }: BroadcastRowProps) {
   const { t } = useTranslation();
   const { formatStartTime } = useLocalTimeFormatter();
   const { title, titleName, episodeName } = broadcast;
+  const timeLabel = formatStartTime(broadcast);
+  const hasDayPeriod = timeLabel.length > 'HH:mm'.length;
 
   const startTime = (
-    <View className="min-w-[68px]">
+    <View className={hasDayPeriod ? 'min-w-[76px]' : 'min-w-11'}>
       <Text variant="label" color={isOnNow ? 'accent' : 'foreground-muted'} hasTabularDigits>
-        {formatStartTime(broadcast)}
+        {timeLabel}
       </Text>
       {isOnNow && (
         <Text variant="metadata" color="accent">

@@ -48,6 +48,6 @@ export const nearby: Translation<typeof source> = {
   tryAnotherCity: 'Vuelve más tarde o prueba con otra ciudad.',
   dayOverTitle: 'No quedan funciones este día',
   dayOverMessage: 'Elige otro día para ver la cartelera.',
-  titleSection: 'Dónde ver cerca de ti',
+  titleSection: 'Cerca de ti',
   titlePrompt: 'Mira si la dan cerca de ti',
 };

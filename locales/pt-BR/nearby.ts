@@ -48,6 +48,6 @@ export const nearby: Translation<typeof source> = {
   tryAnotherCity: 'Volte mais tarde ou tente outra cidade.',
   dayOverTitle: 'Não há mais sessões neste dia',
   dayOverMessage: 'Escolha outro dia para ver a programação.',
-  titleSection: 'Passando perto de você',
+  titleSection: 'Perto de você',
   titlePrompt: 'Veja se está passando perto de você',
 };

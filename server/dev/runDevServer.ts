@@ -39,7 +39,9 @@ export async function runDevServer(databaseUrl: string, mediaDirectory: string):
   const server = await createServer(services, { port, middleware });
   const worker = await startWorker(services);
   const listingsInterval = setInterval(() => {
-    refreshDemoListings(db).catch((error: unknown) => services.logger.error(error));
+    refreshDemoListings(db).catch((error: unknown) => {
+      services.logger.error(error);
+    });
   }, millisecondsInHour);
   printInstructions(server.port);
 

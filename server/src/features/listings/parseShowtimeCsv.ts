@@ -51,8 +51,9 @@ function parseVersion(text: string): ShowtimeVersion | null {
 function createCellSchema<Value>(parseCell: (text: string) => Value | null, expectedForm: string) {
   return z.string('is missing').transform((text, context) => {
     const value = parseCell(text);
-    if (value === null) context.addIssue(`"${text}" is not ${expectedForm}`);
-    return value ?? z.NEVER;
+    if (value !== null) return value;
+    context.addIssue(`"${text}" is not ${expectedForm}`);
+    return z.NEVER;
   });
 }
 
