@@ -23,7 +23,7 @@ export function ClipPreview({ clip, onRemove }: ClipPreviewProps) {
         errorMessage={t('videos.clip.previewFailed')}
         className="aspect-video rounded-panel"
       />
-      <View className="min-h-touch flex-row flex-wrap items-center justify-between gap-x-gap">
+      <View className="min-h-touch flex-row flex-wrap content-center items-center justify-between gap-x-gap">
         <Text variant="metadata">{joinMetadata([duration, formatFileSize(clip.sizeBytes)])}</Text>
         {onRemove && <TextButton label={t('videos.clip.remove')} onPress={onRemove} />}
       </View>
