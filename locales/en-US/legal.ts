@@ -74,7 +74,7 @@ export const legal = {
     sections: {
       stored: {
         title: 'What we store',
-        body: 'Your email, language, profile and settings. Your ratings, lists, drafts, uploads and everything you publish. Your likes, follows, blocks, communities, reports, notifications, quiz answers and imported history.\nWe use these to run your account, suggest titles and people, and work out averages and trends. Photos and videos lose their location and other metadata before anyone sees them.',
+        body: 'Your email, language, profile and settings. Your ratings, lists, drafts, uploads and everything you publish. Your likes, follows, blocks, communities, reports, notifications, quiz answers and imported history.\nWe use these to run your account, suggest titles and people, and work out averages and trends. Photos and videos lose their location and other metadata before anyone sees them. An import file is deleted when its import starts, or else after 30 days.',
       },
       visibility: {
         title: 'Who sees it',

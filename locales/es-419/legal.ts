@@ -78,7 +78,7 @@ export const legal: Translation<typeof source> = {
     sections: {
       stored: {
         title: 'Qué guardamos',
-        body: 'Tu correo, idioma, perfil y configuración. Tus calificaciones, listas, borradores, archivos subidos y todo lo que publicas. A quién sigues y tus me gusta, bloqueos, comunidades, reportes, notificaciones, respuestas de trivia e historial importado.\nLos usamos para mantener tu cuenta, sugerir títulos y personas, y calcular promedios y tendencias. Quitamos la ubicación y otros metadatos de fotos y videos antes de que alguien los vea.',
+        body: 'Tu correo, idioma, perfil y configuración. Tus calificaciones, listas, borradores, archivos subidos y todo lo que publicas. A quién sigues y tus me gusta, bloqueos, comunidades, reportes, notificaciones, respuestas de trivia e historial importado.\nLos usamos para mantener tu cuenta, sugerir títulos y personas, y calcular promedios y tendencias. Quitamos la ubicación y otros metadatos de fotos y videos antes de que alguien los vea. Un archivo de importación se borra cuando empieza a importarse o, si no, a los 30 días.',
       },
       visibility: {
         title: 'Quién lo ve',

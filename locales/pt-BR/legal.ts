@@ -79,7 +79,7 @@ export const legal: Translation<typeof source> = {
     sections: {
       stored: {
         title: 'O que armazenamos',
-        body: 'Seu e-mail, idioma, perfil e configurações. Suas avaliações, listas, rascunhos, arquivos enviados e tudo o que você publica. Quem você segue e suas curtidas, bloqueios, comunidades, denúncias, notificações, respostas de quiz e histórico importado.\nUsamos esses dados para manter sua conta, sugerir títulos e pessoas e calcular médias e o que está em alta. Removemos a localização e outros metadados de fotos e vídeos antes que alguém os veja.',
+        body: 'Seu e-mail, idioma, perfil e configurações. Suas avaliações, listas, rascunhos, arquivos enviados e tudo o que você publica. Quem você segue e suas curtidas, bloqueios, comunidades, denúncias, notificações, respostas de quiz e histórico importado.\nUsamos esses dados para manter sua conta, sugerir títulos e pessoas e calcular médias e o que está em alta. Removemos a localização e outros metadados de fotos e vídeos antes que alguém os veja. Um arquivo de importação é apagado quando a importação começa ou, se não, após 30 dias.',
       },
       visibility: {
         title: 'Quem vê',

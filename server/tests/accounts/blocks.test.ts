@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { beforeEach, describe, expect, it } from 'vitest';
 
+import { updateUserRole } from '../../src/features/moderation/userQueries.ts';
 import { computeSha256 } from '../../src/hashing.ts';
 import { publishArticle } from '../support/articles.ts';
 import { createComment, likeContent, sendComment } from '../support/comments.ts';
@@ -188,7 +189,7 @@ describe.each([
 
   describe('who is staff', () => {
     beforeEach(async () => {
-      await db.query(`UPDATE users SET role = 'staff' WHERE id = $1`, [viewer.id]);
+      await updateUserRole(db, viewer.email, 'staff');
       await createBlock();
     });
 

@@ -5,12 +5,13 @@ import { beforeEach, describe, expect, it, vi } from 'vitest';
 
 import { resumeAccountPurgesJob } from '../../src/features/accounts/jobs.ts';
 import { PURGE_JOB_NAME } from '../../src/features/accounts/service.ts';
-import { createActiveUser, uploadVideoFile } from '../support/activeUser.ts';
+import { createActiveUser, uploadRatingsFile, uploadVideoFile } from '../support/activeUser.ts';
 import { publishArticle } from '../support/articles.ts';
 import { createComment, likeContent } from '../support/comments.ts';
 import { createCommunity, joinCommunity } from '../support/communities.ts';
 import { followUser } from '../support/follows.ts';
 import { uploadImage } from '../support/images.ts';
+import { confirmImport } from '../support/imports.ts';
 import { rateTitle } from '../support/lists.ts';
 import { publishReview } from '../support/reviews.ts';
 import { db, mediaDirectory, runPendingJobs, services, visitor } from '../support/testServer.ts';
@@ -139,7 +140,17 @@ describe('DELETE /me', () => {
     expect(rows).toEqual([]);
   });
 
-  it('cancels video processing without waiting for the purge', async () => {
+  it('cancels a confirmed import', async () => {
+    const upload = await uploadRatingsFile(user);
+    await confirmImport(user, upload);
+
+    await deleteAccount(user);
+
+    const { rows } = await db.query('SELECT FROM graphile_worker.jobs WHERE key ~ $1', [upload.id]);
+    expect(rows).toEqual([]);
+  });
+
+  it('cancels video processing', async () => {
     const transcodeVideo = vi.spyOn(services.videoTranscoder, 'transcodeVideo');
     await uploadVideoFile(user);
 

@@ -7,7 +7,9 @@ import { banUser, createCommunity, createPost, joinCommunity } from './communiti
 import { blockUser } from './contents.ts';
 import { followUser } from './follows.ts';
 import { uploadImage } from './images.ts';
+import { uploadFile } from './imports.ts';
 import { createList, putListItem, rateTitle } from './lists.ts';
+import { createStaffUser, listModerationItems, sendReport } from './moderation.ts';
 import { createAttempt, createQuiz } from './quizzes.ts';
 import { publishReview } from './reviews.ts';
 import { createTitle } from './titles.ts';
@@ -31,6 +33,7 @@ async function fillHistory(user, signature) {
   await putListItem(user, list, title, { note: signature }).expect(200);
   await user.api.post('/titles').send({ name: randomUUID(), kind: 'movie' }).expect(200);
   await createAttempt(user, await createQuiz());
+  await uploadRatingsFile(user);
 }
 
 async function fillContent(user, otherUser, signature) {
@@ -57,6 +60,26 @@ async function fillCommunities(user, otherUser, signature) {
   await banUser(otherUser, await createCommunity(otherUser), user);
 }
 
+async function fillModeration(user, otherUser) {
+  await sendReport(user, 'profile', otherUser).expect(200);
+  await sendReport(otherUser, 'profile', user).expect(200);
+  const staff = await createStaffUser();
+  for (const { id } of await listModerationItems(staff, 'cases')) {
+    await staff.api
+      .post(`/moderation/cases/${id}/decisions`)
+      .send({ action: 'dismiss' })
+      .expect(200);
+  }
+}
+
+export function uploadRatingsFile(user) {
+  const lines = [
+    'Date,Name,Year,Letterboxd URI,Rating',
+    '2024-05-01,Roma,2018,https://boxd.it/a1,4',
+  ];
+  return uploadFile(user, lines, `${user.handle}-ratings.csv`);
+}
+
 /** Completes an upload, which queues its processing job. The bytes are not a playable video. */
 export function uploadVideoFile(user) {
   const file = Buffer.from('video bytes');
@@ -74,6 +97,7 @@ export async function createActiveUser() {
   await fillHistory(user, signature);
   await fillContent(user, otherUser, signature);
   await fillCommunities(user, otherUser, signature);
+  await fillModeration(user, otherUser);
   await followUser(user, otherUser);
   await followUser(otherUser, user);
   await blockUser(user, blockedUser);

@@ -7,6 +7,7 @@ import { revokeUserSessions } from '../auth/sessionQueries.ts';
 import { leaveAllCommunities } from '../communities/memberService.ts';
 import { deleteDiscoverableUser } from '../friends/queries.ts';
 import { removeUserImages } from '../images/service.ts';
+import { removeUserImportFiles } from '../imports/importFiles.ts';
 import { runWithUserLock } from '../sync/service.ts';
 import { generateHandle } from '../users/service.ts';
 import { deleteVideoRow, listUserVideoIds } from '../videos/queries.ts';
@@ -50,6 +51,7 @@ export function deleteAccount(pool: Pool, userId: string): Promise<void> {
 export async function purgeAccount(services: Services, userId: string): Promise<void> {
   await removeUserVideoFiles(services, userId);
   await removeUserImages(services, userId);
+  await removeUserImportFiles(services, userId);
   await deleteUserRateLimits(services.db, userId);
   await deleteUserRow(services.db, userId);
 }
