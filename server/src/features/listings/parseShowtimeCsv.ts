@@ -49,12 +49,13 @@ function parseVersion(text: string): ShowtimeVersion | null {
 
 /** `parseCell` returns null for text that is not `expectedForm`. */
 function createCellSchema<Value>(parseCell: (text: string) => Value | null, expectedForm: string) {
-  return z.string('is missing').transform((text, context) => {
-    const value = parseCell(text);
-    if (value !== null) return value;
-    context.addIssue(`"${text}" is not ${expectedForm}`);
-    return z.NEVER;
-  });
+  return z
+    .string('is missing')
+    .refine((text) => parseCell(text) !== null, {
+      error: ({ input }) => `"${String(input)}" is not ${expectedForm}`,
+    })
+    .transform(parseCell)
+    .refine((value): value is Awaited<Value> => value !== null);
 }
 
 function createRowSchema({ dateOrder, timeZoneNames }: Required<ParseOptions>) {
