@@ -41,9 +41,6 @@ test('moderating', async ({ page, signInAsDemoUser, messages: { moderation, comm
   await pressButton(common.cancel);
   await pressButton(common.back);
 
-  await page.getByText('Que texto burro').evaluate((element) => element.scrollIntoView());
-  await saveScreenshot(page, 'moderation-queue-scrolled');
-
   await page.getByRole('tab', { name: moderation.decisions.tab }).click();
   await page.getByText(moderation.outcomes.dismiss).first().waitFor();
   await saveScreenshot(page, 'moderation-log');

@@ -6,22 +6,26 @@ CREATE TABLE moderation_cases (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
   target_type report_target_type NOT NULL,
   target_id uuid NOT NULL,
-  content_id uuid UNIQUE REFERENCES contents ON DELETE CASCADE GENERATED ALWAYS AS (
+  content_id uuid REFERENCES contents ON DELETE CASCADE GENERATED ALWAYS AS (
     CASE WHEN target_type NOT IN ('profile', 'community') THEN target_id END
   ) STORED,
-  user_id uuid UNIQUE REFERENCES users ON DELETE CASCADE GENERATED ALWAYS AS (
+  user_id uuid REFERENCES users ON DELETE CASCADE GENERATED ALWAYS AS (
     CASE WHEN target_type = 'profile' THEN target_id END
   ) STORED,
-  community_id uuid UNIQUE REFERENCES communities ON DELETE CASCADE GENERATED ALWAYS AS (
+  community_id uuid REFERENCES communities ON DELETE CASCADE GENERATED ALWAYS AS (
     CASE WHEN target_type = 'community' THEN target_id END
   ) STORED,
   -- When the case entered the queue; NULL once it is decided.
   opened_at timestamptz,
   is_auto_hidden boolean NOT NULL DEFAULT false,
+  -- Concurrent first reports upsert on this. A second unique index on the target would reject them.
   UNIQUE (target_type, target_id),
   CHECK (opened_at IS NOT NULL OR NOT is_auto_hidden)
 );
 CREATE INDEX ON moderation_cases (opened_at, id) WHERE opened_at IS NOT NULL;
+CREATE INDEX ON moderation_cases (content_id);
+CREATE INDEX ON moderation_cases (user_id);
+CREATE INDEX ON moderation_cases (community_id);
 
 -- The log copies no user's name or text, so a purge leaves only the action, the type and the time.
 CREATE TABLE moderation_decisions (
