@@ -71,7 +71,7 @@ describe('dates', () => {
     expect(parseDate(text, 'day-first')).toBe('2027-04-03');
   });
 
-  it.each(['2027-02-30', '46480', 'tomorrow'])('rejects %s', (text) => {
+  it.each(['2027-02-30', '2027', 'tomorrow'])('rejects %s', (text) => {
     expect(parseDate(text, 'day-first')).toBeNull();
   });
 

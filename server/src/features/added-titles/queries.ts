@@ -6,9 +6,11 @@ export type AddedTitle = StoredTitle & { name: string };
 export async function insertAddedTitles(db: Queryable, titles: AddedTitle[]): Promise<void> {
   await executeStatement(
     db,
-    `INSERT INTO titles (id, kind, original_name, year, source, is_approved)
+    `INSERT INTO titles (id, kind, original_name, year, claimed_imdb_id, claimed_letterboxd_uri,
+                         source, is_approved)
      SELECT *, 'member', false
-       FROM json_to_recordset($1) AS records (id uuid, kind text, name text, year int)`,
+       FROM json_to_recordset($1) AS records
+            (id uuid, kind text, name text, year int, "claimedImdbId" text, "claimedLetterboxdUri" text)`,
     [JSON.stringify(titles)],
   );
 }

@@ -54,7 +54,7 @@ function planReferences(references: TitleReference[], index: TitleIndex): Refere
   for (const reference of references) {
     let [title] = matchReference(reference, index);
     if (!title) {
-      const addedTitle = createAddedTitle(reference, index);
+      const addedTitle = claimIds(createAddedTitle(reference, index), reference);
       plan.addedTitles.push(addedTitle);
       title = addedTitle;
     }
