@@ -1,3 +1,4 @@
+import type { Schemas } from '@/lib/api/types';
 import * as enUS from '@/locales/en-US';
 import * as es419 from '@/locales/es-419';
 import * as ptBR from '@/locales/pt-BR';
@@ -33,6 +34,15 @@ export type Translator = <Key extends TranslationKey>(
   ...valueArguments: ValueArguments<ValueName<MessageAt<Namespaces, Key>>>
 ) => string;
 
+type TranslatedErrorCode = {
+  [Name in keyof Namespaces]: Namespaces[Name] extends { errors: infer Errors }
+    ? keyof Errors
+    : never;
+}[keyof Namespaces];
+
+/** Has a required property for each code of the API that no namespace's `errors` translates. */
+type UntranslatedErrors = Record<Exclude<Schemas['ErrorCode'], TranslatedErrorCode>, string>;
+
 /** Collects the `errors` map of every namespace under one top-level `errors` key. */
 function mergeErrorMessages(namespaces: Translation<Namespaces>) {
   const errors: Record<string, string> = {};
@@ -45,7 +55,7 @@ function mergeErrorMessages(namespaces: Translation<Namespaces>) {
 }
 
 export const MESSAGES = {
-  'en-US': mergeErrorMessages(enUS),
+  'en-US': mergeErrorMessages(enUS satisfies UntranslatedErrors),
   'es-419': mergeErrorMessages(es419),
   'pt-BR': mergeErrorMessages(ptBR),
 } satisfies Record<Locale, object>;

@@ -25,6 +25,8 @@ export const sync = {
     network_error: "You're offline. Check your connection and try again.",
     request_timeout: 'That took too long. Check your connection and try again.',
     unknown_error: 'Something went wrong. Please try again.',
+    internal_error: 'Something went wrong on our end. Please try again.',
+    service_unavailable: 'Platea is unavailable right now. Try again in a few minutes.',
     invalid_request: 'Some of that information isn’t valid.',
     unauthenticated: 'Sign in to continue.',
     forbidden: 'You don’t have permission to do that.',

@@ -28,6 +28,8 @@ export const sync: Translation<typeof source> = {
     network_error: 'Você está offline. Verifique a conexão e tente de novo.',
     request_timeout: 'Demorou demais. Verifique a conexão e tente de novo.',
     unknown_error: 'Algo deu errado. Tente de novo.',
+    internal_error: 'Algo deu errado do nosso lado. Tente de novo.',
+    service_unavailable: 'O Platea está fora do ar agora. Tente de novo em alguns minutos.',
     invalid_request: 'Alguns dados não são válidos.',
     unauthenticated: 'Entre para continuar.',
     forbidden: 'Você não tem permissão para fazer isso.',

@@ -9,6 +9,7 @@ import { attachSocketServer } from './features/realtime/socketServer.ts';
 import { handleError, handleUnknownRoute } from './http/errorHandlers.ts';
 import { limitWriteRate } from './http/limitWriteRate.ts';
 import { createRequestLogger } from './http/requestLogger.ts';
+import { trackKeepAlive } from './http/trackKeepAlive.ts';
 import { LIMITS } from './limits.ts';
 import { routers } from './routers.ts';
 import type { Services } from './services.ts';
@@ -55,12 +56,16 @@ export async function createServer(
   options: ServerOptions,
 ): Promise<RunningServer> {
   const httpServer = createHttpServer(createApp(services, options));
-  const close = await attachSocketServer(httpServer, services);
+  const disableKeepAlive = trackKeepAlive(httpServer);
+  const closeServers = await attachSocketServer(httpServer, services);
   await once(httpServer.listen(options.port), 'listening');
 
   const address = httpServer.address();
   return {
     port: typeof address === 'object' && address ? address.port : options.port,
-    close,
+    close() {
+      disableKeepAlive();
+      return closeServers();
+    },
   };
 }

@@ -8,6 +8,7 @@ export const COMMON_ERROR_CODES = {
   413: ['payload_too_large'],
   429: ['rate_limited'],
   500: ['internal_error'],
+  503: ['service_unavailable'],
 };
 
 /** Becomes an RFC 9457 response. The app translates `code`; `detail` is for developers. */

@@ -5,6 +5,7 @@ import multer from 'multer';
 import pg from 'pg';
 import { z } from 'zod';
 
+import { isDatabaseUnavailableError } from '../db/isDatabaseUnavailableError.ts';
 import { HttpError } from './HttpError.ts';
 
 /** SQLSTATEs of a well-formed number, date or UTC offset that PostgreSQL's type cannot hold. */
@@ -23,6 +24,10 @@ function convertToHttpError(error: unknown): HttpError {
   }
   if (error instanceof pg.DatabaseError && OUT_OF_RANGE_SQLSTATES.includes(error.code ?? '')) {
     return new HttpError(400, 'invalid_request', error.message);
+  }
+  // The app gives up on a queued edit after five 500s, but retries a 503 until the outage ends.
+  if (isDatabaseUnavailableError(error)) {
+    return new HttpError(503, 'service_unavailable', 'The database is unavailable');
   }
 
   const clientError = clientErrorSchema.safeParse(error).data;

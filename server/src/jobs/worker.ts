@@ -1,11 +1,28 @@
-import { Logger, parseCronItems, run, type Runner, type RunnerOptions } from 'graphile-worker';
+import { EventEmitter, once } from 'node:events';
+import { setTimeout } from 'node:timers/promises';
 
+import {
+  Logger,
+  parseCronItems,
+  run,
+  type Runner,
+  type RunnerOptions,
+  type WorkerEvents,
+} from 'graphile-worker';
+
+import { executeStatement, type Queryable } from '../db/query.ts';
 import type { Services } from '../services.ts';
 import { enqueueJob } from './job.ts';
 import { jobs } from './jobs.ts';
 
-const JOB_CONCURRENCY = 3;
+export const JOB_CONCURRENCY = 3;
+const RESTART_DELAY_MS = 1000;
 const PINO_LEVELS = { error: 'error', warning: 'warn', info: 'debug', debug: 'debug' } as const;
+
+interface RunningWorker {
+  /** Resolves once the jobs in flight have finished. */
+  stop: () => Promise<void>;
+}
 
 export function createWorkerOptions(services: Services): RunnerOptions {
   return {
@@ -25,17 +42,59 @@ export function createWorkerOptions(services: Services): RunnerOptions {
   };
 }
 
-export async function startWorker(services: Services): Promise<Runner> {
-  for (const { name, runsAtStartup } of jobs) {
-    if (runsAtStartup) await enqueueJob(services.db, name, {}, { jobKey: name });
-  }
+/** Jobs whose outcome a stopped pool could not record would otherwise stay locked for four hours. */
+async function unlockJobs(db: Queryable, workerPoolIds: string[]): Promise<void> {
+  await executeStatement(db, 'SELECT graphile_worker.force_unlock_workers($1)', [workerPoolIds]);
+}
 
+function startRunner(services: Services, events: WorkerEvents): Promise<Runner> {
   const cronItems = jobs.flatMap(({ name, schedule }) =>
     schedule ? [{ task: name, match: schedule }] : [],
   );
   return run({
     ...createWorkerOptions(services),
+    events,
     concurrency: JOB_CONCURRENCY,
     parsedCronItems: parseCronItems(cronItems),
+    // Without batching, nothing awaits the statement that records a job's outcome: shutdown can
+    // overtake it, and its failure is an unhandled rejection that ends the process.
+    preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
   });
+}
+
+/** Keeps a runner alive until `signal` aborts. One stops when it cannot record a job's outcome. */
+async function superviseRunner(services: Services, signal: AbortSignal): Promise<void> {
+  const stopRequest = once(signal, 'abort');
+  const events: WorkerEvents = new EventEmitter();
+  const workerPoolIds: string[] = [];
+  events.on('pool:create', ({ workerPool }) => workerPoolIds.push(workerPool.id));
+
+  for (;;) {
+    try {
+      await unlockJobs(services.db, workerPoolIds);
+      const runner = await startRunner(services, events);
+      await Promise.race([runner.promise, stopRequest]);
+      if (signal.aborted) await runner.stop();
+    } catch (error) {
+      services.logger.error({ error }, 'worker failed');
+    }
+    if (signal.aborted) return;
+    services.logger.warn('restarting the worker');
+    await setTimeout(RESTART_DELAY_MS);
+  }
+}
+
+export async function startWorker(services: Services): Promise<RunningWorker> {
+  for (const { name, runsAtStartup } of jobs) {
+    if (runsAtStartup) await enqueueJob(services.db, name, {}, { jobKey: name });
+  }
+
+  const abortController = new AbortController();
+  const supervision = superviseRunner(services, abortController.signal);
+  return {
+    stop() {
+      abortController.abort();
+      return supervision;
+    },
+  };
 }

@@ -24,7 +24,8 @@ function requireBearerToken(io: SocketServer, { db, logger }: Services): void {
       },
       (error: unknown) => {
         logger.error({ error }, 'socket authentication failed');
-        next(new Error('internal_error'));
+        // A client that is refused stops reconnecting; one whose transport closes tries again.
+        socket.conn.close();
       },
     );
   });
