@@ -3,7 +3,8 @@ import path from 'node:path';
 
 import { defineConfig } from '@playwright/test';
 
-const CHROMIUM_COMMANDS = ['chromium', 'chromium-browser', 'google-chrome'];
+/** The headless shell opens a page with much less CPU than the full browser. */
+const CHROMIUM_COMMANDS = ['chromium-headless-shell', 'chromium', 'chromium-browser', 'google-chrome'];
 
 /** Undefined makes Playwright use the browser from `npx playwright install`. */
 function findChromiumPath(): string | undefined {

@@ -7,6 +7,7 @@ import type { Translation } from '@/locales/Translation';
 
 import { seedApiUrl, seedCompletedWelcome, seedSession } from './appStorage';
 import { getDemoUser, type DemoLogin } from './demoUsers';
+import { collectPageErrors } from './pageErrors';
 import { getServerUrl } from './servers';
 import { createUser, type TestUser } from './users';
 
@@ -50,15 +51,14 @@ export const test = baseTest.extend<AppOptions & AppFixtures>({
   messages: ({ appLocale }, provide) => provide(MESSAGES[appLocale]),
 
   context: async ({ context, isFreshInstall }, provide) => {
-    const uncaughtErrors: Error[] = [];
-    context.on('weberror', (webError) => uncaughtErrors.push(webError.error()));
+    const pageErrors = collectPageErrors(context);
     await seedApiUrl(context);
     if (!isFreshInstall) {
       await seedCompletedWelcome(context);
     }
     await provide(context);
     await context.unrouteAll({ behavior: 'ignoreErrors' });
-    expect(uncaughtErrors).toEqual([]);
+    expect(pageErrors).toEqual([]);
   },
 
   page: async ({ page, safeAreaInsets }, provide) => {

@@ -1,10 +1,12 @@
 import path from 'node:path';
 
-import { test, type Page } from '@playwright/test';
+import { expect, test, type Page } from '@playwright/test';
 
+import { listSeriousViolations } from './accessibility';
 import { REPOSITORY_DIRECTORY } from './servers';
 
-const MAX_CAPTURE_COUNT = 8;
+const MAX_CAPTURE_COUNT = 5;
+const SCANNED_PROJECT_NAME = 'en-US-390';
 
 /** Hides the dev panel's handle and marks the status bar and the home indicator. */
 const PHONE_CHROME_STYLE = `
@@ -32,22 +34,26 @@ function loadVisibleImages(): boolean {
   return visibleImages.every((image) => image.complete);
 }
 
-/** Writes `output/screenshots/<project>/<name>.png` once images have loaded and motion has ended. */
-export async function saveScreenshot(page: Page, name: string): Promise<void> {
-  const outputDirectory = path.join(REPOSITORY_DIRECTORY, 'output/screenshots');
-  const options = {
-    path: path.join(outputDirectory, test.info().project.name, `${name}.png`),
-    style: PHONE_CHROME_STYLE,
-  };
-
+/** Captures until two images in a row are equal. A spinner never stops, so the count is limited. */
+async function captureSettledPage(page: Page, filePath: string): Promise<void> {
   let previousImage: Buffer | undefined;
-  // A spinner never stops, so the number of captures is limited.
   for (let captureCount = 0; captureCount < MAX_CAPTURE_COUNT; captureCount += 1) {
     await page.waitForFunction(loadVisibleImages);
-    const image = await page.screenshot({ ...options, animations: 'disabled' });
+    const image = await page.screenshot({ path: filePath, style: PHONE_CHROME_STYLE, animations: 'disabled' });
     if (previousImage?.equals(image)) {
       return;
     }
     previousImage = image;
+  }
+}
+
+/** Writes `output/screenshots/<project>/<name>.png`, and in one project scans for accessibility. */
+export async function saveScreenshot(page: Page, name: string): Promise<void> {
+  const projectName = test.info().project.name;
+  const outputDirectory = path.join(REPOSITORY_DIRECTORY, 'output/screenshots', projectName);
+  await captureSettledPage(page, path.join(outputDirectory, `${name}.png`));
+
+  if (projectName === SCANNED_PROJECT_NAME) {
+    expect.soft(await listSeriousViolations(page), `accessibility of ${name}`).toEqual([]);
   }
 }
