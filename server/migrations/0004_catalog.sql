@@ -35,14 +35,21 @@ CREATE TABLE titles (
   average_rating numeric GENERATED ALWAYS AS (
     round(half_star_sum / (2.0 * nullif(rating_count, 0)), 1)
   ) STORED,
-  -- Unlike rating_count, this rarely changes, so an index on it costs a rating nothing.
-  is_widely_rated boolean GENERATED ALWAYS AS (rating_count >= 10) STORED,
+  -- Unlike the totals, these rarely change, so few ratings have to update their indexes.
+  -- The average in tenths of a star, once the title has enough ratings to be ranked by it.
+  ranking_score integer GENERATED ALWAYS AS (
+    CASE WHEN rating_count >= 10 THEN round(half_star_sum * 5.0 / rating_count) END
+  ) STORED,
+  is_widely_rated boolean GENERATED ALWAYS AS (rating_count >= 50) STORED,
   created_at timestamptz NOT NULL DEFAULT now()
 -- Free space in each page lets a rating update the row without touching the indexes.
 ) WITH (fillfactor = 85);
 CREATE INDEX ON titles (popularity, id) WHERE is_approved;
 CREATE INDEX ON titles (coalesce(year, 0), popularity, id) WHERE is_approved;
-CREATE INDEX ON titles (id) WHERE is_widely_rated;
+-- The planner ignores the statistics of a partial index.
+CREATE STATISTICS titles_year_statistics ON (coalesce(year, 0)) FROM titles;
+CREATE INDEX ON titles (ranking_score, popularity, id) WHERE ranking_score IS NOT NULL;
+CREATE INDEX ON titles (ranking_score) WHERE is_widely_rated;
 CREATE INDEX ON titles (claimed_imdb_id) WHERE claimed_imdb_id IS NOT NULL;
 CREATE INDEX ON titles (claimed_letterboxd_uri) WHERE claimed_letterboxd_uri IS NOT NULL;
 CREATE INDEX ON titles USING gin (genres);

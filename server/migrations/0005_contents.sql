@@ -65,7 +65,7 @@ CREATE TABLE content_titles (
   position integer NOT NULL,
   PRIMARY KEY (content_id, title_id)
 );
-CREATE INDEX ON content_titles (title_id);
+CREATE INDEX ON content_titles (title_id, content_id);
 
 CREATE TABLE likes (
   content_id uuid NOT NULL REFERENCES contents ON DELETE CASCADE,

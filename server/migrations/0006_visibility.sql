@@ -19,6 +19,16 @@ LANGUAGE sql STABLE AS $$
      AND id NOT IN (SELECT id FROM blocked_users(viewer_id))
 $$;
 
+CREATE INDEX ON users (id) WHERE deleted_at IS NOT NULL OR suspended_at IS NOT NULL;
+
+-- The complement of visible_users. A count excludes these few ids instead of reading every user.
+CREATE FUNCTION hidden_users(viewer_id uuid) RETURNS TABLE (id uuid)
+LANGUAGE sql STABLE AS $$
+  SELECT id FROM users WHERE deleted_at IS NOT NULL OR suspended_at IS NOT NULL
+   UNION ALL
+  SELECT id FROM blocked_users(viewer_id)
+$$;
+
 -- Only its owner sees a community that moderation has hidden.
 CREATE FUNCTION visible_communities(viewer_id uuid) RETURNS SETOF communities
 LANGUAGE sql STABLE AS $$

@@ -52,7 +52,8 @@ CREATE TABLE list_items (
   sort_key bigint NOT NULL,
   -- Imported items and ratings feed no trends.
   is_imported boolean NOT NULL DEFAULT false,
-  PRIMARY KEY (list_id, title_id)
+  -- Without is_present here, the planner may look for one item by reading a whole list's index.
+  PRIMARY KEY (list_id, title_id) INCLUDE (is_present)
 );
 CREATE INDEX ON list_items (list_id, sort_key, title_id) WHERE is_present;
 CREATE INDEX ON list_items (title_id);

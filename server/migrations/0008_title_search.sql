@@ -39,17 +39,23 @@ CREATE TABLE title_facets (
   PRIMARY KEY (facet, value)
 );
 
+-- PL/pgSQL keeps these subqueries out of each search's plan. Few rows reach them, hence the cost.
+CREATE FUNCTION is_added_or_listed(checked_title_id uuid, viewer_id uuid) RETURNS boolean
+LANGUAGE plpgsql STABLE STRICT COST 1 AS $$
+BEGIN
+  RETURN EXISTS (
+    SELECT FROM title_submissions WHERE title_id = checked_title_id AND user_id = viewer_id
+  ) OR EXISTS (
+    SELECT FROM list_items JOIN lists ON lists.id = list_items.list_id
+     WHERE title_id = checked_title_id AND is_present AND lists.user_id = viewer_id
+  );
+END
+$$;
+
 -- An unapproved title is found only by those who added it or have it in a list.
 CREATE FUNCTION searchable_titles(viewer_id uuid) RETURNS SETOF title_search
 LANGUAGE sql STABLE AS $$
-  SELECT *
-    FROM title_search
-   WHERE is_approved OR EXISTS (
-     SELECT FROM title_submissions WHERE title_id = title_search.title_id AND user_id = viewer_id
-   ) OR EXISTS (
-     SELECT FROM list_items JOIN lists ON lists.id = list_items.list_id
-      WHERE list_items.title_id = title_search.title_id AND is_present AND lists.user_id = viewer_id
-   )
+  SELECT * FROM title_search WHERE is_approved OR is_added_or_listed(title_id, viewer_id)
 $$;
 
 -- Recomputes everything derived from the given titles, their translations and their credits.

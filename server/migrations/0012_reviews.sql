@@ -1,5 +1,12 @@
 ALTER TABLE ratings ADD UNIQUE (user_id, title_id, half_stars);
 
+-- The start of the body on one line. The pattern skips single spaces, since each match is slow.
+CREATE FUNCTION get_review_excerpt(body text) RETURNS text
+LANGUAGE sql IMMUTABLE AS $$
+  SELECT CASE WHEN char_length(line) > 280 THEN rtrim(left(line, 279)) || '…' ELSE line END
+    FROM regexp_replace(body, '\s{2,}|[^\S ]', ' ', 'g') AS line
+$$;
+
 -- Published reviews only.
 CREATE TABLE reviews (
   id uuid PRIMARY KEY REFERENCES contents ON DELETE CASCADE,
@@ -9,6 +16,8 @@ CREATE TABLE reviews (
   half_stars smallint CONSTRAINT review_requires_rating CHECK (half_stars IS NOT NULL),
   body text NOT NULL CHECK (char_length(body) BETWEEN 20 AND 5000),
   spoiler boolean NOT NULL,
+  -- For any preview of the review.
+  excerpt text GENERATED ALWAYS AS (CASE WHEN NOT spoiler THEN get_review_excerpt(body) END) STORED,
   -- The last publication that changed the body.
   edited_at timestamptz,
   -- Copies of the columns in contents, so that one index serves each order of a title's reviews.
@@ -30,14 +39,6 @@ END
 $$;
 CREATE TRIGGER copy_review_sort_columns AFTER UPDATE OF like_count, published_at ON contents
 FOR EACH ROW WHEN (NEW.type = 'review') EXECUTE FUNCTION copy_review_sort_columns();
-
--- The start of the body on one line, for any preview of a review. NULL for a spoiler.
-CREATE FUNCTION get_review_excerpt(review reviews) RETURNS text
-LANGUAGE sql IMMUTABLE AS $$
-  SELECT CASE WHEN char_length(line) > 280 THEN rtrim(left(line, 279)) || '…' ELSE line END
-    FROM regexp_replace(review.body, '\s+', ' ', 'g') AS line
-   WHERE NOT review.spoiler
-$$;
 
 -- A draft holds only the fields changed since the last publication; the others are NULL.
 -- Publishing and discarding set every field to NULL, so older queued edits cannot restore it.

@@ -1,5 +1,8 @@
 CREATE INDEX ON follows (follower_id, created_at, followee_id);
 CREATE INDEX ON users (created_at, handle) WHERE is_onboarded;
+-- Holds every column that visibility depends on, so that counting a user's reviews reads no rows.
+CREATE INDEX ON contents (user_id, published_at, id) INCLUDE (is_public, hidden_at, community_id, type)
+ WHERE type = 'review' AND deleted_at IS NULL;
 
 -- Indexed like title_search. The second spelling of the handle lets "lurewinds" match "lu_rewinds".
 ALTER TABLE users ADD COLUMN prefixes tsvector NOT NULL GENERATED ALWAYS AS (

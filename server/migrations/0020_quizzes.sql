@@ -32,8 +32,6 @@ CREATE TABLE quiz_attempts (
   CHECK (num_nulls(score, duration_ms, finished_at) IN (0, 3))
 );
 CREATE INDEX ON quiz_attempts (user_id);
-CREATE INDEX ON quiz_attempts (quiz_id, user_id, score DESC, duration_ms, finished_at)
-  WHERE finished_at IS NOT NULL;
 
 CREATE TABLE quiz_attempt_questions (
   attempt_id uuid NOT NULL REFERENCES quiz_attempts ON DELETE CASCADE,
@@ -71,8 +69,27 @@ LANGUAGE sql STABLE AS $$
    WHERE started_at IS NOT NULL
 $$;
 
-CREATE VIEW best_quiz_attempts AS
-SELECT DISTINCT ON (quiz_id, user_id) quiz_id, user_id, score, duration_ms, finished_at
-  FROM quiz_attempts
- WHERE finished_at IS NOT NULL
- ORDER BY quiz_id, user_id, score DESC, duration_ms, finished_at;
+-- Maintained by the trigger on quiz_attempts.
+CREATE TABLE best_quiz_attempts (
+  user_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
+  quiz_id uuid NOT NULL REFERENCES quizzes,
+  score smallint NOT NULL,
+  duration_ms integer NOT NULL,
+  finished_at timestamptz NOT NULL,
+  PRIMARY KEY (user_id, quiz_id)
+);
+CREATE INDEX ON best_quiz_attempts (quiz_id, score DESC, duration_ms, finished_at, user_id);
+
+CREATE FUNCTION record_best_quiz_attempt() RETURNS trigger
+LANGUAGE plpgsql AS $$
+BEGIN
+  INSERT INTO best_quiz_attempts AS best (user_id, quiz_id, score, duration_ms, finished_at)
+  VALUES (NEW.user_id, NEW.quiz_id, NEW.score, NEW.duration_ms, NEW.finished_at)
+  ON CONFLICT (user_id, quiz_id) DO UPDATE
+     SET score = NEW.score, duration_ms = NEW.duration_ms, finished_at = NEW.finished_at
+   WHERE (-NEW.score, NEW.duration_ms, NEW.finished_at) < (-best.score, best.duration_ms, best.finished_at);
+  RETURN NULL;
+END
+$$;
+CREATE TRIGGER record_best_quiz_attempt AFTER INSERT OR UPDATE OF finished_at ON quiz_attempts
+FOR EACH ROW WHEN (NEW.finished_at IS NOT NULL) EXECUTE FUNCTION record_best_quiz_attempt();

@@ -6,6 +6,7 @@ import helmet from 'helmet';
 
 import { authenticateRequest } from './features/auth/authenticateRequest.ts';
 import { attachSocketServer } from './features/realtime/socketServer.ts';
+import { combineRouters } from './http/combineRouters.ts';
 import { handleError, handleUnknownRoute } from './http/errorHandlers.ts';
 import { limitWriteRate } from './http/limitWriteRate.ts';
 import { createRequestLogger } from './http/requestLogger.ts';
@@ -44,7 +45,7 @@ function createApp(services: Services, options: ServerOptions): Express {
     express.json({ limit: LIMITS.jsonBody.maxBytes }),
     authenticateRequest,
     limitWriteRate,
-    ...routers,
+    combineRouters(routers),
     handleUnknownRoute,
   ]);
   app.use(handleError);

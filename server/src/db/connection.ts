@@ -20,8 +20,9 @@ export async function connectToDatabase(databaseUrl: string): Promise<Pool> {
   const pool = new pg.Pool({
     connectionString: databaseUrl,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
-    // JIT compilation takes longer than any of this server's queries.
-    options: '-c timezone=UTC -c jit=off',
+    // JIT compilation takes longer than any of this server's queries. The default page cost models
+    // a spinning disk, and makes the planner scan a whole table to find one page of rows.
+    options: '-c timezone=UTC -c jit=off -c random_page_cost=1.1',
   });
   pool.on('error', ignoreConnectionError);
   pool.on('connect', (client) => client.on('error', ignoreConnectionError));

@@ -6,7 +6,8 @@ const statementNames = new Map<string, string>();
 
 /**
  * Names the statement, so that each connection parses and plans it once. Call `db.query` directly
- * for a statement whose best plan depends on its values.
+ * for a statement whose best plan depends on its values. PostgreSQL still plans each call while the
+ * values lower its cost estimate; writing such a parameter as `(SELECT $1)` hides its value.
  */
 function prepareStatement(text: string, values: unknown[]): QueryConfig {
   const name = statementNames.get(text) ?? `statement_${statementNames.size}`;

@@ -46,6 +46,7 @@ export function defineOperation<
   ) => Promise<z.input<ResponseSchema>> | z.input<ResponseSchema>,
 ): RequestHandler {
   const requestSchema: z.ZodObject<Shape> = z.object(operation.request);
+  const responseSchema = z.compile(operation.response);
 
   const handler: RequestHandler = async (request, response) => {
     const user = operation.access.authorizeUser(response.locals.user);
@@ -60,7 +61,7 @@ export function defineOperation<
     const result = await handleRequest(context, request.app.locals.services);
 
     if (operation.response instanceof z.ZodVoid) response.status(204).end();
-    else response.json(operation.response.parse(result));
+    else response.json(responseSchema.parse(result));
   };
   operationsByHandler.set(handler, operation);
   return handler;

@@ -1,3 +1,4 @@
+import pLimit from 'p-limit';
 import sharp from 'sharp';
 
 import type { MediaStorage } from '../../adapters/storage.ts';
@@ -7,6 +8,13 @@ import type { Services } from '../../services.ts';
 import { deriveArtwork } from './deriveArtwork.ts';
 import { findArtworkSource, type ArtworkSource } from './queries.ts';
 import { renderBackdrop, renderPoster } from './renderArtwork.ts';
+
+/** Each render holds megabytes of pixels, and a thread that file reads also need. */
+const MAX_CONCURRENT_RENDER_COUNT = 2;
+const limitRenderConcurrency = pLimit(MAX_CONCURRENT_RENDER_COUNT);
+
+// Every result is stored as a file, so sharp's own cache would only hold memory.
+sharp.cache(false);
 
 /** A background is the backdrop without its glyph. */
 export type ArtworkVariant = 'poster' | 'backdrop' | 'background';
@@ -50,7 +58,8 @@ export async function ensureArtworkFile(
   const title = requireFound(source, `titleId=${request.titleId}`);
   const currentKey = getCacheKey({ ...request, version: title.version });
   if (!(await storage.hasFile(currentKey))) {
-    await storage.writeFile(currentKey, await renderVariant(storage, title, request));
+    const image = await limitRenderConcurrency(() => renderVariant(storage, title, request));
+    await storage.writeFile(currentKey, image);
   }
   return currentKey;
 }

@@ -59,14 +59,14 @@ function listPreviewReplies(
   return queryRows(
     db,
     `SELECT replies.*
-       FROM unnest($2::uuid[]) AS threads (id), LATERAL (
+       FROM unnest((SELECT $2::uuid[])) AS threads (id), LATERAL (
          ${SELECT_COMMENTS}
           WHERE comments.reply_to_id = threads.id
           ORDER BY comments.created_at, comments.id
-          LIMIT $3
+          LIMIT ${PREVIEW_REPLY_COUNT + 1}
        ) AS replies
       ORDER BY replies."createdAt", replies.id`,
-    [viewerId, threadIds, PREVIEW_REPLY_COUNT + 1],
+    [viewerId, threadIds],
   );
 }
 
@@ -91,10 +91,11 @@ export async function listThreads(
     [viewerId, parentId, cursor?.time, cursor?.id, limit + 1],
   );
   const threadIds = rows.map(({ id }) => id);
-  const comments = await queryRows<Comment>(db, `${SELECT_COMMENTS} WHERE comments.id = ANY ($2)`, [
-    viewerId,
-    threadIds,
-  ]);
+  const comments = await queryRows<Comment>(
+    db,
+    `${SELECT_COMMENTS} WHERE comments.id = ANY (ARRAY(SELECT unnest($2::uuid[])))`,
+    [viewerId, threadIds],
+  );
   const replies = await listPreviewReplies(db, viewerId, threadIds);
 
   const threads = rows.map((row) => {

@@ -35,11 +35,13 @@ export function listCandidates(
     `WITH liked_genres AS (
        SELECT genre, count(*)::float / max(count(*)) OVER () AS affinity
          FROM (SELECT title_id FROM ratings
-                WHERE user_id = $1 AND half_stars >= ${MIN_LIKED_HALF_STARS}
+                WHERE user_id = (SELECT $1::uuid) AND half_stars >= ${MIN_LIKED_HALF_STARS}
                 ORDER BY edited_at DESC
                 LIMIT ${LIKED_TITLE_COUNT}) AS liked,
               unnest((SELECT genres FROM titles WHERE id = liked.title_id)) AS genre
         GROUP BY genre
+     ), affinities AS MATERIALIZED (
+       SELECT jsonb_object_agg(genre, affinity) AS by_genre FROM liked_genres
      )
      SELECT candidates.*
        FROM json_to_recordset($2) AS sources (type text, language text, time timestamptz, id uuid, "limit" int),
@@ -53,9 +55,7 @@ export function listCandidates(
                 FROM feed_contents($1) AS contents,
                      LATERAL (
                        SELECT bool_and(titles.is_approved) AS is_approved,
-                              coalesce(avg(coalesce(
-                                ((SELECT jsonb_object_agg(genre, affinity) FROM liked_genres) -> genre)::float, 0
-                              )), 0) AS affinity
+                              coalesce(avg(coalesce(((SELECT by_genre FROM affinities) -> genre)::float, 0)), 0) AS affinity
                          FROM (SELECT title_id FROM content_titles WHERE content_id = contents.id
                                UNION ALL
                                (SELECT title_id FROM list_items

@@ -100,12 +100,15 @@ export function findList(
   return queryOptionalRow(
     db,
     `SELECT ${getListColumns(TILE_PREVIEW_TITLE_COUNT)},
-            CASE WHEN $1 IS NOT NULL THEN (
-              SELECT count(*)
-                FROM list_items AS items JOIN list_items AS watched USING (title_id)
-               WHERE items.list_id = $3 AND items.is_present AND watched.is_present
-                 AND watched.list_id = (SELECT id FROM lists WHERE user_id = $1 AND template = 'watched')
-            ) END AS "watchedCount"
+            CASE WHEN lists.user_id = $1 AND lists.template = 'watched' THEN lists.item_count
+                 WHEN $1 IS NOT NULL THEN (
+                   SELECT count(*)
+                     FROM list_items AS items
+                    WHERE items.list_id = $3 AND items.is_present AND (
+                      SELECT is_present FROM list_items
+                       WHERE title_id = items.title_id
+                         AND list_id = (SELECT id FROM lists WHERE user_id = $1 AND template = 'watched')))
+            END AS "watchedCount"
        FROM lists JOIN visible_contents($1) AS contents USING (id)
       WHERE id = $3`,
     [viewer.id, viewer.locale, listId],

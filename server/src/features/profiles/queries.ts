@@ -11,7 +11,7 @@ export const PROFILE_SUMMARY_COLUMNS = `
   users.bio,
   users.display_name AS "displayName",
   get_image_url(users.avatar_image_id) AS "avatarUrl",
-  EXISTS (SELECT FROM follows WHERE follower_id = users.id AND followee_id = $1) AS "followsViewer"`;
+  (SELECT count(*) > 0 FROM follows WHERE follower_id = users.id AND followee_id = $1) AS "followsViewer"`;
 
 export function findProfile(
   db: Queryable,
@@ -24,24 +24,24 @@ export function findProfile(
        SELECT id, lists.item_count AS "itemCount"
          FROM lists JOIN visible_contents($1) USING (id)
         WHERE lists.user_id = $3 AND lists.template = 'watched'
-     ), published_reviews AS (
+     ), published_reviews AS NOT MATERIALIZED (
        SELECT id, published_at FROM published_contents($1) WHERE user_id = $3 AND type = 'review'
      )
      SELECT ${PROFILE_SUMMARY_COLUMNS},
             users.city,
             (SELECT summary ->> 'posterUrl' FROM localized_titles($2) WHERE id = coalesce(
               (SELECT title_id FROM reviews
-                WHERE id = (SELECT id FROM published_reviews ORDER BY published_at DESC, id LIMIT 1)),
+                WHERE id = (SELECT id FROM published_reviews ORDER BY published_at DESC, id DESC LIMIT 1)),
               (SELECT title_id FROM list_items
                 WHERE list_id = (SELECT id FROM watched_list) AND is_present
                 ORDER BY sort_key, title_id LIMIT 1)
             )) AS "artworkUrl",
             (SELECT to_json(watched_list) FROM watched_list) AS "watchedList",
             (SELECT count(*) FROM published_reviews) AS "reviewCount",
-            (SELECT count(*) FROM follows JOIN visible_users($1) AS followers ON followers.id = follower_id
-              WHERE followee_id = $3) AS "followerCount",
-            (SELECT count(*) FROM follows JOIN visible_users($1) AS followees ON followees.id = followee_id
-              WHERE follower_id = $3) AS "followingCount"
+            (SELECT count(*) FROM follows
+              WHERE followee_id = $3 AND follower_id NOT IN (SELECT id FROM hidden_users($1))) AS "followerCount",
+            (SELECT count(*) FROM follows
+              WHERE follower_id = $3 AND followee_id NOT IN (SELECT id FROM hidden_users($1))) AS "followingCount"
        FROM visible_users($1) AS users
       WHERE users.id = $3`,
     [viewer.id, viewer.locale, userId],

@@ -58,21 +58,31 @@ export function getLeaderboard(
 ): Promise<Leaderboard> {
   return querySingleRow(
     db,
-    `WITH ranked AS (
-       SELECT user_id, score, duration_ms,
-              row_number() OVER (ORDER BY score DESC, duration_ms, finished_at, user_id) AS rank
-         FROM best_quiz_attempts JOIN visible_users($1) AS users ON users.id = user_id
-        WHERE quiz_id = $2
+    `WITH players AS NOT MATERIALIZED (
+       SELECT user_id, score, duration_ms, finished_at
+         FROM best_quiz_attempts
+        WHERE quiz_id = $2 AND user_id NOT IN (SELECT id FROM hidden_users($1))
+     ), ranked AS (
+       (SELECT *, row_number() OVER (ORDER BY score DESC, duration_ms, finished_at, user_id) AS rank
+          FROM players
+         ORDER BY score DESC, duration_ms, finished_at, user_id
+         LIMIT ${TOP_ENTRY_COUNT})
+       UNION
+       SELECT *, (SELECT count(*) FROM players
+                   WHERE score >= own.score
+                     AND (-score, duration_ms, finished_at, user_id)
+                      <= (-own.score, own.duration_ms, own.finished_at, own.user_id))
+         FROM players AS own
+        WHERE user_id = $1
      ), entries AS (
        SELECT user_id, rank, score, duration_ms AS "durationMs",
               (SELECT summary FROM user_summaries WHERE id = user_id) AS "user"
          FROM ranked
-        WHERE rank <= $3 OR user_id = $1
      )
-     SELECT ARRAY(SELECT to_json(entries) FROM entries WHERE rank <= $3 ORDER BY rank) AS "topEntries",
+     SELECT ARRAY(SELECT to_json(entries) FROM entries ORDER BY rank LIMIT ${TOP_ENTRY_COUNT}) AS "topEntries",
             (SELECT to_json(entries) FROM entries WHERE user_id = $1) AS "viewerEntry",
-            (SELECT count(*) FROM ranked) AS "playerCount"`,
-    [viewerId, quizId, TOP_ENTRY_COUNT],
+            (SELECT count(*) FROM players) AS "playerCount"`,
+    [viewerId, quizId],
   );
 }
 

@@ -24,7 +24,7 @@ const SUMMARY_COLUMNS = `${CONTENT_COLUMNS},
   reviews.half_stars / 2.0 AS "ratingScore",
   reviews.spoiler,
   reviews.edited_at AS "editedAt",
-  get_review_excerpt(reviews) AS excerpt,
+  reviews.excerpt,
   CASE WHEN contents.hidden_at IS NULL THEN 'published' ELSE 'hidden' END AS status,
   (SELECT summary FROM localized_titles($2) WHERE id = reviews.title_id) AS title`;
 

@@ -23,11 +23,11 @@ export async function browseTitles(
             (SELECT $1::text AS key) AS collections,
             LATERAL (SELECT CASE $2::text
                               WHEN 'newest' THEN coalesce(year, 0)
-                              WHEN 'top-rated' THEN (average_rating * 10)::int
+                              WHEN 'top-rated' THEN ranking_score
                               ELSE popularity
                             END AS value) AS sorting
       WHERE ${COLLECTION_CONDITION}
-        AND ($2 <> 'top-rated' OR is_widely_rated)
+        AND ($2 <> 'top-rated' OR ranking_score IS NOT NULL)
         AND ($3::text IS NULL OR kind = $3)
         AND ($4::text IS NULL OR genres @> ARRAY[$4])
         AND ($5::text IS NULL OR countries @> ARRAY[$5])

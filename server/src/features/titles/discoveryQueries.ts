@@ -20,7 +20,7 @@ export const COLLECTION_CONDITION = `
     WHEN 'popular' THEN kind = 'movie'
     WHEN 'latin-america' THEN countries[1] = ANY ('{${LATIN_AMERICAN_COUNTRIES.join()}}')
     WHEN 'shows' THEN kind = 'show'
-    WHEN 'top-rated' THEN is_widely_rated
+    WHEN 'top-rated' THEN ranking_score IS NOT NULL
     WHEN 'classics' THEN kind = 'movie' AND coalesce(year, 0) BETWEEN 1 AND ${LAST_CLASSIC_YEAR}
     ELSE true
   END`;
@@ -30,21 +30,21 @@ export function listTitleCollections(db: Queryable, locale: Locale): Promise<Tit
   return queryRows(
     db,
     `SELECT collections.key, json_agg(localized.summary ORDER BY entries.position) AS titles
-       FROM unnest($2::text[]) WITH ORDINALITY AS collections (key, position)
+       FROM unnest((SELECT $2::text[])) WITH ORDINALITY AS collections (key, position)
       CROSS JOIN unnest(CASE collections.key
               WHEN 'top-rated' THEN ARRAY(
                 SELECT id
-                  FROM (SELECT * FROM titles WHERE is_approved ORDER BY popularity DESC, id DESC LIMIT $4) AS titles
+                  FROM (SELECT * FROM titles WHERE is_approved ORDER BY popularity DESC, id DESC LIMIT ${CANDIDATE_COUNT}) AS titles
                  WHERE ${COLLECTION_CONDITION}
                  ORDER BY average_rating DESC, popularity DESC, id DESC
-                 LIMIT $3)
+                 LIMIT ${CAROUSEL_TITLE_COUNT})
               ELSE ARRAY(
-                SELECT id FROM titles WHERE ${COLLECTION_CONDITION} ORDER BY popularity DESC, id DESC LIMIT $3)
+                SELECT id FROM titles WHERE ${COLLECTION_CONDITION} ORDER BY popularity DESC, id DESC LIMIT ${CAROUSEL_TITLE_COUNT})
             END) WITH ORDINALITY AS entries (title_id, position)
        JOIN localized_titles($1) AS localized ON localized.id = entries.title_id
       GROUP BY collections.position, collections.key
       ORDER BY collections.position`,
-    [locale, collectionKeySchema.options, CAROUSEL_TITLE_COUNT, CANDIDATE_COUNT],
+    [locale, collectionKeySchema.options],
   );
 }
 
@@ -60,18 +60,18 @@ export async function listStarterTitles(db: Queryable, locale: Locale): Promise<
          FROM titles
         WHERE is_approved
         ORDER BY popularity DESC, id DESC
-        LIMIT $2
+        LIMIT ${CANDIDATE_COUNT}
      ), selected AS (
        SELECT id, popularity,
               row_number() OVER (PARTITION BY genres[1], is_regional ORDER BY popularity DESC, id) AS genre_rank
          FROM candidates
         ORDER BY genre_rank, popularity DESC, id
-        LIMIT $3
+        LIMIT ${STARTER_TITLE_COUNT}
      )
      SELECT summary
        FROM selected JOIN localized_titles($1) USING (id)
       ORDER BY genre_rank, popularity DESC, id`,
-    [locale, CANDIDATE_COUNT, STARTER_TITLE_COUNT],
+    [locale],
   );
   return rows.map((row) => row.summary);
 }
@@ -97,7 +97,7 @@ export async function listSimilarTitles(
          WHERE is_approved AND (SELECT genres[1] FROM source) = ANY (genres)
            AND (SELECT genres <> '{}' FROM source)
          ORDER BY popularity DESC, id DESC
-         LIMIT $3)
+         LIMIT ${CANDIDATE_COUNT})
      ), selected AS (
        SELECT titles.id,
               2 * (SELECT count(*) FROM unnest(titles.genres) AS genre WHERE genre = ANY (source.genres))
@@ -110,10 +110,10 @@ export async function listSimilarTitles(
         CROSS JOIN source
         WHERE titles.id <> $1 AND titles.is_approved
         ORDER BY similarity DESC, titles.id
-        LIMIT $4
+        LIMIT ${CAROUSEL_TITLE_COUNT}
      )
      SELECT summary FROM selected JOIN localized_titles($2) USING (id) ORDER BY similarity DESC, id`,
-    [titleId, locale, CANDIDATE_COUNT, CAROUSEL_TITLE_COUNT],
+    [titleId, locale],
   );
   return rows.map((row) => row.summary);
 }

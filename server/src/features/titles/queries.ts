@@ -64,7 +64,7 @@ export async function listTitleSummaries(
   const rows = await queryRows<{ summary: TitleSummary }>(
     db,
     `SELECT summary
-       FROM unnest($1::uuid[]) WITH ORDINALITY AS requested (id, position)
+       FROM unnest((SELECT $1::uuid[])) WITH ORDINALITY AS requested (id, position)
        JOIN localized_titles($2) USING (id)
       ORDER BY position`,
     [titleIds, locale],
