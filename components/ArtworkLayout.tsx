@@ -37,6 +37,7 @@ export function ArtworkLayout({ children, backdrop, title, actions }: ArtworkLay
         <ScreenHeader isOverArtwork title={isHeaderOpaque ? title : undefined} actions={actions} />
       </View>
       <ScrollView
+        tabIndex={0}
         contentContainerClassName="grow"
         keyboardShouldPersistTaps="handled"
         scrollEventThrottle={SCROLL_THROTTLE_MS}

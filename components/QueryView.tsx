@@ -40,7 +40,14 @@ export function QueryView<Data>({ query, skeleton, children }: QueryViewProps<Da
     return <ErrorView error={query.error} onRetry={() => query.refetch()} />;
   }
   return (
-    <View accessible role="progressbar" aria-label={t('common.loading')} className="grow">
+    <View className="grow">
+      {/* An accessible parent would hide the text and buttons in `skeleton` from screen readers. */}
+      <View
+        accessible
+        role="progressbar"
+        aria-label={t('common.loading')}
+        className="absolute inset-0"
+      />
       {skeleton}
     </View>
   );

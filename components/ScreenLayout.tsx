@@ -37,6 +37,8 @@ export function ScreenLayout({
       {header}
       {isScrollable ? (
         <ScrollView
+          // A hardware keyboard must be able to scroll content that has no control.
+          tabIndex={0}
           contentContainerStyle={{ flexGrow: 1, ...scrollPadding }}
           keyboardShouldPersistTaps="handled"
           refreshControl={refreshControl}

@@ -4,6 +4,8 @@ import { SheetPanel, type SheetPanelProps } from './SheetPanel';
 import { useKeyboardDismissal } from './useKeyboardDismissal';
 
 type SheetProps = Omit<SheetPanelProps, 'onClose'> & {
+  /** Names a sheet without a `title` for screen readers. */
+  label?: string;
   /**
    * Omit in a route under app/sheets/, where closing navigates back. A screen that mounts the
    * sheet from its own state passes the callback that unmounts it.
@@ -16,12 +18,12 @@ function RouteSheet(panelProps: Omit<SheetPanelProps, 'onClose'>) {
   return <SheetPanel onClose={navigateBack} {...panelProps} />;
 }
 
-export function Sheet({ onClose, ...panelProps }: SheetProps) {
+export function Sheet({ label, onClose, ...panelProps }: SheetProps) {
   if (!onClose) {
     return <RouteSheet {...panelProps} />;
   }
   return (
-    <ModalLayer label={panelProps.title} onClose={onClose}>
+    <ModalLayer label={label ?? panelProps.title} onClose={onClose}>
       <SheetPanel onClose={onClose} {...panelProps} />
     </ModalLayer>
   );

@@ -57,7 +57,7 @@ function QuickRatingForm({ title }: { title: Title }) {
 /** Closes as soon as a score is selected, so that rating a title takes two taps. */
 export function QuickRatingSheet({ title, onClose }: { title: Title; onClose: () => void }) {
   return (
-    <Sheet onClose={onClose}>
+    <Sheet label={title.name} onClose={onClose}>
       <QuickRatingForm title={title} />
     </Sheet>
   );

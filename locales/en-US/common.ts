@@ -2,6 +2,7 @@ export const common = {
   back: 'Back',
   close: 'Close',
   closeSheetHint: 'Closes this panel',
+  dialog: 'Dialog',
   cancel: 'Cancel',
   done: 'Done',
   save: 'Save',

@@ -5,6 +5,7 @@ export const common: Translation<typeof source> = {
   back: 'Atrás',
   close: 'Cerrar',
   closeSheetHint: 'Cierra este panel',
+  dialog: 'Cuadro de diálogo',
   cancel: 'Cancelar',
   done: 'Listo',
   save: 'Guardar',

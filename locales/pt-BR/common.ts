@@ -5,6 +5,7 @@ export const common: Translation<typeof source> = {
   back: 'Voltar',
   close: 'Fechar',
   closeSheetHint: 'Fecha este painel',
+  dialog: 'Caixa de diálogo',
   cancel: 'Cancelar',
   done: 'Concluir',
   save: 'Salvar',
