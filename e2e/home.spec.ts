@@ -35,3 +35,21 @@ test('starts a review from the create sheet', async ({ page, user: _user }) => {
 
   await expect(page).toHaveURL(/\/titles\/.+\/review$/);
 });
+
+test('pressing the Home tab scrolls only the selected panel', async ({ page }) => {
+  const panel = page.getByRole('tabpanel');
+  const previousWeekButton = panel.getByRole('button', { name: 'Previous week' });
+  await page.goto('/');
+  await page.getByRole('tab', { name: 'Trends' }).click();
+  await previousWeekButton.scrollIntoViewIfNeeded();
+  await page.getByRole('tab', { name: 'For You' }).click();
+  await panel.getByText('Trending this week').hover();
+  await page.mouse.wheel(0, 500);
+  await expect(panel.getByText('Trending this week')).not.toBeInViewport();
+
+  await page.getByRole('tab', { name: 'Home' }).click();
+
+  await expect(panel.getByText('Trending this week')).toBeInViewport();
+  await page.getByRole('tab', { name: 'Trends' }).click();
+  await expect(previousWeekButton).toBeInViewport();
+});

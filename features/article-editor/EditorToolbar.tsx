@@ -112,6 +112,8 @@ function Toolbar(toolsProps: EditorToolbarProps) {
       <ScrollView
         ref={scrollViewRef}
         horizontal
+        // Lets a hardware keyboard scroll while every tool is disabled.
+        tabIndex={0}
         showsHorizontalScrollIndicator={false}
         keyboardShouldPersistTaps="always"
         scrollEventThrottle={SCROLL_THROTTLE_MS}

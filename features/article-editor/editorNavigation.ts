@@ -18,6 +18,6 @@ export function openEditor(articleId: string): void {
   router.push(`/write/${articleId}`);
 }
 
-export function startArticle(): void {
+export function openNewArticle(): void {
   requireSignIn(() => openEditor(createLocalDraft()));
 }

@@ -52,7 +52,7 @@ export const saveDraftMutation: MutationDefinition<SaveDraftPayload, Schemas['Sa
       );
     },
     describeEdit: ({ title }) => ({
-      subject: title || translate('articleEditor.untitled'),
+      subject: title || translate('articles.untitled'),
       action: translate('articleEditor.edits.saveDraft'),
     }),
     getCoalescingKey: ({ articleId, changes }) =>
@@ -74,7 +74,7 @@ export const deleteArticleMutation: MutationDefinition<ArticlePayload> = {
     void queryClient.invalidateQueries({ queryKey: articleKeys.all });
   },
   describeEdit: ({ title }) => ({
-    subject: title || translate('articleEditor.untitled'),
+    subject: title || translate('articles.untitled'),
     action: translate('articleEditor.edits.delete'),
   }),
 };

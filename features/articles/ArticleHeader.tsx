@@ -18,7 +18,7 @@ type ArticleHeaderProps = {
   readingMinutes: number;
 };
 
-/** Leaves room above itself for `ArticleBackdrop`. */
+/** Its top padding reserves the space of `ArticleBackdrop`. */
 export function ArticleHeader({ article, readingMinutes }: ArticleHeaderProps) {
   const { t } = useTranslation();
   const { formatDate } = useFormatter();

@@ -11,12 +11,12 @@ import { PagedList } from '@/components/PagedList';
 import { PageHeading } from '@/components/PageHeading';
 import { ScreenHeader } from '@/components/ScreenHeader';
 import { ScreenLayout } from '@/components/ScreenLayout';
+import { openNewArticle } from '@/features/article-editor/editorNavigation';
 import { LANGUAGE_OPTIONS } from '@/features/settings/languageOptions';
 import { useTitleSummary } from '@/features/titles/useTitleSummary';
 import { useTranslation } from '@/lib/i18n/useTranslation';
 
 import { ArticleCard } from './ArticleCard';
-import { openNewArticle } from './articleNavigation';
 import { ArticleCardsSkeleton } from './ArticleSkeletons';
 import { getArticleListQueryOptions, type ArticleFilters } from './queries';
 

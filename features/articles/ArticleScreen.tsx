@@ -1,5 +1,4 @@
 import { useQuery } from '@tanstack/react-query';
-import { router } from 'expo-router';
 import { View } from 'react-native';
 
 import { ArtworkLayout } from '@/components/ArtworkLayout';
@@ -7,6 +6,7 @@ import { Notice } from '@/components/Notice';
 import { PosterCarousel } from '@/components/PosterCarousel';
 import { QueryView } from '@/components/QueryView';
 import { SectionTitle } from '@/components/SectionTitle';
+import { openEditor } from '@/features/article-editor/editorNavigation';
 import { ReaderBar } from '@/features/comments/ReaderBar';
 import { ContentMenu } from '@/features/contents/ContentMenu';
 import { HiddenNotice } from '@/features/contents/HiddenNotice';
@@ -17,6 +17,7 @@ import { useTranslation } from '@/lib/i18n/useTranslation';
 
 import { ArticleBackdrop } from './ArticleBackdrop';
 import { ArticleContent } from './ArticleContent';
+import { ArticleHeader } from './ArticleHeader';
 import { getOpenedSummary } from './articleNavigation';
 import { RelatedArticlesSection } from './ArticleSections';
 import { ArticleSkeleton } from './ArticleSkeletons';
@@ -30,7 +31,7 @@ function ArticleMenu({ article }: ArticleProps) {
   const editAction = {
     label: t('common.edit'),
     icon: 'create-outline',
-    onPress: () => router.push(`/write/${article.id}`),
+    onPress: () => openEditor(article.id),
   } as const;
 
   return (
@@ -80,7 +81,12 @@ export function ArticleScreen({ articleId }: { articleId: string }) {
         backdrop={summary && <ArticleBackdrop article={summary} />}
         actions={loadedArticle && <ArticleMenu article={loadedArticle} />}
       >
-        <QueryView query={query} skeleton={<ArticleSkeleton summary={summary} />}>
+        {summary && !loadedArticle && (
+          <View className="pb-4">
+            <ArticleHeader article={summary} readingMinutes={summary.readingMinutes} />
+          </View>
+        )}
+        <QueryView query={query} skeleton={<ArticleSkeleton hasHeader={!summary} />}>
           {(article) => (
             <View className="gap-section">
               <ArticleContent article={article} notice={<StatusNotice article={article} />} />

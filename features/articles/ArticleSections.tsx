@@ -3,7 +3,6 @@ import { router } from 'expo-router';
 import { View } from 'react-native';
 
 import { Divider } from '@/components/Divider';
-import { MenuRow } from '@/components/MenuRow';
 import { SectionTitle } from '@/components/SectionTitle';
 import type { Schemas } from '@/lib/api/types';
 import { useTranslation } from '@/lib/i18n/useTranslation';
@@ -41,22 +40,6 @@ function ArticleSection({ heading, articles = [], onSeeAll }: ArticleSectionProp
           <ArticleCard article={article} />
         </View>
       ))}
-    </View>
-  );
-}
-
-/** Links to the article list. It shows no articles, because the feed around it already has them. */
-export function HomeArticlesSection() {
-  const { t } = useTranslation();
-
-  return (
-    <View className="py-2">
-      <MenuRow
-        icon="newspaper-outline"
-        label={t('articles.latest')}
-        description={t('articles.subtitle')}
-        onPress={() => router.push('/articles')}
-      />
     </View>
   );
 }

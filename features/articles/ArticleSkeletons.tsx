@@ -1,9 +1,6 @@
 import { View } from 'react-native';
 
 import { Skeleton } from '@/components/Skeleton';
-import type { Schemas } from '@/lib/api/types';
-
-import { ArticleHeader } from './ArticleHeader';
 
 function ParagraphSkeleton() {
   return (
@@ -16,13 +13,10 @@ function ParagraphSkeleton() {
   );
 }
 
-/** Shows the real header when the pressed card's `summary` is known. */
-export function ArticleSkeleton({ summary }: { summary: Schemas['ArticleSummary'] | undefined }) {
+export function ArticleSkeleton({ hasHeader }: { hasHeader: boolean }) {
   return (
     <View className="gap-4">
-      {summary ? (
-        <ArticleHeader article={summary} readingMinutes={summary.readingMinutes} />
-      ) : (
+      {hasHeader && (
         <View className="gap-3 pt-36">
           <Skeleton className="h-3 w-40 rounded" />
           <Skeleton className="h-7 rounded-lg" />

@@ -1,10 +1,10 @@
 import { View } from 'react-native';
 
 import { Text } from '@/components/Text';
+import { LinkedTitleCard } from '@/features/contents/LinkedTitleCard';
 import type { Schemas } from '@/lib/api/types';
 
 import { ArticleFigure } from './ArticleFigure';
-import { ArticleTitleCard } from './ArticleTitleCard';
 import type { Block, InlineNode } from './parseBody';
 import { TextBlock } from './TextBlock';
 
@@ -67,7 +67,7 @@ export function BodyBlock({ block, embeds }: { block: Block; embeds: BodyEmbeds 
     }
     case 'titleCard': {
       const title = embeds.bodyTitles.find(({ id }) => id === block.titleId);
-      return title ? <ArticleTitleCard title={title} /> : null;
+      return title ? <LinkedTitleCard title={title} /> : null;
     }
   }
 }

@@ -1,7 +1,6 @@
 import { router } from 'expo-router';
 
 import type { Schemas } from '@/lib/api/types';
-import { requireSignIn } from '@/lib/auth/requireSignIn';
 
 const openedSummaries = new Map<string, Schemas['ArticleSummary']>();
 
@@ -13,8 +12,4 @@ export function openArticle(summary: Schemas['ArticleSummary']): void {
 
 export function getOpenedSummary(articleId: string): Schemas['ArticleSummary'] | undefined {
   return openedSummaries.get(articleId);
-}
-
-export function openNewArticle(): void {
-  requireSignIn(() => router.push('/write'));
 }

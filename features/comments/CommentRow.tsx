@@ -1,10 +1,11 @@
 import { View } from 'react-native';
 
+import type { MenuAction } from '@/components/ActionMenu';
 import { joinMetadata } from '@/components/joinMetadata';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { AuthorByline } from '@/features/contents/AuthorByline';
-import { ContentMenu, type ContentAction } from '@/features/contents/ContentMenu';
+import { ContentMenu } from '@/features/contents/ContentMenu';
 import { HiddenNotice } from '@/features/contents/HiddenNotice';
 import { useCurrentUser } from '@/lib/auth/useCurrentUser';
 import { useFormatter } from '@/lib/i18n/useFormatter';
@@ -25,7 +26,7 @@ export function CommentRow({ comment, isByParentAuthor, onReply, onDelete }: Com
   const { t } = useTranslation();
   const format = useFormatter();
   const isOwn = useCurrentUser()?.id === comment.userId;
-  const deleteAction: ContentAction = {
+  const deleteAction: MenuAction = {
     label: t('common.delete'),
     icon: 'trash-outline',
     isDestructive: true,

@@ -10,6 +10,7 @@ import { PagedList } from '@/components/PagedList';
 import { ScreenFooter } from '@/components/ScreenFooter';
 import { ScreenLayout } from '@/components/ScreenLayout';
 import { SectionTitle } from '@/components/SectionTitle';
+import { ignoreUnavailableError } from '@/features/contents/ignoreUnavailableError';
 import { useOnlineMutation } from '@/features/mutations/useOnlineMutation';
 import { isUnavailableError } from '@/lib/api/ApiError';
 import { api, unwrapResponse } from '@/lib/api/client';
@@ -34,7 +35,8 @@ type ThreadLayoutProps = {
 };
 
 async function deleteComment(comment: Comment): Promise<void> {
-  await unwrapResponse(api.DELETE('/comments/{id}', { params: { path: { id: comment.id } } }));
+  const request = api.DELETE('/comments/{id}', { params: { path: { id: comment.id } } });
+  await unwrapResponse(request).catch(ignoreUnavailableError);
   await removeCachedComment(comment);
 }
 

@@ -1,5 +1,6 @@
 import type { Page } from '@/lib/api/pagination';
 import { queryClient } from '@/lib/api/queryClient';
+import { waitForActiveReads } from '@/lib/api/waitForActiveReads';
 
 import { updateCachedEngagement } from './engagementCache';
 import { getEngagementQueryOptions, getThreadsQueryOptions } from './queries';
@@ -11,7 +12,6 @@ import {
   type Comment,
   type Thread,
 } from './threads';
-import { waitForActiveReads } from './waitForActiveReads';
 
 async function updatePages(
   contentId: string,

@@ -3,10 +3,10 @@ import { create } from 'zustand';
 import { useOnlineMutation } from '@/features/mutations/useOnlineMutation';
 import { api, unwrapResponse } from '@/lib/api/client';
 import type { Schemas } from '@/lib/api/types';
+import { waitForActiveReads } from '@/lib/api/waitForActiveReads';
 import { getCurrentUser } from '@/lib/auth/session';
 
 import { updateCachedEngagement } from './engagementCache';
-import { waitForActiveReads } from './waitForActiveReads';
 
 export type LikeableContent = Pick<Schemas['Engagement'], 'id' | 'isLiked' | 'likeCount'>;
 

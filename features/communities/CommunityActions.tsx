@@ -1,13 +1,9 @@
-import { router, useNavigation } from 'expo-router';
-import { useState } from 'react';
+import { router } from 'expo-router';
 
 import { ActionMenu, type MenuAction } from '@/components/ActionMenu';
-import { ConfirmSheet } from '@/components/ConfirmSheet';
 import { IconButton } from '@/components/IconButton';
-import { navigateBack } from '@/components/navigateBack';
-import { showToast } from '@/components/showToast';
 import { useShareLink } from '@/components/useShareLink';
-import { useOnlineMutation } from '@/features/mutations/useOnlineMutation';
+import { useDeleteAction } from '@/features/contents/useDeleteAction';
 import { useReportActions } from '@/features/reports/useReportActions';
 import { useTranslation } from '@/lib/i18n/useTranslation';
 
@@ -16,14 +12,10 @@ import type { Community } from './queries';
 
 function OwnerMenu({ community: { id, name } }: { community: Community }) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
-  const [isConfirmingDeletion, setIsConfirmingDeletion] = useState(false);
-  const deletion = useOnlineMutation({
-    mutationFn: deleteCommunity,
-    onSuccess: () => {
-      showToast({ message: t('communities.deletion.done') });
-      if (navigation.isFocused()) navigateBack();
-    },
+  const { deleteAction, confirmationSheet } = useDeleteAction({
+    namespace: 'communities',
+    name,
+    sendDeletion: () => deleteCommunity(id),
   });
 
   const actions: MenuAction[] = [
@@ -42,27 +34,13 @@ function OwnerMenu({ community: { id, name } }: { community: Community }) {
       label: t('communities.transfer.action'),
       onPress: () => router.push(`/communities/${id}/transfer`),
     },
-    {
-      icon: 'trash-outline',
-      label: t('communities.deletion.action'),
-      isDestructive: true,
-      onPress: () => setIsConfirmingDeletion(true),
-    },
+    deleteAction,
   ];
 
   return (
     <>
       <ActionMenu title={name} actions={actions} />
-      {isConfirmingDeletion && (
-        <ConfirmSheet
-          isDestructive
-          title={t('communities.deletion.title', { name })}
-          message={t('communities.deletion.message')}
-          confirmLabel={t('common.delete')}
-          onConfirm={() => deletion.mutate(id)}
-          onClose={() => setIsConfirmingDeletion(false)}
-        />
-      )}
+      {confirmationSheet}
     </>
   );
 }

@@ -3,8 +3,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { RemoteImage } from '@/components/RemoteImage';
 import { Text } from '@/components/Text';
+import { COVER_ASPECT_RATIO } from '@/features/images/imageGeometry';
 
-import { COVER_ASPECT_RATIO } from './CommunityCover';
 import { getCommunityColors, getCommunityInitial } from './communityStyle';
 import type { Community } from './queries';
 

@@ -4,13 +4,13 @@ import Svg, { Defs, RadialGradient, Rect, Stop } from 'react-native-svg';
 
 import { RemoteImage } from '@/components/RemoteImage';
 import { Text } from '@/components/Text';
+import { COVER_ASPECT_RATIO } from '@/features/images/imageGeometry';
 import { COLORS } from '@/lib/theme/tokens';
 
-import { Audience } from './Audience';
 import { getCommunityColors, getCommunityInitial } from './communityStyle';
 import type { Community } from './queries';
+import { TheaterSeats } from './TheaterSeats';
 
-export const COVER_ASPECT_RATIO = 16 / 9;
 const POSTER_DISPLAY_WIDTH = 100;
 const MIN_POSTER_COUNT = 3;
 const BACKDROP_DISPLAY_WIDTH = 390;
@@ -19,7 +19,7 @@ const INITIAL_STYLE = { fontSize: 76, lineHeight: 92 };
 type CoverProps = { community: Community };
 
 /** What the drawn theater shows: a row of posters, one backdrop, or the community's initial. */
-function Projection({ community }: CoverProps) {
+function CoverArtwork({ community }: CoverProps) {
   const { coverTitles } = community;
   const [firstTitle] = coverTitles;
 
@@ -77,9 +77,9 @@ function DrawnCover({ community }: CoverProps) {
         <Rect width="100%" height="100%" fill={`url(#${gradientId})`} />
       </Svg>
       <View className="absolute inset-x-0 top-[11%] h-[56%] flex-row justify-center gap-1.5">
-        <Projection community={community} />
+        <CoverArtwork community={community} />
       </View>
-      <Audience farColor={colors.dark} nearColor={COLORS.surface} />
+      <TheaterSeats farColor={colors.dark} nearColor={COLORS.surface} />
     </>
   );
 }

@@ -6,11 +6,11 @@ import { navigateBack } from '@/components/navigateBack';
 import { QueryView } from '@/components/QueryView';
 import { ScreenHeader } from '@/components/ScreenHeader';
 import { ScreenLayout } from '@/components/ScreenLayout';
+import { useSessionUserId } from '@/lib/auth/useSessionUserId';
 import { useTranslation } from '@/lib/i18n/useTranslation';
 
 import { CommunitySkeleton } from './CommunityCard';
 import { getCommunityQueryOptions, type Community } from './queries';
-import { useSessionUserId } from './useSessionUserId';
 
 type CommunityLoaderProps = {
   communityId: string;

@@ -60,7 +60,7 @@ export function CommunityScreen({ communityId }: { communityId: string }) {
                 message={t(
                   community.viewerRole
                     ? 'posts.empty.memberMessage'
-                    : 'posts.empty.outsiderMessage',
+                    : 'posts.empty.nonMemberMessage',
                 )}
               />
             }

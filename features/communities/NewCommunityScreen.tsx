@@ -1,9 +1,9 @@
 import { ScreenHeader } from '@/components/ScreenHeader';
 import { ScreenLayout } from '@/components/ScreenLayout';
+import { useSessionUserId } from '@/lib/auth/useSessionUserId';
 
 import { CommunitiesVisitorView } from './CommunitiesVisitorView';
 import { CommunityForm } from './CommunityForm';
-import { useSessionUserId } from './useSessionUserId';
 
 export function NewCommunityScreen() {
   const userId = useSessionUserId();

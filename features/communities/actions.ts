@@ -1,11 +1,12 @@
 import type { InfiniteData } from '@tanstack/react-query';
 
-import { waitForActiveReads } from '@/features/comments/waitForActiveReads';
+import { ignoreUnavailableError } from '@/features/contents/ignoreUnavailableError';
 import { postKeys } from '@/features/posts/queries';
 import { api, unwrapResponse } from '@/lib/api/client';
 import type { Page } from '@/lib/api/pagination';
 import { queryClient } from '@/lib/api/queryClient';
 import type { Schemas } from '@/lib/api/types';
+import { waitForActiveReads } from '@/lib/api/waitForActiveReads';
 
 import { communityKeys, getCommunityQueryOptions, type Community } from './queries';
 
@@ -58,7 +59,8 @@ export async function editCommunity(id: string, body: Schemas['CommunityChanges'
 }
 
 export async function deleteCommunity(id: string): Promise<void> {
-  await unwrapResponse(api.DELETE('/communities/{id}', { params: { path: { id } } }));
+  const request = api.DELETE('/communities/{id}', { params: { path: { id } } });
+  await unwrapResponse(request).catch(ignoreUnavailableError);
   void refetchCommunities();
 }
 

@@ -1,4 +1,4 @@
-/** The hues that stay rich when darkened. Yellows and limes turn muddy. */
+/** HSL hues in degrees. Yellows and limes are excluded, since they look brown at low lightness. */
 const HUES = [350, 12, 28, 160, 185, 212, 240, 272, 318];
 
 /** Derives the hue from the leading digits of `communityId`, so that it survives a renaming. */

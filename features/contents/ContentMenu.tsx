@@ -8,14 +8,12 @@ import { useTranslation } from '@/lib/i18n/useTranslation';
 
 import { useShareContent } from './useShareContent';
 
-export type ContentAction = MenuAction;
-
 type ContentMenuProps = {
   content: { id: string; author: Schemas['UserSummary'] | null; isHidden: boolean };
   type: Schemas['ContentType'];
   /** The text that accompanies the link. Omit it for content that cannot be shared. */
   shareMessage?: string;
-  actions?: readonly ContentAction[];
+  actions?: readonly MenuAction[];
   variant?: ComponentProps<typeof ActionMenu>['variant'];
 };
 

@@ -1,9 +1,10 @@
 import { router } from 'expo-router';
 import { useState } from 'react';
 
+import type { MenuAction } from '@/components/ActionMenu';
 import { ConfirmSheet } from '@/components/ConfirmSheet';
 import { navigateBack } from '@/components/navigateBack';
-import { ContentMenu, type ContentAction } from '@/features/contents/ContentMenu';
+import { ContentMenu } from '@/features/contents/ContentMenu';
 import { getShareMessage } from '@/features/lists/getShareMessage';
 import { ListSharingSheet } from '@/features/lists/ListSharingSheet';
 import { deleteListMutation } from '@/features/lists/mutations';
@@ -32,7 +33,7 @@ export function ListMenu({ list, items, isEditable = false }: ListMenuProps) {
     saveEdit(deleteListMutation, { listId: list.id });
   }
 
-  const actions: ContentAction[] = [];
+  const actions: MenuAction[] = [];
   if (!list.isPublic && !list.isHidden) {
     actions.push({
       icon: 'share-outline',

@@ -3,6 +3,7 @@ import { minutesToMilliseconds } from 'date-fns/minutesToMilliseconds';
 import { api, unwrapResponse } from '@/lib/api/client';
 import { createPagedQueryOptions } from '@/lib/api/pagination';
 import { queryClient } from '@/lib/api/queryClient';
+import { waitForActiveReads } from '@/lib/api/waitForActiveReads';
 
 const MIN_AUTO_REFRESH_AGE_MS = minutesToMilliseconds(30);
 
@@ -34,8 +35,7 @@ export function restartFeed(options: ReturnType<typeof createFeedQueryOptions>):
   return queryClient.infiniteQuery({ ...options, pages: 1, staleTime: 0 });
 }
 
-/** Removes the user's own content from For You, leaving the other cards in their order. */
-export function removeOwnFeedItem(contentId: string): void {
+function removeCachedItem(contentId: string): void {
   const { queryKey } = forYouQueryOptions;
   queryClient.setQueryData(
     queryKey,
@@ -49,4 +49,11 @@ export function removeOwnFeedItem(contentId: string): void {
       },
     { updatedAt: queryClient.getQueryState(queryKey)?.dataUpdatedAt },
   );
+}
+
+/** Removes the user's own content from For You, leaving the other cards in their order. */
+export function removeOwnFeedItem(contentId: string): void {
+  removeCachedItem(contentId);
+  // A read that is in flight restores the item on arrival.
+  void waitForActiveReads(feedKeys.forYou).then(() => removeCachedItem(contentId));
 }

@@ -1,11 +1,11 @@
 import { useMutationState, useQuery } from '@tanstack/react-query';
 
-import { waitForActiveReads } from '@/features/comments/waitForActiveReads';
 import { feedKeys } from '@/features/feed/queries';
 import { useOnlineMutation } from '@/features/mutations/useOnlineMutation';
 import { profileKeys } from '@/features/profile/queries';
 import { api, unwrapResponse } from '@/lib/api/client';
 import { queryClient } from '@/lib/api/queryClient';
+import { waitForActiveReads } from '@/lib/api/waitForActiveReads';
 import { getCurrentUser } from '@/lib/auth/session';
 import { useCurrentUser } from '@/lib/auth/useCurrentUser';
 

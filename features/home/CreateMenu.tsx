@@ -1,12 +1,12 @@
 import { useState } from 'react';
 
 import { ActionMenu, type MenuAction } from '@/components/ActionMenu';
-import { startArticle } from '@/features/article-editor/editorNavigation';
+import { openNewArticle } from '@/features/article-editor/editorNavigation';
 import { TemplatePickerSheet } from '@/features/custom-lists/TemplatePickerSheet';
 import { useListLimitGuard } from '@/features/custom-lists/useListLimitGuard';
 import { openReviewEditor } from '@/features/reviews/reviewNavigation';
 import { TitlePicker } from '@/features/titles/TitlePicker';
-import { startVideo } from '@/features/videos/actions';
+import { openNewVideo } from '@/features/videos/actions';
 import { requireSignIn } from '@/lib/auth/requireSignIn';
 import { useTranslation } from '@/lib/i18n/useTranslation';
 
@@ -27,13 +27,13 @@ export function CreateMenu() {
       icon: 'newspaper-outline',
       label: t('home.create.article.label'),
       description: t('home.create.article.description'),
-      onPress: startArticle,
+      onPress: openNewArticle,
     },
     {
       icon: 'videocam-outline',
       label: t('home.create.video.label'),
       description: t('home.create.video.description'),
-      onPress: () => startVideo(),
+      onPress: openNewVideo,
     },
     {
       icon: 'albums-outline',

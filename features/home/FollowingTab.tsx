@@ -1,6 +1,6 @@
 import type { FlashListRef } from '@shopify/flash-list';
 import { useInfiniteQuery, useIsMutating } from '@tanstack/react-query';
-import { router, useScrollToTop } from 'expo-router';
+import { router } from 'expo-router';
 import { useRef, useState } from 'react';
 import { ScrollView } from 'react-native';
 
@@ -9,6 +9,7 @@ import { PagedList } from '@/components/PagedList';
 import { useRefreshControl } from '@/components/useRefreshControl';
 import { useScrollPadding } from '@/components/useScrollPadding';
 import { followingQueryOptions, restartFeed } from '@/features/feed/queries';
+import { useTabPressScroll } from '@/features/feed/useTabPressScroll';
 import { FOLLOW_MUTATION_KEY } from '@/features/follows/useFollow';
 import { ReviewListSkeleton } from '@/features/reviews/ReviewSkeletons';
 import type { Schemas } from '@/lib/api/types';
@@ -18,9 +19,9 @@ import { useCurrentUser } from '@/lib/auth/useCurrentUser';
 import { FeedCard } from './FeedCard';
 import { FollowSuggestions } from './FollowSuggestions';
 
-function FollowingFeed() {
+function FollowingFeed({ isSelected }: { isSelected: boolean }) {
   const listRef = useRef<FlashListRef<Schemas['FeedItem']>>(null);
-  useScrollToTop(listRef);
+  useTabPressScroll(listRef, isSelected);
   const query = useInfiniteQuery(followingQueryOptions);
   const refreshControl = useRefreshControl(() => restartFeed(followingQueryOptions));
   const isEmpty = query.data?.length === 0;
@@ -52,11 +53,11 @@ function FollowingFeed() {
   );
 }
 
-export function FollowingTab() {
+export function FollowingTab({ isSelected }: { isSelected: boolean }) {
   const user = useCurrentUser();
   const scrollPadding = useScrollPadding();
 
-  if (user) return <FollowingFeed key={user.id} />;
+  if (user) return <FollowingFeed key={user.id} isSelected={isSelected} />;
   return (
     <ScrollView className="-mx-gutter" contentContainerStyle={scrollPadding}>
       <FollowSuggestions state="visitor" onPress={openSignInPrompt} />

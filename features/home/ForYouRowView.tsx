@@ -1,9 +1,10 @@
+import { router } from 'expo-router';
 import { View } from 'react-native';
 
 import { Divider } from '@/components/Divider';
+import { MenuRow } from '@/components/MenuRow';
 import { PosterCarousel } from '@/components/PosterCarousel';
 import { SectionTitle } from '@/components/SectionTitle';
-import { HomeArticlesSection } from '@/features/articles/ArticleSections';
 import { FeaturedArticleCard } from '@/features/articles/FeaturedArticleCard';
 import { CollectionCarousel } from '@/features/titles/CollectionCarousel';
 import { useTranslation } from '@/lib/i18n/useTranslation';
@@ -45,7 +46,16 @@ export function ForYouRowView({ row, onOpenTrends }: { row: ForYouRow; onOpenTre
         </View>
       );
     case 'articlesLink':
-      return <HomeArticlesSection />;
+      return (
+        <View className="py-2">
+          <MenuRow
+            icon="newspaper-outline"
+            label={t('articles.latest')}
+            description={t('articles.subtitle')}
+            onPress={() => router.push('/articles')}
+          />
+        </View>
+      );
     case 'card':
       return <FeedCard item={row.item} />;
   }

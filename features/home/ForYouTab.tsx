@@ -1,6 +1,5 @@
 import type { FlashListRef } from '@shopify/flash-list';
 import { useInfiniteQuery, useQuery, type InfiniteData } from '@tanstack/react-query';
-import { useScrollToTop } from 'expo-router';
 import { useCallback, useRef } from 'react';
 import { View } from 'react-native';
 
@@ -9,6 +8,7 @@ import { PosterCarouselSkeleton } from '@/components/PosterCarouselSkeleton';
 import { Skeleton } from '@/components/Skeleton';
 import { useRefreshControl } from '@/components/useRefreshControl';
 import { forYouQueryOptions, restartFeed } from '@/features/feed/queries';
+import { useTabPressScroll } from '@/features/feed/useTabPressScroll';
 import { ReviewListSkeleton } from '@/features/reviews/ReviewSkeletons';
 import { EmptyCatalogView } from '@/features/titles/EmptyCatalogView';
 import { titleCollectionsQueryOptions } from '@/features/titles/queries';
@@ -35,9 +35,11 @@ function getRecyclingType(row: ForYouRow): string {
   return row.type === 'card' ? row.item.type : row.key;
 }
 
-export function ForYouTab({ onOpenTrends }: { onOpenTrends: () => void }) {
+type ForYouTabProps = { isSelected: boolean; onOpenTrends: () => void };
+
+export function ForYouTab({ isSelected, onOpenTrends }: ForYouTabProps) {
   const listRef = useRef<FlashListRef<ForYouRow>>(null);
-  useScrollToTop(listRef);
+  useTabPressScroll(listRef, isSelected);
 
   const trendsQuery = useQuery(getTrendsQueryOptions());
   const collectionsQuery = useQuery(titleCollectionsQueryOptions);

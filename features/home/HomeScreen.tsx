@@ -41,13 +41,16 @@ export function HomeScreen() {
       />
       <View className="-mx-gutter flex-1">
         <TabPanel isSelected={selectedTab === 'forYou'}>
-          <ForYouTab onOpenTrends={() => setSelectedTab('trends')} />
+          <ForYouTab
+            isSelected={selectedTab === 'forYou'}
+            onOpenTrends={() => setSelectedTab('trends')}
+          />
         </TabPanel>
         <TabPanel isSelected={selectedTab === 'following'}>
-          <FollowingTab />
+          <FollowingTab isSelected={selectedTab === 'following'} />
         </TabPanel>
         <TabPanel isSelected={selectedTab === 'trends'}>
-          <TrendsTab />
+          <TrendsTab isSelected={selectedTab === 'trends'} />
         </TabPanel>
       </View>
     </ScreenLayout>

@@ -12,10 +12,9 @@ import type { Schemas } from '@/lib/api/types';
 import { useTranslation } from '@/lib/i18n/useTranslation';
 
 import { ImageCropper } from './ImageCropper';
+import { COVER_ASPECT_RATIO } from './imageGeometry';
 import { UploadStatus } from './UploadStatus';
 import { useImageUpload } from './useImageUpload';
-
-const COVER_ASPECT_RATIO = 16 / 9;
 
 type CoverFieldProps = {
   label: string;

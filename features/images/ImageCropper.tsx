@@ -49,6 +49,7 @@ export function ImageCropper({ image, aspectRatio, onConfirm, onClose }: ImageCr
 
   return (
     <ImageModal
+      label={t('images.cropHeading')}
       title={t('images.cropHeading')}
       onClose={onClose}
       footer={

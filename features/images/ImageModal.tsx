@@ -10,12 +10,14 @@ import { ScreenHeader } from '@/components/ScreenHeader';
 type ImageModalProps = {
   /** Centered on the screen, under the header and the footer. */
   children: ReactNode;
+  /** Names the dialog for screen readers. */
+  label: string;
   title?: string;
   footer?: ReactNode;
   onClose: () => void;
 };
 
-export function ImageModal({ children, title, footer, onClose }: ImageModalProps) {
+export function ImageModal({ children, label, title, footer, onClose }: ImageModalProps) {
   const insets = useSafeAreaInsets();
   const opacity = useSharedValue(0);
   const fadeStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
@@ -23,7 +25,7 @@ export function ImageModal({ children, title, footer, onClose }: ImageModalProps
   useEffect(() => opacity.set(withTiming(1)), [opacity]);
 
   return (
-    <ModalLayer label={title} onClose={onClose}>
+    <ModalLayer label={label} onClose={onClose}>
       <Animated.View style={[StyleSheet.absoluteFill, fadeStyle]}>
         <View className="flex-1 justify-between overflow-hidden bg-background">
           <View className="absolute inset-0 items-center justify-center">{children}</View>

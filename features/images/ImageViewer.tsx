@@ -4,6 +4,7 @@ import { useSharedValue } from 'react-native-reanimated';
 import { Text } from '@/components/Text';
 import { resolveImageUrl, resolveMediaUrl } from '@/lib/api/mediaUrls';
 import type { Schemas } from '@/lib/api/types';
+import { useTranslation } from '@/lib/i18n/useTranslation';
 
 import { IDENTITY_TRANSFORM, scaleToFit } from './imageGeometry';
 import { ImageModal } from './ImageModal';
@@ -16,12 +17,14 @@ type ImageViewerProps = {
 };
 
 export function ImageViewer({ image, caption, onClose }: ImageViewerProps) {
+  const { t } = useTranslation();
   const { width, height } = useWindowDimensions();
   const transform = useSharedValue(IDENTITY_TRANSFORM);
   const frame = { width, height };
 
   return (
     <ImageModal
+      label={t('images.viewer')}
       onClose={onClose}
       footer={
         caption !== '' && (

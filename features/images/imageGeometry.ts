@@ -13,6 +13,7 @@ export type ZoomTransform = {
   y: number;
 };
 
+export const COVER_ASPECT_RATIO = 16 / 9;
 export const IDENTITY_TRANSFORM: ZoomTransform = { scale: 1, x: 0, y: 0 };
 
 const MAX_SCALE = 5;

@@ -76,7 +76,7 @@ export function MergeTargetSheet({
   );
 
   return (
-    <Sheet isTall header={header} onClose={onClose}>
+    <Sheet isTall label={t('moderation.merge.heading')} header={header} onClose={onClose}>
       {!isSearching && <FieldLabel>{t('moderation.merge.candidates')}</FieldLabel>}
       <TargetRows
         query={isSearching ? search : candidatesQuery}

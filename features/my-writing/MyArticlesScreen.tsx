@@ -4,7 +4,7 @@ import { IconButton } from '@/components/IconButton';
 import { ScreenHeader } from '@/components/ScreenHeader';
 import { ScreenLayout } from '@/components/ScreenLayout';
 import { TabSelector } from '@/components/TabSelector';
-import { startArticle } from '@/features/article-editor/editorNavigation';
+import { openNewArticle } from '@/features/article-editor/editorNavigation';
 import { LIST_STATUSES, type ListStatus } from '@/features/article-editor/queries';
 import { WritingVisitorView } from '@/features/article-editor/WritingVisitorView';
 import { FailedEditsNotice } from '@/features/mutations/FailedEditsNotice';
@@ -17,12 +17,7 @@ export function MyArticlesScreen({ status }: { status: ListStatus }) {
   const { t } = useTranslation();
   const user = useCurrentUser();
   const writeButton = (
-    <IconButton
-      variant="accent"
-      icon="add"
-      label={t('articleEditor.writeArticle')}
-      onPress={startArticle}
-    />
+    <IconButton variant="accent" icon="add" label={t('articles.write')} onPress={openNewArticle} />
   );
 
   return (

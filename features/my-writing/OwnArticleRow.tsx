@@ -2,7 +2,6 @@ import { router } from 'expo-router';
 import { View } from 'react-native';
 
 import { Icon } from '@/components/Icon';
-import { IconButton } from '@/components/IconButton';
 import { joinMetadata } from '@/components/joinMetadata';
 import { PendingMarker } from '@/components/PendingMarker';
 import { RemoteImage } from '@/components/RemoteImage';
@@ -15,16 +14,12 @@ import { useFormatter } from '@/lib/i18n/useFormatter';
 import { useTranslation } from '@/lib/i18n/useTranslation';
 import { useSyncStatus } from '@/lib/offline/useMutationQueue';
 
+import { OwnArticleMenu } from './OwnArticleMenu';
 import type { OwnArticle } from './useOwnArticles';
 
 /** The width of a 16:9 cover that fills the square thumbnail. */
 const COVER_DISPLAY_WIDTH = 100;
 const TITLE_STYLE = { fontSize: 19, lineHeight: 23 };
-
-interface OwnArticleRowProps {
-  article: OwnArticle;
-  onPressOptions: () => void;
-}
 
 function CoverThumbnail({ article }: { article: OwnArticle }) {
   const cover = getArticleCover(article);
@@ -44,11 +39,11 @@ function CoverThumbnail({ article }: { article: OwnArticle }) {
   );
 }
 
-export function OwnArticleRow({ article, onPressOptions }: OwnArticleRowProps) {
+export function OwnArticleRow({ article }: { article: OwnArticle }) {
   const { t } = useTranslation();
   const format = useFormatter();
   const syncStatus = useSyncStatus((mutation) => isDraftSave(mutation, article.id));
-  const title = article.title || t('articleEditor.untitled');
+  const title = article.title || t('articles.untitled');
 
   function openArticle() {
     if (article.status === 'draft') openEditor(article.id);
@@ -92,12 +87,8 @@ export function OwnArticleRow({ article, onPressOptions }: OwnArticleRowProps) {
           {syncStatus !== 'synced' && <PendingMarker status={syncStatus} />}
         </View>
       </Touchable>
-      <IconButton
-        variant="plain"
-        icon="ellipsis-horizontal"
-        label={t('myWriting.options', { title })}
-        onPress={onPressOptions}
-      />
+      {/* The key closes an open menu when the list recycles this row for another article. */}
+      <OwnArticleMenu key={article.id} article={article} />
     </View>
   );
 }

@@ -1,16 +1,13 @@
-import { useState } from 'react';
-
 import { Divider } from '@/components/Divider';
 import { EmptyView } from '@/components/EmptyView';
 import { PagedList } from '@/components/PagedList';
 import { RowListSkeleton } from '@/components/RowListSkeleton';
-import { startArticle } from '@/features/article-editor/editorNavigation';
+import { openNewArticle } from '@/features/article-editor/editorNavigation';
 import type { ListStatus } from '@/features/article-editor/queries';
 import { ReviewDraftRow } from '@/features/reviews/ReviewDraftRow';
 import { useReviewDrafts } from '@/features/reviews/useReviewDrafts';
 import { useTranslation } from '@/lib/i18n/useTranslation';
 
-import { ArticleOptions, type ArticleSheet } from './ArticleOptions';
 import { OwnArticleRow } from './OwnArticleRow';
 import { useOwnArticles } from './useOwnArticles';
 
@@ -23,39 +20,32 @@ export function WritingList({ status }: { status: ListStatus }) {
   const { t } = useTranslation();
   const { query, articles } = useOwnArticles(status);
   const reviewDrafts = useReviewDrafts().data ?? [];
-  const [sheet, setSheet] = useState<ArticleSheet>();
   const items = [...articles, ...(status === 'draft' ? reviewDrafts : [])].sort(
     (first, second) => getUpdateTime(second) - getUpdateTime(first),
   );
 
   return (
-    <>
-      <PagedList
-        query={query}
-        items={items}
-        keyExtractor={(item) => ('titleId' in item ? item.titleId : item.id)}
-        ItemSeparatorComponent={Divider}
-        renderItem={({ item }) =>
-          'titleId' in item ? (
-            <ReviewDraftRow key={item.titleId} draft={item} />
-          ) : (
-            <OwnArticleRow
-              article={item}
-              onPressOptions={() => setSheet({ name: 'menu', article: item })}
-            />
-          )
-        }
-        skeleton={<RowListSkeleton />}
-        emptyView={
-          <EmptyView
-            icon="create-outline"
-            title={t(`myWriting.emptyTitles.${status}`)}
-            message={t(`myWriting.emptyMessages.${status}`)}
-            action={{ label: t('articleEditor.writeArticle'), onPress: startArticle }}
-          />
-        }
-      />
-      <ArticleOptions sheet={sheet} onChangeSheet={setSheet} />
-    </>
+    <PagedList
+      query={query}
+      items={items}
+      keyExtractor={(item) => ('titleId' in item ? item.titleId : item.id)}
+      ItemSeparatorComponent={Divider}
+      renderItem={({ item }) =>
+        'titleId' in item ? (
+          <ReviewDraftRow key={item.titleId} draft={item} />
+        ) : (
+          <OwnArticleRow article={item} />
+        )
+      }
+      skeleton={<RowListSkeleton />}
+      emptyView={
+        <EmptyView
+          icon="create-outline"
+          title={t(`myWriting.emptyTitles.${status}`)}
+          message={t(`myWriting.emptyMessages.${status}`)}
+          action={{ label: t('articles.write'), onPress: openNewArticle }}
+        />
+      }
+    />
   );
 }

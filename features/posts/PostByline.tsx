@@ -1,7 +1,5 @@
 import { joinMetadata } from '@/components/joinMetadata';
-import { Touchable } from '@/components/Touchable';
 import { AuthorByline } from '@/features/contents/AuthorByline';
-import { openProfile } from '@/features/profile/profileNavigation';
 import { useFormatter } from '@/lib/i18n/useFormatter';
 import { useTranslation } from '@/lib/i18n/useTranslation';
 
@@ -15,9 +13,5 @@ export function PostByline({ post }: { post: Post }) {
     format.formatRelativeTime(post.publishedAt),
   ]);
 
-  return (
-    <Touchable className="min-h-touch justify-center" onPress={() => openProfile(post.author)}>
-      <AuthorByline author={post.author} subtitle={subtitle} />
-    </Touchable>
-  );
+  return <AuthorByline author={post.author} subtitle={subtitle} />;
 }

@@ -2,9 +2,9 @@ import { View } from 'react-native';
 
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
-import { ArticleTitleCard } from '@/features/articles/ArticleTitleCard';
 import { ContentCounts } from '@/features/comments/ContentCounts';
 import { HiddenNotice } from '@/features/contents/HiddenNotice';
+import { LinkedTitleCard } from '@/features/contents/LinkedTitleCard';
 
 import { openPost } from './actions';
 import { PostByline } from './PostByline';
@@ -30,14 +30,14 @@ export function PostCard({ post, hasCommunityName = false }: PostCardProps) {
           <PostByline post={post} />
         </View>
         {/* The key closes an open menu when the list recycles this card for another post. */}
-        <PostMenu key={post.id} post={post} variant="plain" />
+        <PostMenu key={post.id} post={post} placement="card" />
       </View>
       <Touchable className="min-h-touch pb-2.5 pt-2" onPress={() => openPost(post)}>
         <Text numberOfLines={MAX_LINE_COUNT} accessibilityLanguage={post.language}>
           {post.body}
         </Text>
       </Touchable>
-      {post.title && <ArticleTitleCard title={post.title} />}
+      {post.title && <LinkedTitleCard title={post.title} />}
       <ContentCounts content={post} type="post" />
     </View>
   );

@@ -1,19 +1,18 @@
 import { useQuery } from '@tanstack/react-query';
-import { router, useNavigation } from 'expo-router';
+import { router } from 'expo-router';
 import { View } from 'react-native';
 
 import { Divider } from '@/components/Divider';
 import { Icon } from '@/components/Icon';
-import { navigateBack } from '@/components/navigateBack';
 import { QueryView } from '@/components/QueryView';
 import { ScreenHeader } from '@/components/ScreenHeader';
 import { ScreenLayout } from '@/components/ScreenLayout';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
-import { ArticleTitleCard } from '@/features/articles/ArticleTitleCard';
 import { LikeButton } from '@/features/comments/LikeButton';
 import { ThreadLayout } from '@/features/comments/ThreadLayout';
 import { HiddenNotice } from '@/features/contents/HiddenNotice';
+import { LinkedTitleCard } from '@/features/contents/LinkedTitleCard';
 import { isUnavailableError } from '@/lib/api/ApiError';
 import { useTranslation } from '@/lib/i18n/useTranslation';
 
@@ -26,12 +25,7 @@ const BODY_STYLE = { fontSize: 17, lineHeight: 25 };
 
 function PostHeader({ post }: { post: Post }) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const { id, name } = post.community;
-
-  function handleDeleted() {
-    if (navigation.isFocused()) navigateBack();
-  }
 
   return (
     <ScreenHeader
@@ -47,7 +41,7 @@ function PostHeader({ post }: { post: Post }) {
           <Icon name="chevron-forward" size={16} color="foreground-subtle" />
         </Touchable>
       }
-      actions={<PostMenu post={post} onDeleted={handleDeleted} />}
+      actions={<PostMenu post={post} placement="header" />}
     />
   );
 }
@@ -73,7 +67,7 @@ export function PostScreen({ postId }: { postId: string }) {
         <Text selectable accessibilityLanguage={post.language} style={BODY_STYLE}>
           {post.body}
         </Text>
-        {post.title && <ArticleTitleCard title={post.title} />}
+        {post.title && <LinkedTitleCard title={post.title} />}
       </View>
       <View className="flex-row py-2">
         <LikeButton content={post} />

@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 
+import { ignoreUnavailableError } from '@/features/contents/ignoreUnavailableError';
 import { api, unwrapResponse } from '@/lib/api/client';
 import { queryClient } from '@/lib/api/queryClient';
 import type { Schemas } from '@/lib/api/types';
@@ -25,7 +26,8 @@ export async function savePost(id: string, body: Schemas['NewPost']): Promise<vo
 }
 
 export async function deletePost({ id, communityId }: Post): Promise<void> {
-  await unwrapResponse(api.DELETE('/posts/{id}', { params: { path: { id } } }));
+  const request = api.DELETE('/posts/{id}', { params: { path: { id } } });
+  await unwrapResponse(request).catch(ignoreUnavailableError);
   await queryClient.invalidateQueries({ queryKey: postKeys.detail(id), refetchType: 'none' });
   await refetchFeeds(communityId);
 }

@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import type { IconName } from '@/components/Icon';
-import { startArticle } from '@/features/article-editor/editorNavigation';
+import { openNewArticle } from '@/features/article-editor/editorNavigation';
 import { ArticleCard } from '@/features/articles/ArticleCard';
 import { ArticleCardsSkeleton } from '@/features/articles/ArticleSkeletons';
 import { articleKeys } from '@/features/articles/queries';
@@ -12,7 +12,7 @@ import { listKeys } from '@/features/lists/queries';
 import { reviewKeys } from '@/features/reviews/queries';
 import { ReviewCard } from '@/features/reviews/ReviewCard';
 import { ReviewListSkeleton } from '@/features/reviews/ReviewSkeletons';
-import { startVideo } from '@/features/videos/actions';
+import { openNewVideo } from '@/features/videos/actions';
 import { videoKeys } from '@/features/videos/queries';
 import { VideoCard } from '@/features/videos/VideoCard';
 import { VideoCardSkeleton } from '@/features/videos/VideoSkeletons';
@@ -57,7 +57,7 @@ const ARTICLES_TAB: ProfileTab<Schemas['ArticleSummary']> = {
   fetchPage: (request) => unwrapResponse(api.GET('/articles', request)),
   renderCard: (article) => <ArticleCard article={article} />,
   skeleton: <ArticleCardsSkeleton cardCount={3} />,
-  createContent: startArticle,
+  createContent: openNewArticle,
   ownerHeader: <MyArticlesRow />,
 };
 
@@ -68,7 +68,7 @@ const VIDEOS_TAB: ProfileTab<Schemas['Video']> = {
   fetchPage: (request) => unwrapResponse(api.GET('/videos', request)),
   renderCard: (video) => <VideoCard video={video} />,
   skeleton: <VideoCardSkeleton />,
-  createContent: startVideo,
+  createContent: openNewVideo,
 };
 
 const LISTS_TAB: ProfileTab<Schemas['List']> = {

@@ -1,11 +1,6 @@
-import { useNavigation } from 'expo-router';
-import { useState } from 'react';
-
-import { ConfirmSheet } from '@/components/ConfirmSheet';
-import { navigateBack } from '@/components/navigateBack';
-import { showToast } from '@/components/showToast';
-import { ContentMenu, type ContentAction } from '@/features/contents/ContentMenu';
-import { useOnlineMutation } from '@/features/mutations/useOnlineMutation';
+import type { MenuAction } from '@/components/ActionMenu';
+import { ContentMenu } from '@/features/contents/ContentMenu';
+import { useDeleteAction } from '@/features/contents/useDeleteAction';
 import type { Schemas } from '@/lib/api/types';
 import { useCurrentUser } from '@/lib/auth/useCurrentUser';
 import { useTranslation } from '@/lib/i18n/useTranslation';
@@ -15,29 +10,19 @@ import { openReviewEditor } from './reviewNavigation';
 
 export function ReviewMenu({ review }: { review: Schemas['ReviewSummary'] }) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const isOwnReview = useCurrentUser()?.id === review.userId;
-  const [isConfirmingDeletion, setIsConfirmingDeletion] = useState(false);
-  const deletion = useOnlineMutation({
-    mutationFn: deleteReview,
-    onSuccess: () => {
-      showToast({ message: t('reviews.deletion.done') });
-      if (navigation.isFocused()) navigateBack();
-    },
+  const { deleteAction, confirmationSheet } = useDeleteAction({
+    namespace: 'reviews',
+    sendDeletion: () => deleteReview(review),
   });
 
-  const authorActions: ContentAction[] = [
+  const authorActions: MenuAction[] = [
     {
       icon: 'create-outline',
       label: t('reviews.edit'),
       onPress: () => openReviewEditor(review.title),
     },
-    {
-      icon: 'trash-outline',
-      label: t('reviews.deletion.action'),
-      isDestructive: true,
-      onPress: () => setIsConfirmingDeletion(true),
-    },
+    deleteAction,
   ];
 
   return (
@@ -51,16 +36,7 @@ export function ReviewMenu({ review }: { review: Schemas['ReviewSummary'] }) {
         })}
         actions={isOwnReview ? authorActions : []}
       />
-      {isConfirmingDeletion && (
-        <ConfirmSheet
-          isDestructive
-          title={t('reviews.deletion.title')}
-          message={t('reviews.deletion.message')}
-          confirmLabel={t('common.delete')}
-          onConfirm={() => deletion.mutate(review)}
-          onClose={() => setIsConfirmingDeletion(false)}
-        />
-      )}
+      {confirmationSheet}
     </>
   );
 }

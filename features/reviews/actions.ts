@@ -1,6 +1,6 @@
+import { ignoreUnavailableError } from '@/features/contents/ignoreUnavailableError';
 import { feedKeys, removeOwnFeedItem } from '@/features/feed/queries';
 import { getTitleStateQueryKeys, writeTitleState } from '@/features/lists/listCache';
-import { isUnavailableError } from '@/lib/api/ApiError';
 import { api, unwrapResponse } from '@/lib/api/client';
 import { queryClient } from '@/lib/api/queryClient';
 import type { Schemas } from '@/lib/api/types';
@@ -50,12 +50,8 @@ export async function publishReview(
 }
 
 export async function deleteReview({ id, titleId }: Schemas['ReviewReference']): Promise<void> {
-  try {
-    await unwrapResponse(api.DELETE('/reviews/{id}', { params: { path: { id } } }));
-  } catch (error) {
-    // Another device, or an attempt whose response was lost, has already deleted it.
-    if (!isUnavailableError(error)) throw error;
-  }
+  const request = api.DELETE('/reviews/{id}', { params: { path: { id } } });
+  await unwrapResponse(request).catch(ignoreUnavailableError);
   await writeOwnReview(titleId, null);
   removeOwnFeedItem(id);
   void queryClient.invalidateQueries({ queryKey: reviewKeys.detail(id) });

@@ -35,7 +35,7 @@ export function useReviewEditor({ title, publishedReview, draft }: EditorSource)
       try {
         return await publishReview(title.id, content);
       } catch (error) {
-        autosave.queueChanges(changedFields);
+        if (Object.keys(changedFields).length > 0) autosave.queueChanges(changedFields);
         throw error;
       }
     },

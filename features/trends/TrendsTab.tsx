@@ -1,5 +1,4 @@
 import { useQuery } from '@tanstack/react-query';
-import { useScrollToTop } from 'expo-router';
 import { useRef, useState } from 'react';
 import { ScrollView, View } from 'react-native';
 
@@ -8,6 +7,7 @@ import { QueryView } from '@/components/QueryView';
 import { Skeleton } from '@/components/Skeleton';
 import { useRefreshControl } from '@/components/useRefreshControl';
 import { useScrollPadding } from '@/components/useScrollPadding';
+import { useTabPressScroll } from '@/features/feed/useTabPressScroll';
 import { useTranslation } from '@/lib/i18n/useTranslation';
 
 import { getTrendsQueryOptions } from './queries';
@@ -15,11 +15,11 @@ import { RecapView } from './RecapView';
 import { TrendRowsSkeleton } from './TrendRow';
 import { WeekHeading } from './WeekHeading';
 
-export function TrendsTab() {
+export function TrendsTab({ isSelected }: { isSelected: boolean }) {
   const { t } = useTranslation();
   const scrollPadding = useScrollPadding();
   const scrollRef = useRef<ScrollView>(null);
-  useScrollToTop(scrollRef);
+  useTabPressScroll(scrollRef, isSelected);
 
   const [pastWeekOf, setPastWeekOf] = useState<string>();
   const latestQuery = useQuery(getTrendsQueryOptions());

@@ -1,7 +1,7 @@
 import { ScreenHeader } from '@/components/ScreenHeader';
 import { ScreenLayout } from '@/components/ScreenLayout';
 import { VisitorView } from '@/components/VisitorView';
-import { useSessionUserId } from '@/features/communities/useSessionUserId';
+import { useSessionUserId } from '@/lib/auth/useSessionUserId';
 import { useTranslation } from '@/lib/i18n/useTranslation';
 
 import { VideoComposer } from './VideoComposer';

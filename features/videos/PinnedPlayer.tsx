@@ -7,7 +7,7 @@ const MAX_WINDOW_HEIGHT_FRACTION = 0.45;
 
 type PinnedPlayerProps = { mediaUrl: string; aspectRatio: number };
 
-/** Stays above the comments. It collapses and pauses while the keyboard needs the room. */
+/** Stays above the comments. It collapses and pauses while the keyboard is visible. */
 export function PinnedPlayer({ mediaUrl, aspectRatio }: PinnedPlayerProps) {
   const { width, height } = useWindowDimensions();
   const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);

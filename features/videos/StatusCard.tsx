@@ -11,7 +11,7 @@ import { UploadProgress } from './UploadProgress';
 import { useVideoUpload } from './useVideoUpload';
 import { getStatusMessage } from './videoLabels';
 
-/** Takes the player's place until the video is ready. Only the owner can load such a video. */
+/** Replaces the player until the video is ready. Only the owner can load such a video. */
 export function StatusCard({ video }: { video: Video }) {
   const { t } = useTranslation();
   const uploader = useVideoUpload();

@@ -3,15 +3,15 @@ import { View } from 'react-native';
 
 import { PosterCarousel } from '@/components/PosterCarousel';
 import { Text } from '@/components/Text';
-import { ArticleTitleCard } from '@/features/articles/ArticleTitleCard';
 import { AuthorByline } from '@/features/contents/AuthorByline';
 import { HiddenNotice } from '@/features/contents/HiddenNotice';
+import { LinkedTitleCard } from '@/features/contents/LinkedTitleCard';
 import { FollowButton } from '@/features/follows/FollowButton';
 import { useFormatter } from '@/lib/i18n/useFormatter';
 
 import type { Video } from './queries';
 
-/** More cards than this would push the comments out of reach. */
+/** Above this count, a carousel replaces the cards, which would move the comments off screen. */
 const MAX_TITLE_CARD_COUNT = 2;
 
 type VideoDetailsProps = {
@@ -41,7 +41,7 @@ export function VideoDetails({ video, actions }: VideoDetailsProps) {
       {titles.length > MAX_TITLE_CARD_COUNT ? (
         <PosterCarousel titles={titles} />
       ) : (
-        titles.map((title) => <ArticleTitleCard key={title.id} title={title} />)
+        titles.map((title) => <LinkedTitleCard key={title.id} title={title} />)
       )}
     </View>
   );

@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 
+import { ignoreUnavailableError } from '@/features/contents/ignoreUnavailableError';
 import { removeOwnFeedItem } from '@/features/feed/queries';
 import { api, unwrapResponse } from '@/lib/api/client';
 import { queryClient } from '@/lib/api/queryClient';
@@ -13,12 +14,13 @@ export function openVideo(video: Video): void {
   router.push(`/videos/${video.id}`);
 }
 
-export function startVideo(): void {
+export function openNewVideo(): void {
   requireSignIn(() => router.push('/videos/new'));
 }
 
 export async function deleteVideo(id: string): Promise<void> {
-  await unwrapResponse(api.DELETE('/videos/{id}', { params: { path: { id } } }));
+  const request = api.DELETE('/videos/{id}', { params: { path: { id } } });
+  await unwrapResponse(request).catch(ignoreUnavailableError);
   removeOwnFeedItem(id);
   await queryClient.invalidateQueries({ queryKey: videoKeys.detail(id), refetchType: 'none' });
   await refetchVideoLists();

@@ -1,6 +1,4 @@
 export const articleEditor = {
-  writeArticle: 'Write an article',
-  untitled: 'Untitled',
   continue: 'Continue',
   addTitle: 'Add a movie or show',
   editorLabel: 'Article editor',

@@ -7,6 +7,7 @@ export const images = {
   cropHeading: 'Crop photo',
   cropHint: 'Drag to move. Pinch or double-tap to zoom.',
   confirmCrop: 'Use photo',
+  viewer: 'Full-screen image',
   openFullScreen: 'View image full screen',
   errors: {
     image_unsupported: 'This image can’t be opened. Try a JPEG, PNG or WebP.',

@@ -2,8 +2,6 @@ import type { articleEditor as source } from '../en-US/articleEditor';
 import type { Translation } from '../Translation';
 
 export const articleEditor: Translation<typeof source> = {
-  writeArticle: 'Escribir un artículo',
-  untitled: 'Sin título',
   continue: 'Continuar',
   addTitle: 'Agregar película o serie',
   editorLabel: 'Editor de artículos',

@@ -10,6 +10,7 @@ export const images: Translation<typeof source> = {
   cropHeading: 'Recortar foto',
   cropHint: 'Arrastra para mover. Pellizca o toca dos veces para acercar.',
   confirmCrop: 'Usar foto',
+  viewer: 'Imagen en pantalla completa',
   openFullScreen: 'Ver la imagen en pantalla completa',
   errors: {
     image_unsupported: 'No se puede abrir esta imagen. Prueba con una JPEG, PNG o WebP.',

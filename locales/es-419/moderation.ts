@@ -71,7 +71,7 @@ export const moderation: Translation<typeof source> = {
   },
   outcomes: {
     autoHide: 'Ocultado automáticamente',
-    hide: 'Contenido ocultado',
+    hide: 'Contenido oculto',
     dismiss: 'Reportes descartados',
     suspend: 'Cuenta suspendida',
     approveTitle: 'Título aprobado',

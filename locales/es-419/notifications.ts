@@ -19,7 +19,7 @@ export const notifications: Translation<typeof source> = {
     'Inicia sesión para ver a quién le gustan tus reseñas, quién te responde y quién te sigue.',
   push: {
     undetermined: 'Entérate de las respuestas aunque Platea esté cerrada.',
-    granted: 'Las notificaciones push están permitidas en este celular.',
+    granted: 'Las notificaciones push están permitidas en este teléfono.',
     denied: 'Las notificaciones push están desactivadas. Seguirás viendo tu actividad en Platea.',
     unsupported: 'Esta versión de la app no puede recibir notificaciones push.',
     enable: 'Activar',

@@ -15,13 +15,13 @@ export const posts: Translation<typeof source> = {
   empty: {
     title: 'Aún no hay publicaciones',
     memberMessage: 'Rompe el hielo con una pregunta o una recomendación.',
-    outsiderMessage: 'Aquí aparecerá lo que publiquen los miembros.',
+    nonMemberMessage: 'Aquí aparecerá lo que publiquen los miembros.',
     joinedMessage: 'Abre una de tus comunidades y escribe la primera.',
   },
   deletion: {
     action: 'Eliminar publicación',
     title: '¿Eliminar esta publicación?',
-    message: 'También se perderán sus me gusta y comentarios. No se puede deshacer.',
+    message: 'También se perderán sus Me gusta y comentarios. No se puede deshacer.',
     done: 'Publicación eliminada',
   },
   errors: {

@@ -18,7 +18,7 @@ export const reviews: Translation<typeof source> = {
     tapToRate: 'Toca o desliza para calificar',
     replacesRating: 'Reemplaza tu calificación de %{score}',
     spoiler: 'Contiene spoilers',
-    spoilerHint: 'Tu texto queda oculto hasta que lo toquen.',
+    spoilerHint: 'Tu texto se muestra solo al tocarlo.',
     minLength: 'Mínimo %{count} caracteres',
     tooShort: {
       zero: 'Lista para publicar',

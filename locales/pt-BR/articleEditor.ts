@@ -2,8 +2,6 @@ import type { articleEditor as source } from '../en-US/articleEditor';
 import type { Translation } from '../Translation';
 
 export const articleEditor: Translation<typeof source> = {
-  writeArticle: 'Escrever um artigo',
-  untitled: 'Sem título',
   continue: 'Continuar',
   addTitle: 'Adicionar filme ou série',
   editorLabel: 'Editor de artigos',

@@ -102,7 +102,8 @@ export const communities: Translation<typeof source> = {
   errors: {
     community_name_taken: 'Já existe uma comunidade com este nome.',
     cover_not_found: 'Essa capa não está mais disponível. Adicione de novo.',
-    banned_from_community: 'Removeram você desta comunidade. Você ainda pode ler as publicações.',
+    banned_from_community:
+      'A administração removeu você desta comunidade. Você ainda pode ler as publicações.',
     owner_cannot_leave: 'Transfira a comunidade para outro membro antes de sair.',
     new_owner_not_member: 'Essa pessoa não é mais um membro ativo.',
   },

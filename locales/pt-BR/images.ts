@@ -10,6 +10,7 @@ export const images: Translation<typeof source> = {
   cropHeading: 'Recortar foto',
   cropHint: 'Arraste para mover. Use dois dedos ou toque duas vezes para ampliar.',
   confirmCrop: 'Usar foto',
+  viewer: 'Imagem em tela cheia',
   openFullScreen: 'Ver a imagem em tela cheia',
   errors: {
     image_unsupported: 'Não foi possível abrir esta imagem. Tente uma em JPEG, PNG ou WebP.',

@@ -24,7 +24,7 @@ export const moderation: Translation<typeof source> = {
     image: 'Imagem denunciada',
     openThread: 'Abrir a conversa',
     autoHiddenNotice:
-      'As denúncias já ocultaram este conteúdo. Ocultar mantém assim, e Descartar o traz de volta.',
+      'As denúncias já ocultaram este conteúdo. Ocultar o mantém assim, e Descartar o traz de volta.',
     hiddenNotice: 'Caso resolvido: os outros membros não veem isto.',
     visibleNotice: 'Caso resolvido: continua visível.',
   },

@@ -15,7 +15,7 @@ export const posts: Translation<typeof source> = {
   empty: {
     title: 'Ainda não há publicações',
     memberMessage: 'Puxe conversa com uma pergunta ou uma recomendação.',
-    outsiderMessage: 'O que os membros publicarem aparece aqui.',
+    nonMemberMessage: 'O que os membros publicarem aparece aqui.',
     joinedMessage: 'Abra uma das suas comunidades e escreva a primeira.',
   },
   deletion: {

@@ -1,10 +1,11 @@
 import { act, fireEvent, screen } from 'expo-router/testing-library';
 
+import { forYouQueryOptions, restartFeed } from '@/features/feed/queries';
 import { HomeScreen } from '@/features/home/HomeScreen';
 import { deleteReview } from '@/features/reviews/actions';
 import { createReview } from '@/tests/features/reviews/factories';
 import { createCurrentUser, createTitleSummary } from '@/tests/support/factories';
-import { mockApiRoute } from '@/tests/support/fakeApi';
+import { createErrorResponse, mockApiRoute } from '@/tests/support/fakeApi';
 import { advanceTime, renderScreen, setIsOnline } from '@/tests/support/renderScreen';
 
 const title = createTitleSummary({ name: 'Coco' });
@@ -83,18 +84,50 @@ it('opens the article list', async () => {
   expect(screen).toHavePathname('/articles');
 });
 
-it('removes a review from the feed when its author deletes it', async () => {
-  const review = createReview({ excerpt: 'Every staircase is an argument.' });
-  const items = [{ id: review.id, type: 'review', content: review }];
-  mockApiRoute('GET /feed', { items, nextCursor: null });
-  mockApiRoute('DELETE /reviews/{id}', null);
-  await renderScreen(<HomeScreen />, { user: createCurrentUser() });
-  await screen.findByText('Every staircase is an argument.');
+describe('a review that its author deletes', () => {
+  const excerpt = 'Every staircase is an argument.';
+  const review = createReview({ excerpt });
+  const feedPage = {
+    items: [{ id: review.id, type: 'review', content: review }],
+    nextCursor: null,
+  };
 
-  await act(() => deleteReview(review));
-  await advanceTime(0);
+  beforeEach(async () => {
+    mockApiRoute('GET /feed', feedPage);
+    mockApiRoute('DELETE /reviews/{id}', null);
+    await renderScreen(<HomeScreen />, { user: createCurrentUser() });
+    await screen.findByText(excerpt);
+  });
 
-  expect(screen.queryByText('Every staircase is an argument.')).toBeNull();
+  it('is removed from the feed', async () => {
+    await act(() => deleteReview(review));
+    await advanceTime(0);
+
+    expect(screen.queryByText(excerpt)).toBeNull();
+  });
+
+  it('is removed when an earlier request has already deleted it', async () => {
+    mockApiRoute('DELETE /reviews/{id}', createErrorResponse(410, 'content_deleted'));
+
+    await act(() => deleteReview(review));
+    await advanceTime(0);
+
+    expect(screen.queryByText(excerpt)).toBeNull();
+  });
+
+  it('is not restored by a feed request that was in flight', async () => {
+    const responseDelayMs = 1000;
+    mockApiRoute(
+      'GET /feed',
+      () => new Promise((resolve) => setTimeout(resolve, responseDelayMs, feedPage)),
+    );
+    void restartFeed(forYouQueryOptions);
+
+    await act(() => deleteReview(review));
+    await advanceTime(2 * responseDelayMs);
+
+    expect(screen.queryByText(excerpt)).toBeNull();
+  });
 });
 
 it('invites a visitor to sign in on Following', async () => {

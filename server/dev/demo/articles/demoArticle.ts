@@ -13,7 +13,6 @@ export interface DemoArticle {
 }
 
 export const ILLUSTRATIONS = {
-  stairs: { glyph: '3d-stairs', layout: 'split', colors: ['#1F3B36', '#3F7565', '#E9E4D0'] },
   rain: { glyph: 'heavy-rain', layout: 'rings', colors: ['#141D2B', '#2F4A6B', '#C9DCF2'] },
   barrel: { glyph: 'barrel', layout: 'horizon', colors: ['#0F3A57', '#1D6C94', '#F6C945'] },
   sound: { glyph: 'sound-waves', layout: 'rings', colors: ['#1B1B1E', '#55565C', '#ECEAE4'] },

@@ -6,7 +6,6 @@ export const ENGLISH_ARTICLES: DemoArticle[] = [
     tag: 'opinion',
     publishedHoursAgo: 5,
     titleSlugs: ['parasite-2019'],
-    cover: 'stairs',
     bodyHtml: `
       <p>Turn the subtitles off and you can still follow <em>Parasite</em>. Just watch who is going up and who is going down. Bong Joon Ho built a whole class system out of steps, and he never lets anyone stand on level ground for long.</p>
       <blockquote>Both families have a wide window. One looks at a lawn, and the other at ankles.</blockquote>

@@ -1,6 +1,6 @@
 import type { QueryKey } from '@tanstack/react-query';
 
-import { queryClient } from '@/lib/api/queryClient';
+import { queryClient } from './queryClient';
 
 /**
  * Resolves once the reads in flight under `queryKey` have settled. Such a read may predate a write,

@@ -1,6 +1,6 @@
 import { useStore } from 'zustand';
 
-import { sessionStore } from '@/lib/auth/session';
+import { sessionStore } from './session';
 
 /** Unlike `useCurrentUser`, this outlives an expired token, so a form survives the next sign-in. */
 export function useSessionUserId(): string | undefined {

@@ -27,7 +27,7 @@ function SeatRow({ row, color }: { row: typeof FAR_ROW; color: string }) {
 }
 
 /** Two rows of theater seats, seen from behind, along the bottom of a 16:9 parent. */
-export function Audience({ farColor, nearColor }: { farColor: string; nearColor: string }) {
+export function TheaterSeats({ farColor, nearColor }: { farColor: string; nearColor: string }) {
   return (
     <Svg width="100%" height="100%" viewBox="0 0 160 90" style={StyleSheet.absoluteFill}>
       <SeatRow row={FAR_ROW} color={farColor} />

@@ -10,7 +10,7 @@ import type { Schemas } from '@/lib/api/types';
 import { playToggleHaptic } from '@/lib/device/haptics';
 import { useTranslation } from '@/lib/i18n/useTranslation';
 
-export function ArticleTitleCard({ title }: { title: Schemas['TitleSummary'] }) {
+export function LinkedTitleCard({ title }: { title: Schemas['TitleSummary'] }) {
   const { t } = useTranslation();
   const { watchlistItem } = useTitleState(title.id);
 
