@@ -1,3 +1,5 @@
+import type { Route } from '@playwright/test';
+
 import { expect, test } from './support/fixtures';
 import { answerQuestions, openQuiz } from './support/quizzes';
 import { readBody } from './support/users';
@@ -50,4 +52,23 @@ test('a quiz does not start offline', async ({ page, context, user: _user }) => 
   await page.getByRole('button', { name: 'Play' }).click();
 
   await expect(page.getByText("You're offline. Check your connection")).toBeVisible();
+});
+
+test('going back while Play is pending does not open the attempt', async ({
+  page,
+  user: _user,
+}) => {
+  const pendingRoute = new Promise<Route>((resolve) => page.route('**/quiz-attempts/*', resolve));
+  await page.goto('/quizzes');
+  await page.getByRole('button', { name: 'Latin American Cinema' }).click();
+  await page.getByRole('button', { name: 'Play', exact: true }).click();
+  const route = await pendingRoute;
+
+  await page.getByRole('button', { name: 'Back', exact: true }).click();
+  await route.continue();
+  await (await route.request().response())?.finished();
+
+  // An open attempt would cover the quiz list.
+  await page.getByRole('button', { name: 'Latin American Cinema' }).click();
+  await expect(page.getByRole('heading', { name: 'Leaderboard' })).toBeVisible();
 });

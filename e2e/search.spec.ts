@@ -1,3 +1,4 @@
+import { createList } from './support/customLists';
 import { expect, test } from './support/fixtures';
 import { createApiClient, readBody } from './support/users';
 
@@ -32,4 +33,18 @@ test('a search whose result was opened is offered after a restart', async ({ pag
   await page.getByRole('searchbox').click();
 
   await expect(page.getByRole('button', { name: 'subtitle club', exact: true })).toBeVisible();
+});
+
+test('a deleted list leaves the results that opened it', async ({ page, user, messages }) => {
+  const name = `Picks of ${user.handle}`;
+  await createList(user, ['Roma'], { name, isPublic: true });
+  await page.goto('/explore');
+  await page.getByRole('searchbox').fill(name);
+  await page.getByRole('button', { name }).click();
+
+  await page.getByRole('button', { name: messages.common.moreOptions }).click();
+  await page.getByRole('button', { name: messages.lists.edits.delete }).click();
+  await page.getByRole('button', { name: messages.common.delete, exact: true }).click();
+
+  await expect(page.getByText(messages.search.emptyTitle)).toBeVisible();
 });

@@ -17,3 +17,17 @@ test('goes back to Home from a title opened from a link', async ({ page }) => {
 
   await expect(page.getByRole('tab', { name: 'For You' })).toBeVisible();
 });
+
+test('offers Add to list offline for a title whose page is not cached', async ({
+  page,
+  context,
+}) => {
+  await page.goto('/browse?country=BR');
+  const poster = page.getByRole('button', { name: 'City of God', exact: true });
+  await poster.waitFor();
+  await context.setOffline(true);
+
+  await poster.click();
+
+  await expect(page.getByRole('button', { name: 'Add to list' })).toBeVisible();
+});

@@ -1,6 +1,9 @@
+import { seedNearbyLocation } from '../support/appStorage';
 import { test } from '../support/fixtures';
 import { saveScreenshot } from '../support/saveScreenshot';
 import { findTitle } from '../support/titles';
+
+const WHOLE_PAGE_HEIGHT = 3600;
 
 test('explore', async ({ page, context, messages }) => {
   await page.goto('/explore');
@@ -35,4 +38,13 @@ test('title', async ({ page, user, messages }) => {
   await page.getByRole('button', { name: messages.titles.trailer }).click();
   await page.locator('video').waitFor();
   await saveScreenshot(page, 'title-trailer');
+});
+
+test('whole title page', async ({ page, context, viewport, signInAsDemoUser, messages }) => {
+  await signInAsDemoUser('member');
+  await seedNearbyLocation(context, { lat: -23.55, lng: -46.63 });
+  await page.setViewportSize({ width: viewport?.width ?? 0, height: WHOLE_PAGE_HEIGHT });
+  await page.goto(`/titles/${(await findTitle('Cidade de Deus')).id}`);
+  await page.getByText(messages.titles.similarTitles).waitFor();
+  await saveScreenshot(page, 'title-whole');
 });

@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import type { BrowserContext } from '@playwright/test';
 
 import { API_URL_STORAGE_KEY, SECURE_STORAGE_KEY_PREFIX } from '@/dev/browser/storageKeys';
+import type { Coordinates } from '@/lib/device/geolocation';
 
 import { getServerUrl } from './servers';
 import type { TestUser } from './users';
@@ -42,5 +43,12 @@ export async function seedSession(context: BrowserContext, testUser: TestUser): 
     'platea:installation:v1': randomUUID(),
     'platea:user:v1': JSON.stringify(user),
     [`${SECURE_STORAGE_KEY_PREFIX}platea.token.v1`]: token,
+  });
+}
+
+/** Matches the storage format of `features/nearby/locationStore.ts`. */
+export async function seedNearbyLocation(context: BrowserContext, location: Coordinates) {
+  await seedLocalStorage(context, {
+    'platea:nearbyLocation': JSON.stringify({ state: { location }, version: 1 }),
   });
 }

@@ -1,10 +1,8 @@
 import { useMutation } from '@tanstack/react-query';
-import { useNavigation } from 'expo-router';
-import { usePreventRemove, type NavigationAction } from 'expo-router/react-navigation';
 import { useEffect, useEffectEvent, useState } from 'react';
 
 import { Button } from '@/components/Button';
-import { ConfirmSheet } from '@/components/ConfirmSheet';
+import { DiscardChangesGuard } from '@/components/DiscardChangesGuard';
 import { FormField } from '@/components/FormField';
 import { FormLayout } from '@/components/FormLayout';
 import { ScreenHeader } from '@/components/ScreenHeader';
@@ -27,27 +25,6 @@ interface ListFormProps {
   onSaved: () => void;
 }
 
-/** Asks for confirmation before any navigation that would discard the form's values. */
-function DiscardGuard({ isEnabled }: { isEnabled: boolean }) {
-  const { t } = useTranslation();
-  const navigation = useNavigation();
-  const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
-  usePreventRemove(isEnabled, ({ data }) => setBlockedAction(data.action));
-
-  if (!blockedAction) return null;
-  return (
-    <ConfirmSheet
-      isDestructive
-      title={t('customLists.form.discardTitle')}
-      message={t('customLists.form.discardMessage')}
-      confirmLabel={t('customLists.form.discard')}
-      cancelLabel={t('customLists.form.keepEditing')}
-      onConfirm={() => navigation.dispatch(blockedAction)}
-      onClose={() => setBlockedAction(null)}
-    />
-  );
-}
-
 export function ListForm({
   heading,
   submitLabel,
@@ -66,7 +43,7 @@ export function ListForm({
     onError: () => showToast({ message: t('sync.saveFailed') }),
   });
 
-  // In an effect, so that `DiscardGuard` is disabled before `onSaved` navigates.
+  // In an effect, so that `DiscardChangesGuard` is disabled before `onSaved` navigates.
   const handleSaved = useEffectEvent(onSaved);
   useEffect(() => {
     if (submission.isSuccess) handleSaved();
@@ -118,7 +95,7 @@ export function ListForm({
         value={values.isPublic}
         onChange={(isPublic) => changeValues({ isPublic })}
       />
-      <DiscardGuard isEnabled={isDirty && !submission.isSuccess} />
+      <DiscardChangesGuard hasChanges={isDirty && !submission.isSuccess} />
     </FormLayout>
   );
 }

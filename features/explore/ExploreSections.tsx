@@ -7,13 +7,12 @@ import { Skeleton } from '@/components/Skeleton';
 import { useRefreshControl } from '@/components/useRefreshControl';
 import { useScrollPadding } from '@/components/useScrollPadding';
 import { ListingCarousel, useAvailableTitles } from '@/features/nearby/ListingCarousel';
-import { NearbyTile } from '@/features/nearby/NearbyTile';
-import { QuizzesTile } from '@/features/quizzes/QuizzesTile';
 import { CollectionCarousel } from '@/features/titles/CollectionCarousel';
 import { EmptyCatalogView } from '@/features/titles/EmptyCatalogView';
 import { titleCollectionsQueryOptions } from '@/features/titles/queries';
 import type { Schemas } from '@/lib/api/types';
 
+import { ExploreTiles } from './ExploreTiles';
 import { CountryShortcuts, DecadeShortcuts, GenreShortcuts } from './FacetShortcuts';
 import { titleFacetsQueryOptions } from './queries';
 
@@ -72,10 +71,7 @@ export function ExploreSections() {
         keyboardDismissMode="on-drag"
         refreshControl={refreshControl}
       >
-        <View className="flex-row gap-gap pb-gap pt-1">
-          <NearbyTile />
-          <QuizzesTile />
-        </View>
+        <ExploreTiles />
         <QueryView query={collectionsQuery} skeleton={<CatalogSkeleton />}>
           {(collections) =>
             collections.length === 0 ? (

@@ -1,6 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
 import { useRef, type RefObject } from 'react';
-import { View } from 'react-native';
+import type { View } from 'react-native';
 import { captureRef } from 'react-native-view-shot';
 
 import { Button } from '@/components/Button';
@@ -11,6 +11,7 @@ import { showToast } from '@/components/showToast';
 import { useDeviceAdapters } from '@/lib/device/DeviceAdaptersContext';
 import { useTranslation } from '@/lib/i18n/useTranslation';
 
+import { CardPreview } from './CardPreview';
 import { ShareCard, type ShareCardProps } from './ShareCard';
 
 function ShareButton({ cardRef }: { cardRef: RefObject<View | null> }) {
@@ -60,10 +61,9 @@ export function ImageShareSheet({
       footer={<ShareButton cardRef={cardRef} />}
       onClose={onClose}
     >
-      {/* The corners are rounded outside the card, so the image has no transparent pixels. */}
-      <View className="mt-1 overflow-hidden rounded-card border border-outline">
+      <CardPreview>
         <ShareCard ref={cardRef} {...cardProps} />
-      </View>
+      </CardPreview>
     </Sheet>
   );
 }

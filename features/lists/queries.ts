@@ -83,9 +83,3 @@ export function getPagedItemsQueryOptions(listId: string) {
     fetchItemPage(listId, { cursor }, signal),
   );
 }
-
-export function getPublicListsQueryOptions(filters: { userId?: string; query?: string }) {
-  return createPagedQueryOptions([...listKeys.public, filters], (cursor, signal) =>
-    unwrapResponse(api.GET('/public-lists', { params: { query: { ...filters, cursor } }, signal })),
-  );
-}

@@ -22,6 +22,7 @@ export function useDaySchedule(location: NearbyLocation, requestedDate: string |
   return {
     query,
     dates,
+    isLoadingDates: coverageQuery.isLoading,
     today,
     selectedDate: date ?? query.data?.date ?? dates[0],
     theaters: query.data ? groupShowtimes(query.data, now) : [],

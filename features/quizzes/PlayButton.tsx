@@ -1,4 +1,5 @@
 import { randomUUID } from 'expo-crypto';
+import { useNavigation } from 'expo-router';
 
 import { Button } from '@/components/Button';
 import { useOnlineMutation } from '@/features/mutations/useOnlineMutation';
@@ -10,11 +11,12 @@ import { getAttemptQueryOptions } from './queries';
 interface PlayButtonProps {
   quizId: string;
   label: string;
-  /** Navigates to the new attempt. */
+  /** Navigates to the new attempt. Not called if the user has left the screen meanwhile. */
   openPath: (path: string) => void;
 }
 
 export function PlayButton({ quizId, label, openPath }: PlayButtonProps) {
+  const navigation = useNavigation();
   const creation = useOnlineMutation({
     mutationFn: (id: string) =>
       unwrapResponse(
@@ -22,7 +24,7 @@ export function PlayButton({ quizId, label, openPath }: PlayButtonProps) {
       ),
     onSuccess: (attempt) => {
       queryClient.setQueryData(getAttemptQueryOptions(attempt.id).queryKey, attempt);
-      openPath(`/quizzes/attempts/${attempt.id}`);
+      if (navigation.isFocused()) openPath(`/quizzes/attempts/${attempt.id}`);
     },
   });
 

@@ -9,12 +9,25 @@ import { ScreenHeader } from '@/components/ScreenHeader';
 import { ScreenLayout } from '@/components/ScreenLayout';
 import { ListItemCaption } from '@/features/lists/ListItemCaption';
 import { ListsVisitorView } from '@/features/lists/ListsVisitorView';
+import { useCatalogLabels } from '@/features/titles/useCatalogLabels';
 import { useCurrentUser } from '@/lib/auth/useCurrentUser';
 import { useTranslation } from '@/lib/i18n/useTranslation';
 
 import { groupRatingsByGenre } from './computeRadar';
 import { useRadar, type OwnRadar } from './useRadar';
 import { useRadarLabels } from './useRadarLabels';
+
+function GenreRatingsSkeleton({ genre }: { genre: string }) {
+  const { t } = useTranslation();
+  const { getGenreLabel } = useCatalogLabels();
+
+  return (
+    <>
+      <PageHeading title={getGenreLabel(genre)} subtitle={t('common.loading')} />
+      <PosterGridSkeleton />
+    </>
+  );
+}
 
 function GenreRatingsGrid({ radar, genre }: { radar: OwnRadar; genre: string }) {
   const { t } = useTranslation();
@@ -51,7 +64,7 @@ export function GenreRatingsScreen({ genre }: { genre: string }) {
   return (
     <ScreenLayout header={<ScreenHeader />}>
       {user ? (
-        <QueryView query={radarQuery} skeleton={<PosterGridSkeleton />}>
+        <QueryView query={radarQuery} skeleton={<GenreRatingsSkeleton genre={genre} />}>
           {(radar) => <GenreRatingsGrid radar={radar} genre={genre} />}
         </QueryView>
       ) : (

@@ -6,6 +6,7 @@ import { SearchField } from '@/components/SearchField';
 import { TextButton } from '@/components/TextButton';
 import { useTranslation } from '@/lib/i18n/useTranslation';
 
+import { refetchSearches } from './queries';
 import { saveRecentSearch, subscribeToSignOut } from './recentSearches';
 import { SearchResults } from './SearchResults';
 
@@ -22,6 +23,8 @@ export function SearchPanel({ children }: PropsWithChildren) {
     () => navigation.addListener('blur', () => saveRecentSearch(fieldText)),
     [navigation, fieldText],
   );
+  // The user may have added, edited or deleted a result on another screen.
+  useEffect(() => navigation.addListener('focus', refetchSearches), [navigation]);
   useEffect(() => subscribeToSignOut(() => setSearchText(null)), []);
 
   function submitSearch(text: string) {

@@ -1,8 +1,9 @@
 import { infiniteQueryOptions, keepPreviousData, queryOptions } from '@tanstack/react-query';
 
+import { titleKeys } from '@/features/titles/queries';
 import { api, unwrapResponse } from '@/lib/api/client';
 import { createPagedQueryOptions, type Page } from '@/lib/api/pagination';
-import { transientQueryOptions } from '@/lib/api/queryClient';
+import { queryClient, transientQueryOptions } from '@/lib/api/queryClient';
 import type { Schemas } from '@/lib/api/types';
 
 /** In display order. */
@@ -26,10 +27,17 @@ const PAGE_FETCHERS: {
   communities: (request) => unwrapResponse(api.GET('/communities', request)),
 };
 
+const SEARCH_KEY = 'search';
+
+export function refetchSearches(): void {
+  void queryClient.invalidateQueries({ queryKey: [SEARCH_KEY] });
+  void queryClient.invalidateQueries({ queryKey: titleKeys.searches });
+}
+
 export function getGroupedSearchQueryOptions(query: string) {
   return queryOptions({
     ...transientQueryOptions,
-    queryKey: ['search', 'all', query],
+    queryKey: [SEARCH_KEY, 'all', query],
     queryFn: ({ signal }) =>
       unwrapResponse(api.GET('/search', { params: { query: { query } }, signal })),
     placeholderData: keepPreviousData,
@@ -38,7 +46,7 @@ export function getGroupedSearchQueryOptions(query: string) {
 
 export function getFilteredSearchQueryOptions<Type extends ResultType>(type: Type, query: string) {
   return infiniteQueryOptions({
-    ...createPagedQueryOptions(['search', type, query], (cursor, signal) =>
+    ...createPagedQueryOptions([SEARCH_KEY, type, query], (cursor, signal) =>
       PAGE_FETCHERS[type]({ params: { query: { query, cursor } }, signal }),
     ),
     ...transientQueryOptions,

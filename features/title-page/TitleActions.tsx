@@ -7,14 +7,16 @@ import { WriteReviewAction } from '@/features/reviews/WriteReviewAction';
 import type { Schemas } from '@/lib/api/types';
 import { useTranslation } from '@/lib/i18n/useTranslation';
 
-export function TitleActions({ title }: { title: Schemas['Title'] }) {
+type TitleActionsProps = { title: Schemas['TitleSummary']; hasTrailer: boolean };
+
+export function TitleActions({ title, hasTrailer }: TitleActionsProps) {
   const { t } = useTranslation();
 
   return (
     <View className="flex-row gap-2">
       <WriteReviewAction title={title} />
       <AddToListAction title={title} />
-      {title.trailerUrl !== null && (
+      {hasTrailer && (
         <IconAction
           icon="play-circle-outline"
           label={t('titles.trailer')}

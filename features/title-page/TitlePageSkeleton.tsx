@@ -7,7 +7,8 @@ import { HERO_POSTER_WIDTH } from './TitleHero';
 
 export function TitleSectionsSkeleton() {
   return (
-    <View className="gap-2 pt-gap">
+    <View className="gap-2">
+      <Skeleton className="mb-2 mt-1 h-touch rounded-panel" />
       <Skeleton className="h-3.5 rounded-md" />
       <Skeleton className="h-3.5 rounded-md" />
       <Skeleton className="h-3.5 w-3/5 rounded-md" />

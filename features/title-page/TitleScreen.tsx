@@ -9,6 +9,7 @@ import { getTitleQueryOptions } from '@/features/titles/queries';
 import { useTitleSummary } from '@/features/titles/useTitleSummary';
 
 import { ShareTitleButton } from './ShareTitleButton';
+import { TitleActions } from './TitleActions';
 import { TitleHero } from './TitleHero';
 import { TitlePageSkeleton, TitleSectionsSkeleton } from './TitlePageSkeleton';
 import { TitleSections } from './TitleSections';
@@ -40,6 +41,10 @@ export function TitleScreen({ titleId }: { titleId: string }) {
           <View className="gap-2">
             <TitleHero title={title} />
             <TitleRatingPanel title={title} />
+            {/* Shown offline too, but not during the first fetch: Trailer would shift the row. */}
+            {!detailQuery.isLoading && (
+              <TitleActions title={title} hasTrailer={Boolean(detailQuery.data?.trailerUrl)} />
+            )}
             <QueryView query={detailQuery} skeleton={<TitleSectionsSkeleton />}>
               {(detail) => <TitleSections title={detail} />}
             </QueryView>

@@ -14,24 +14,20 @@ import { CrewSection } from './CrewSection';
 import { DetailsSection } from './DetailsSection';
 import { RatingStatsSection } from './RatingStatsSection';
 import { SimilarTitlesSection } from './SimilarTitlesSection';
-import { TitleActions } from './TitleActions';
 
 /** Each section takes the title and renders nothing when it has no content. */
 export function TitleSections({ title }: { title: Schemas['Title'] }) {
   return (
     <View className="gap-4">
-      <View className="gap-2">
-        <TitleActions title={title} />
-        <UnapprovedTitleNotice title={title} />
-        {title.synopsis ? <Text color="foreground-muted">{title.synopsis}</Text> : null}
-      </View>
+      <UnapprovedTitleNotice title={title} />
+      {title.synopsis ? <Text color="foreground-muted">{title.synopsis}</Text> : null}
       <RatingStatsSection title={title} />
       <TitleListingsSection title={title} />
       <CastSection title={title} />
+      <CrewSection title={title} />
       <TitleReviewsSection title={title} />
       <TitleArticlesSection title={title} />
       <TitleVideosSection title={title} />
-      <CrewSection title={title} />
       <AwardsSection title={title} />
       <DetailsSection title={title} />
       <SimilarTitlesSection title={title} />

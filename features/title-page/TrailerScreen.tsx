@@ -15,6 +15,16 @@ import { useTranslation } from '@/lib/i18n/useTranslation';
 
 import { SimilarTitlesSection } from './SimilarTitlesSection';
 
+function TrailerSkeleton() {
+  return (
+    <View className="gap-gap">
+      <Skeleton className="-mx-gutter mb-2 aspect-video" />
+      <Skeleton className="h-7 w-48 rounded-lg" />
+      <Skeleton className="h-16 rounded-panel" />
+    </View>
+  );
+}
+
 function TrailerContent({ title }: { title: Schemas['Title'] }) {
   if (title.trailerUrl === null) {
     return <UnavailableView />;
@@ -38,7 +48,7 @@ export function TrailerScreen({ titleId }: { titleId: string }) {
 
   return (
     <ScreenLayout isScrollable header={<ScreenHeader title={t('titles.trailer')} />}>
-      <QueryView query={titleQuery} skeleton={<Skeleton className="-mx-gutter aspect-video" />}>
+      <QueryView query={titleQuery} skeleton={<TrailerSkeleton />}>
         {(title) => <TrailerContent title={title} />}
       </QueryView>
     </ScreenLayout>

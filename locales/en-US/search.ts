@@ -1,6 +1,6 @@
 export const search = {
   exploreHeading: 'Explore',
-  placeholder: 'Titles, people, members, lists',
+  placeholder: 'Titles, people, lists',
   shortPlaceholder: 'Search Platea',
   filters: {
     all: 'All',

@@ -3,7 +3,7 @@ import type { Translation } from '../Translation';
 
 export const search: Translation<typeof source> = {
   exploreHeading: 'Explorar',
-  placeholder: 'Títulos, personas, miembros, listas',
+  placeholder: 'Títulos, personas, listas',
   shortPlaceholder: 'Buscar en Platea',
   filters: {
     all: 'Todo',

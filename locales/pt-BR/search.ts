@@ -3,7 +3,7 @@ import type { Translation } from '../Translation';
 
 export const search: Translation<typeof source> = {
   exploreHeading: 'Explorar',
-  placeholder: 'Títulos, pessoas, membros, listas',
+  placeholder: 'Títulos, pessoas, listas',
   shortPlaceholder: 'Buscar no Platea',
   filters: {
     all: 'Tudo',

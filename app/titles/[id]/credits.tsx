@@ -1,8 +1,8 @@
 import { useLocalSearchParams } from 'expo-router';
 
-import { CreditsScreen } from '@/features/people/CreditsScreen';
+import { CastAndCrewScreen } from '@/features/people/CastAndCrewScreen';
 
 export default function CreditsRoute() {
   const { id } = useLocalSearchParams<{ id: string }>();
-  return <CreditsScreen titleId={id} />;
+  return <CastAndCrewScreen titleId={id} />;
 }

@@ -11,6 +11,7 @@ import { RowListSkeleton } from '@/components/RowListSkeleton';
 import { ScreenHeader } from '@/components/ScreenHeader';
 import { ScreenLayout } from '@/components/ScreenLayout';
 import { SectionTitle } from '@/components/SectionTitle';
+import { Skeleton } from '@/components/Skeleton';
 import { UserRow } from '@/components/UserRow';
 import { useScrollPadding } from '@/components/useScrollPadding';
 import { getTitleQueryOptions } from '@/features/titles/queries';
@@ -53,6 +54,18 @@ function renderRow({ item: row }: { item: CreditsRow }) {
   );
 }
 
+function CreditListSkeleton() {
+  const { t } = useTranslation();
+
+  return (
+    <>
+      <PageHeading title={t('people.castAndCrew')} subtitle={t('common.loading')} />
+      <Skeleton className="my-3 h-5 w-20 rounded-md" />
+      <RowListSkeleton image="avatar" />
+    </>
+  );
+}
+
 function CreditList({ title }: { title: Schemas['Title'] }) {
   const { t } = useTranslation();
   const { getCrewRoleLabel } = useCatalogLabels();
@@ -88,12 +101,12 @@ function CreditList({ title }: { title: Schemas['Title'] }) {
   );
 }
 
-export function CreditsScreen({ titleId }: { titleId: string }) {
+export function CastAndCrewScreen({ titleId }: { titleId: string }) {
   const titleQuery = useQuery(getTitleQueryOptions(titleId));
 
   return (
     <ScreenLayout header={<ScreenHeader />}>
-      <QueryView query={titleQuery} skeleton={<RowListSkeleton />}>
+      <QueryView query={titleQuery} skeleton={<CreditListSkeleton />}>
         {(title) => <CreditList title={title} />}
       </QueryView>
     </ScreenLayout>
