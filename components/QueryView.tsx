@@ -6,6 +6,7 @@ import { useTranslation } from '@/lib/i18n/useTranslation';
 import { useIsOnline } from '@/lib/api/useIsOnline';
 
 import { ErrorView } from './ErrorView';
+import { Notice } from './Notice';
 import { OfflineView } from './OfflineView';
 import { UnavailableView } from './UnavailableView';
 
@@ -19,11 +20,18 @@ export type QueryState<Data> = {
 type QueryViewProps<Data> = {
   query: QueryState<Data>;
   skeleton: ReactNode;
+  /** For one section of a screen: the offline and error states take a single row. */
+  isInline?: boolean;
   children: (data: Data) => ReactNode;
 };
 
 /** Cached data stays on screen after a failed refetch, unless the server has withdrawn it. */
-export function QueryView<Data>({ query, skeleton, children }: QueryViewProps<Data>) {
+export function QueryView<Data>({
+  query,
+  skeleton,
+  isInline = false,
+  children,
+}: QueryViewProps<Data>) {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
 
@@ -34,10 +42,14 @@ export function QueryView<Data>({ query, skeleton, children }: QueryViewProps<Da
     return children(query.data);
   }
   if (!isOnline) {
-    return <OfflineView />;
+    return isInline ? (
+      <Notice icon="cloud-offline-outline" message={t('common.offlineTitle')} className="my-2" />
+    ) : (
+      <OfflineView />
+    );
   }
   if (query.error) {
-    return <ErrorView error={query.error} onRetry={() => query.refetch()} />;
+    return <ErrorView isInline={isInline} error={query.error} onRetry={() => query.refetch()} />;
   }
   return (
     <View className="grow">

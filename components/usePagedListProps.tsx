@@ -57,6 +57,8 @@ export function usePagedListProps<Item>({ query, skeleton, emptyView }: PagingOp
   }
 
   return {
+    // A hardware keyboard must be able to scroll rows and skeletons that have no control.
+    tabIndex: 0 as const,
     refreshControl,
     onEndReached: handleEndReached,
     onEndReachedThreshold: NEXT_PAGE_THRESHOLD,

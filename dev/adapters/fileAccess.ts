@@ -29,4 +29,5 @@ export const browserFileAccess: FileAccess = {
     const blob = await fetchBlob(url, { headers: { Authorization: `Bearer ${token}` } });
     return URL.createObjectURL(blob);
   },
+  deleteDownloads: async () => {},
 };

@@ -25,7 +25,7 @@ export function DevPanel({ onClose }: { onClose: () => void }) {
   const error = signIn.error ?? loginsQuery.failureReason;
 
   return (
-    <Modal transparent statusBarTranslucent onRequestClose={onClose}>
+    <Modal transparent statusBarTranslucent aria-label="Developer panel" onRequestClose={onClose}>
       <View className="flex-1 justify-center bg-scrim p-gutter">
         <View className="gap-1 rounded-card border border-outline bg-surface p-gutter">
           <Text variant="overline">Latest sign-in code</Text>

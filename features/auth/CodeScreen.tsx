@@ -4,6 +4,7 @@ import { useState } from 'react';
 import { Button } from '@/components/Button';
 import { FormLayout } from '@/components/FormLayout';
 import { PageHeading } from '@/components/PageHeading';
+import { RequestErrorNotice } from '@/components/RequestErrorNotice';
 import { ScreenHeader } from '@/components/ScreenHeader';
 import { isTransientError } from '@/lib/api/ApiError';
 import { LIMITS } from '@/lib/api/generated/limits';
@@ -12,7 +13,6 @@ import { useTranslation } from '@/lib/i18n/useTranslation';
 
 import { signInWithCode } from './account';
 import { CodeField } from './CodeField';
-import { RequestErrorNotice } from './RequestErrorNotice';
 import { ResendCodeButton } from './ResendCodeButton';
 import { navigateAfterSignIn, type SignInOrigin } from './signInNavigation';
 

@@ -6,6 +6,7 @@ import { Button } from '@/components/Button';
 import { FormField } from '@/components/FormField';
 import { FormLayout } from '@/components/FormLayout';
 import { PageHeading } from '@/components/PageHeading';
+import { RequestErrorNotice } from '@/components/RequestErrorNotice';
 import { ScreenHeader } from '@/components/ScreenHeader';
 import { SignUpConsent } from '@/features/legal/SignUpConsent';
 import { ApiError } from '@/lib/api/ApiError';
@@ -13,7 +14,6 @@ import { takePendingAction } from '@/lib/auth/requireSignIn';
 import { useTranslation } from '@/lib/i18n/useTranslation';
 
 import { requestSignInCode } from './account';
-import { RequestErrorNotice } from './RequestErrorNotice';
 import type { SignInOrigin } from './signInNavigation';
 
 /** Catches typing errors before a request. The server has the complete rule. */

@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 
+import { resetNavigation } from '@/components/resetNavigation';
 import { takePendingAction } from '@/lib/auth/requireSignIn';
 import type { CurrentUser } from '@/lib/auth/session';
 
@@ -25,8 +26,5 @@ export function navigateAfterSignIn(user: CurrentUser, origin: SignInOrigin = 'w
     returnToPromptingScreen(user);
     return;
   }
-  if (router.canDismiss()) {
-    router.dismissAll();
-  }
-  router.replace(user.isOnboarded ? '/' : '/onboarding/profile');
+  resetNavigation(user.isOnboarded ? '/' : '/onboarding/profile');
 }

@@ -3,6 +3,7 @@ import { formatISO } from 'date-fns/formatISO';
 import { showToast } from '@/components/showToast';
 import { useOnlineMutation } from '@/features/mutations/useOnlineMutation';
 import { getApiBaseUrl } from '@/lib/api/baseUrl';
+import { api, unwrapResponse } from '@/lib/api/client';
 import { getSessionToken } from '@/lib/auth/session';
 import { useDeviceAdapters } from '@/lib/device/DeviceAdaptersContext';
 import { translate } from '@/lib/i18n/translate';
@@ -13,6 +14,8 @@ export function useDataExport() {
 
   return useOnlineMutation({
     async mutationFn({ includesMedia }: { includesMedia: boolean }) {
+      // The download bypasses the API client, which prompts for sign-in when the token has expired.
+      await unwrapResponse(api.GET('/me'));
       const uri = await fileAccess.downloadToCache({
         url: `${getApiBaseUrl()}/me/export?includesMedia=${includesMedia}`,
         token: getSessionToken() ?? '',

@@ -18,7 +18,11 @@ export function SuggestedUsers({ maxCount = 10 }: { maxCount?: number }) {
   return (
     <View>
       <SectionTitle title={t('follows.suggested')} />
-      <QueryView query={query} skeleton={<RowListSkeleton image="avatar" rowCount={maxCount} />}>
+      <QueryView
+        isInline
+        query={query}
+        skeleton={<RowListSkeleton image="avatar" rowCount={maxCount} />}
+      >
         {(users) =>
           users
             .slice(0, maxCount)

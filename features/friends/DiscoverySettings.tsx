@@ -25,7 +25,7 @@ export function DiscoverySettings() {
   const [phoneText, setPhoneText] = useState('');
 
   return (
-    <QueryView query={query} skeleton={<Skeleton className="my-2 h-14 rounded-input" />}>
+    <QueryView isInline query={query} skeleton={<Skeleton className="my-2 h-14 rounded-input" />}>
       {({ isDiscoverable, hasPhoneNumber }) => (
         <View>
           <DiscoverySwitch

@@ -32,7 +32,7 @@ export function HistoryCounts({ preview }: { preview: Schemas['ImportPreview'] }
               </Text>
             </View>
             <Text variant="metadata" color="foreground-muted">
-              {t(`imports.counts.${field}`)}
+              {t(`imports.counts.${field}`, { count: preview[field] })}
             </Text>
           </View>
         </Card>

@@ -1,7 +1,8 @@
 import { useState } from 'react';
-import { Linking, View } from 'react-native';
+import { View } from 'react-native';
 
 import { Button } from '@/components/Button';
+import { openExternalUrl } from '@/components/openExternalUrl';
 import { TabSelector } from '@/components/TabSelector';
 import { Text } from '@/components/Text';
 import { useTranslation } from '@/lib/i18n/useTranslation';
@@ -38,7 +39,7 @@ export function SourceInstructions() {
         size="small"
         icon="open-outline"
         label={t(`imports.start.${source}.link`)}
-        onPress={() => void Linking.openURL(EXPORT_URLS[source])}
+        onPress={() => openExternalUrl(EXPORT_URLS[source])}
         className="self-start"
       />
     </View>

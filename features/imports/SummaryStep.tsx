@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { Button } from '@/components/Button';
 import { MenuRow } from '@/components/MenuRow';
 import { PageHeading } from '@/components/PageHeading';
+import { resetNavigation } from '@/components/resetNavigation';
 import { ScreenHeader } from '@/components/ScreenHeader';
 import { ScreenLayout } from '@/components/ScreenLayout';
 import type { Schemas } from '@/lib/api/types';
@@ -65,7 +66,7 @@ export function SummaryStep({ detail, preview }: SummaryStepProps) {
       isScrollable
       header={<ScreenHeader />}
       footer={
-        <Button label={t('imports.summary.openLists')} onPress={() => router.dismissTo('/lists')} />
+        <Button label={t('imports.summary.openLists')} onPress={() => resetNavigation('/lists')} />
       }
     >
       <View className="gap-gap">

@@ -1,10 +1,9 @@
 import { useQuery } from '@tanstack/react-query';
-import { openURL } from 'expo-linking';
 
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
+import { openExternalUrl } from '@/components/openExternalUrl';
 import { QueryView } from '@/components/QueryView';
-import { showToast } from '@/components/showToast';
 import { Skeleton } from '@/components/Skeleton';
 import { Text } from '@/components/Text';
 import { api, unwrapResponse } from '@/lib/api/client';
@@ -17,17 +16,13 @@ export function ContactCard() {
     queryFn: ({ signal }) => unwrapResponse(api.GET('/operator', { signal })),
   });
 
-  function composeEmail(address: string) {
-    openURL(`mailto:${address}`).catch(() => showToast({ message: t('legal.contact.noMailApp') }));
-  }
-
   return (
     <Card className="gap-1">
       <Text role="heading" variant="rowTitle">
         {t('legal.contact.title')}
       </Text>
       <Text color="foreground-muted">{t('legal.contact.message')}</Text>
-      <QueryView query={query} skeleton={<Skeleton className="h-20 rounded-input" />}>
+      <QueryView isInline query={query} skeleton={<Skeleton className="h-20 rounded-input" />}>
         {({ contactEmail }) => (
           <>
             <Text selectable weight="semibold" className="py-1">
@@ -39,7 +34,9 @@ export function ContactCard() {
               icon="mail-outline"
               label={t('legal.contact.action')}
               className="self-start"
-              onPress={() => composeEmail(contactEmail)}
+              onPress={() =>
+                openExternalUrl(`mailto:${contactEmail}`, t('legal.contact.noMailApp'))
+              }
             />
           </>
         )}

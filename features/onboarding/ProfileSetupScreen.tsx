@@ -4,12 +4,12 @@ import { View } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { FormLayout } from '@/components/FormLayout';
+import { RequestErrorNotice } from '@/components/RequestErrorNotice';
 import { TabHeader } from '@/components/TabHeader';
 import { Text } from '@/components/Text';
 import { TextButton } from '@/components/TextButton';
 import { UserAvatar } from '@/components/UserAvatar';
 import { updateAccount } from '@/features/auth/account';
-import { RequestErrorNotice } from '@/features/auth/RequestErrorNotice';
 import { DiscoverySwitch } from '@/features/friends/DiscoverySwitch';
 import { saveDiscoverySettings } from '@/features/friends/queries';
 import { NameFields } from '@/features/profile/NameFields';

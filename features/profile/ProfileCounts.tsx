@@ -1,13 +1,12 @@
 import { router } from 'expo-router';
 import { View } from 'react-native';
 
-import { Notice } from '@/components/Notice';
+import { ErrorView } from '@/components/ErrorView';
 import type { QueryState } from '@/components/QueryView';
 import { Skeleton } from '@/components/Skeleton';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { useOwnListItems } from '@/features/lists/useOwnLists';
-import { getErrorMessage } from '@/lib/api/getErrorMessage';
 import type { Schemas } from '@/lib/api/types';
 import { useIsOnline } from '@/lib/api/useIsOnline';
 import { useCurrentUser } from '@/lib/auth/useCurrentUser';
@@ -56,7 +55,6 @@ function OwnWatchedCount({ listId }: { listId: string }) {
 type ProfileCountsProps = { userId: string; query: QueryState<Schemas['Profile']> };
 
 export function ProfileCounts({ userId, query }: ProfileCountsProps) {
-  const { t } = useTranslation();
   const isOnline = useIsOnline();
   const currentUser = useCurrentUser();
   const isOwn = currentUser?.id === userId;
@@ -65,8 +63,7 @@ export function ProfileCounts({ userId, query }: ProfileCountsProps) {
 
   if (!profile && !isOnline) return null;
   if (!profile && query.error) {
-    const retryAction = { label: t('common.retry'), onPress: () => query.refetch() };
-    return <Notice tone="danger" message={getErrorMessage(query.error)} action={retryAction} />;
+    return <ErrorView isInline error={query.error} onRetry={() => query.refetch()} />;
   }
   return (
     <View

@@ -1,6 +1,7 @@
-import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
+import { Keyboard } from 'react-native';
 
+import { useOnlineMutation } from '@/features/mutations/useOnlineMutation';
 import { ApiError } from '@/lib/api/ApiError';
 import { LIMITS } from '@/lib/api/generated/limits';
 import { countCharacters } from '@/lib/text/countCharacters';
@@ -27,8 +28,10 @@ export function useProfileForm({
   const [displayName, setDisplayName] = useState(initialNames?.displayName ?? '');
   const [typedHandle, setTypedHandle] = useState(initialNames?.handle);
   const [hasSubmitted, setHasSubmitted] = useState(false);
-  const { mutate, error, variables, isPending, isSuccess } = useMutation({
+  const { mutate, error, variables, isPending, isSuccess } = useOnlineMutation({
     mutationFn: saveProfile,
+    // Replaces the toast, and uncovers the error in the form.
+    onError: () => Keyboard.dismiss(),
   });
 
   const handleText = typedHandle ?? suggestHandle(displayName);

@@ -4,10 +4,11 @@ import { Keyboard, View } from 'react-native';
 
 import { SearchField } from '@/components/SearchField';
 import { TextButton } from '@/components/TextButton';
+import { subscribeToSignOut } from '@/lib/auth/session';
 import { useTranslation } from '@/lib/i18n/useTranslation';
 
 import { refetchSearches } from './queries';
-import { saveRecentSearch, subscribeToSignOut } from './recentSearches';
+import { saveRecentSearch } from './recentSearches';
 import { SearchResults } from './SearchResults';
 
 /** The search box. Results replace `children` from its first focus until Cancel. */

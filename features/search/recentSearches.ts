@@ -3,7 +3,7 @@ import { useEffect } from 'react';
 import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
 
-import { getCurrentUser, sessionStore } from '@/lib/auth/session';
+import { getCurrentUser, subscribeToSignOut } from '@/lib/auth/session';
 import { useCurrentUser } from '@/lib/auth/useCurrentUser';
 
 export const MAX_RECENT_SEARCH_COUNT = 10;
@@ -46,13 +46,6 @@ export function removeRecentSearch(query: string): void {
 
 export function clearRecentSearches(): void {
   updateOwnQueries(() => []);
-}
-
-/** Calls `listener` when a user signs out or another replaces them. Returns the unsubscriber. */
-export function subscribeToSignOut(listener: () => void): () => void {
-  return sessionStore.subscribe(({ user }, { user: previousUser }) => {
-    if (previousUser && previousUser.id !== user?.id) listener();
-  });
 }
 
 /** Erases all stored searches at sign-out, whether or not Explore has been opened. */

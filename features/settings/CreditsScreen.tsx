@@ -1,22 +1,16 @@
-import { openURL } from 'expo-linking';
 import { View } from 'react-native';
 
 import { Button } from '@/components/Button';
+import { openExternalUrl } from '@/components/openExternalUrl';
 import { PageHeading } from '@/components/PageHeading';
 import { ScreenHeader } from '@/components/ScreenHeader';
 import { ScreenLayout } from '@/components/ScreenLayout';
-import { showToast } from '@/components/showToast';
 import { Text } from '@/components/Text';
-import { getErrorMessage } from '@/lib/api/getErrorMessage';
 import { useTranslation } from '@/lib/i18n/useTranslation';
 
 import { ATTRIBUTIONS } from './attributions';
 
 function ExternalLink({ name, url }: { name: string; url: string }) {
-  function openLink() {
-    openURL(url).catch((error: unknown) => showToast({ message: getErrorMessage(error) }));
-  }
-
   return (
     <Button
       role="link"
@@ -24,7 +18,7 @@ function ExternalLink({ name, url }: { name: string; url: string }) {
       variant="outline"
       icon="open-outline"
       label={name}
-      onPress={openLink}
+      onPress={() => openExternalUrl(url)}
     />
   );
 }

@@ -50,6 +50,8 @@ export function listSettingsSections(user: CurrentUser | null, locale: Locale): 
     ];
   }
 
+  // Until onboarding is complete, the next launch would ask for the name again.
+  const profileHref = user.isOnboarded ? '/settings/profile' : '/onboarding/profile';
   const staffSection: SettingsSection = {
     title: t('moderation.settingsSection'),
     rows: [
@@ -66,7 +68,7 @@ export function listSettingsSections(user: CurrentUser | null, locale: Locale): 
     {
       title: t('settings.sections.profile'),
       rows: [
-        { icon: 'person-outline', label: t('profile.edit.heading'), href: '/settings/profile' },
+        { icon: 'person-outline', label: t('profile.edit.heading'), href: profileHref },
         { icon: 'person-add-outline', label: t('friends.heading'), href: '/find-friends' },
       ],
     },

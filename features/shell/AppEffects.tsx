@@ -1,6 +1,7 @@
 import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { useEffect } from 'react';
 
+import { useExportCleanup } from '@/features/exports/useExportCleanup';
 import { useImportRefresh } from '@/features/imports/useImportRefresh';
 import { useNotificationEffects } from '@/features/notifications/useNotificationEffects';
 import { useRecentSearchesCleanup } from '@/features/search/recentSearches';
@@ -13,6 +14,7 @@ export function AppEffects() {
   useAccountLocaleSync();
   useSocketConnection();
   useImportRefresh();
+  useExportCleanup();
   useNotificationEffects();
   useRecentSearchesCleanup();
 

@@ -57,6 +57,9 @@ async function sendWithProgress(
   body: Blob,
   { signal, onProgress }: UploadOptions,
 ): Promise<Response> {
+  // `signal` fires no event for an abort that happened while the file was being read.
+  if (signal.aborted) throw new ApiError({ status: HTTP_STATUS.noResponse, code: 'network_error' });
+
   const request = new XMLHttpRequest();
   request.open(method, url);
   request.timeout = UPLOAD_TIMEOUT_MS;

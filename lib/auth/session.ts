@@ -105,3 +105,10 @@ export async function endSession(): Promise<void> {
   await unloadSession();
   if (user) await clearStoredMutations(user.id);
 }
+
+/** Calls `listener` when a user signs out or another replaces them. Returns the unsubscriber. */
+export function subscribeToSignOut(listener: () => void): () => void {
+  return sessionStore.subscribe(({ user }, { user: previousUser }) => {
+    if (previousUser && previousUser.id !== user?.id) listener();
+  });
+}

@@ -1,4 +1,6 @@
-import { File, FileMode, Paths } from 'expo-file-system';
+import { Directory, File, FileMode, Paths } from 'expo-file-system';
+
+const DOWNLOAD_DIRECTORY_NAME = 'downloads';
 
 export interface FileAccess {
   /** Resolves to 0 when the file no longer exists. */
@@ -7,6 +9,8 @@ export interface FileAccess {
   readBytes(uri: string, range: { offset: number; length: number }): Promise<Uint8Array>;
   /** Saves the response as a cache file and resolves to a URI that `shareSheet.shareFile` accepts. */
   downloadToCache(download: { url: string; token: string; fileName: string }): Promise<string>;
+  /** Deletes every file that `downloadToCache` saved. */
+  deleteDownloads(): Promise<void>;
 }
 
 export const nativeFileAccess: FileAccess = {
@@ -25,10 +29,16 @@ export const nativeFileAccess: FileAccess = {
     }
   },
   async downloadToCache({ url, token, fileName }) {
-    const file = await File.downloadFileAsync(url, new File(Paths.cache, fileName), {
+    const directory = new Directory(Paths.cache, DOWNLOAD_DIRECTORY_NAME);
+    directory.create({ idempotent: true });
+    const file = await File.downloadFileAsync(url, new File(directory, fileName), {
       headers: { Authorization: `Bearer ${token}` },
       idempotent: true,
     });
     return file.uri;
+  },
+  async deleteDownloads() {
+    const directory = new Directory(Paths.cache, DOWNLOAD_DIRECTORY_NAME);
+    if (directory.exists) directory.delete();
   },
 };

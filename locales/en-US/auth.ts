@@ -29,7 +29,7 @@ export const auth = {
     resent: 'A new code is on its way.',
   },
   errors: {
-    account_suspended: 'This account is suspended.',
+    account_suspended: 'This account is suspended. To appeal, write to the address in the Terms.',
     code_expired: 'That code no longer works. Send a new one.',
     invalid_code: 'That code isn’t right. Check it and try again.',
     mail_not_sent: 'We couldn’t send the email. Try again in a moment.',

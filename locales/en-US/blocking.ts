@@ -11,12 +11,12 @@ export const blocking = {
     exceptions:
       'Public posts stay visible to people who aren’t signed in, to moderators and, inside a community, to its owner.',
     confirm: 'Block',
-    done: 'You blocked %{name}.',
+    done: 'You blocked %{name}',
   },
   unblock: {
     action: 'Unblock',
     description: 'Unblock %{name}',
-    done: 'You unblocked %{name}.',
+    done: 'You unblocked %{name}',
   },
   list: {
     heading: 'Blocked members',

@@ -20,6 +20,7 @@ export const common = {
   pending: 'Pending',
   failed: 'Not saved',
   errorTitle: 'That didn’t load',
+  linkFailed: 'That link couldn’t be opened.',
   playbackFailed: 'This video couldn’t play. Check your connection.',
   offlineStatus: {
     zero: "You're offline",

@@ -39,10 +39,10 @@ export const imports = {
   },
   counts: {
     watchedCount: 'Watched',
-    ratingCount: 'Ratings',
+    ratingCount: { zero: 'Ratings', one: 'Rating', other: 'Ratings' },
     watchlistCount: 'Want to Watch',
-    listCount: 'Lists',
-    reviewCount: 'Reviews',
+    listCount: { zero: 'Lists', one: 'List', other: 'Lists' },
+    reviewCount: { zero: 'Reviews', one: 'Review', other: 'Reviews' },
   },
   preview: {
     confirm: {

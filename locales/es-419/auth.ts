@@ -32,7 +32,8 @@ export const auth: Translation<typeof source> = {
     resent: 'Te enviamos un código nuevo.',
   },
   errors: {
-    account_suspended: 'Esta cuenta está suspendida.',
+    account_suspended:
+      'Esta cuenta está suspendida. Para apelar, escribe al correo que aparece en los Términos.',
     code_expired: 'Ese código ya no sirve. Pide uno nuevo.',
     invalid_code: 'Ese código no es correcto. Revísalo e intenta de nuevo.',
     mail_not_sent: 'No pudimos enviar el correo. Intenta de nuevo en un momento.',

@@ -13,12 +13,12 @@ export const blocking: Translation<typeof source> = {
     exceptions:
       'Lo público sigue visible para quien no inició sesión, para el equipo de moderación y, dentro de una comunidad, para su admin.',
     confirm: 'Bloquear',
-    done: 'Bloqueaste a %{name}.',
+    done: 'Bloqueaste a %{name}',
   },
   unblock: {
     action: 'Desbloquear',
     description: 'Desbloquear a %{name}',
-    done: 'Desbloqueaste a %{name}.',
+    done: 'Desbloqueaste a %{name}',
   },
   list: {
     heading: 'Personas bloqueadas',

@@ -23,6 +23,7 @@ export const common: Translation<typeof source> = {
   pending: 'Pendiente',
   failed: 'No se guardó',
   errorTitle: 'No se pudo cargar',
+  linkFailed: 'No se pudo abrir el enlace.',
   playbackFailed: 'No se pudo reproducir el video. Revisa tu conexión.',
   offlineStatus: {
     zero: 'Sin conexión',

@@ -43,10 +43,10 @@ export const imports: Translation<typeof source> = {
   },
   counts: {
     watchedCount: 'Vistos',
-    ratingCount: 'Calificaciones',
+    ratingCount: { zero: 'Calificaciones', one: 'Calificación', other: 'Calificaciones' },
     watchlistCount: 'Quiero ver',
-    listCount: 'Listas',
-    reviewCount: 'Reseñas',
+    listCount: { zero: 'Listas', one: 'Lista', other: 'Listas' },
+    reviewCount: { zero: 'Reseñas', one: 'Reseña', other: 'Reseñas' },
   },
   preview: {
     confirm: {

@@ -4,7 +4,7 @@ import type { Translation } from '../Translation';
 export const onboarding: Translation<typeof source> = {
   continue: 'Continuar',
   welcome: {
-    tagline: 'Todo lo que has visto, y con quién conversarlo.',
+    tagline: 'Todo lo que has visto, y con quién comentarlo.',
     browse: 'Explorar sin cuenta',
   },
   profile: {

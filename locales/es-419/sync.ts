@@ -13,7 +13,7 @@ export const sync: Translation<typeof source> = {
     one: 'Y %{count} cambio más',
     other: 'Y %{count} cambios más',
   },
-  pendingHint: 'Los cambios quedan en este celular y se sincronizan solos cuando tienes conexión.',
+  pendingHint: 'Los cambios quedan en este teléfono y se sincronizan solos cuando tienes conexión.',
   syncedHeading: 'Todo está sincronizado',
   syncedMessage: 'Todos tus cambios están guardados en tu cuenta.',
   unknownEdit: 'Cambio',
@@ -23,7 +23,7 @@ export const sync: Translation<typeof source> = {
   typedTextHint: 'Tu texto sigue aquí. Mantenlo presionado para copiarlo.',
   discardTypedText: 'Eliminar el texto',
   keepTypedText: 'Conservarlo',
-  saveFailed: 'No se guardó el cambio. Libera espacio en tu celular e inténtalo de nuevo.',
+  saveFailed: 'No se guardó el cambio. Libera espacio en tu teléfono e inténtalo de nuevo.',
   errors: {
     network_error: 'Estás sin conexión. Revisa tu red e inténtalo de nuevo.',
     request_timeout: 'Tardó demasiado. Revisa tu conexión e inténtalo de nuevo.',

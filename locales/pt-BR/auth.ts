@@ -32,7 +32,8 @@ export const auth: Translation<typeof source> = {
     resent: 'Enviamos um novo código.',
   },
   errors: {
-    account_suspended: 'Esta conta está suspensa.',
+    account_suspended:
+      'Esta conta está suspensa. Para contestar, escreva para o e-mail indicado nos Termos.',
     code_expired: 'Esse código não vale mais. Peça um novo.',
     invalid_code: 'Esse código não está certo. Confira e tente de novo.',
     mail_not_sent: 'Não conseguimos enviar o e-mail. Tente de novo em instantes.',

@@ -13,12 +13,12 @@ export const blocking: Translation<typeof source> = {
     exceptions:
       'O que é público continua visível para quem não entrou, para a moderação e, dentro de uma comunidade, para quem a administra.',
     confirm: 'Bloquear',
-    done: 'Você bloqueou %{name}.',
+    done: 'Você bloqueou %{name}',
   },
   unblock: {
     action: 'Desbloquear',
     description: 'Desbloquear %{name}',
-    done: 'Você desbloqueou %{name}.',
+    done: 'Você desbloqueou %{name}',
   },
   list: {
     heading: 'Pessoas bloqueadas',

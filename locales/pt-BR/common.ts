@@ -23,6 +23,7 @@ export const common: Translation<typeof source> = {
   pending: 'Pendente',
   failed: 'Não foi salvo',
   errorTitle: 'Não foi possível carregar',
+  linkFailed: 'Não foi possível abrir o link.',
   playbackFailed: 'Não foi possível reproduzir o vídeo. Verifique sua conexão.',
   offlineStatus: {
     zero: 'Sem conexão',

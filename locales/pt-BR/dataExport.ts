@@ -12,7 +12,7 @@ export const dataExport: Translation<typeof source> = {
   },
   writing: {
     title: 'O que você escreveu',
-    description: 'Resenhas, artigos, rascunhos, posts e comentários.',
+    description: 'Resenhas, artigos, rascunhos, publicações e comentários.',
   },
   account: {
     title: 'Perfil e atividade',

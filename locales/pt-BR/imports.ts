@@ -42,10 +42,10 @@ export const imports: Translation<typeof source> = {
   },
   counts: {
     watchedCount: 'Já vi',
-    ratingCount: 'Avaliações',
+    ratingCount: { zero: 'Avaliações', one: 'Avaliação', other: 'Avaliações' },
     watchlistCount: 'Quero ver',
-    listCount: 'Listas',
-    reviewCount: 'Resenhas',
+    listCount: { zero: 'Listas', one: 'Lista', other: 'Listas' },
+    reviewCount: { zero: 'Resenhas', one: 'Resenha', other: 'Resenhas' },
   },
   preview: {
     confirm: {

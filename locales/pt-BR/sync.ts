@@ -25,7 +25,7 @@ export const sync: Translation<typeof source> = {
   keepTypedText: 'Manter',
   saveFailed: 'A alteração não foi salva. Libere espaço no celular e tente de novo.',
   errors: {
-    network_error: 'Você está offline. Verifique a conexão e tente de novo.',
+    network_error: 'Você está sem conexão. Verifique sua rede e tente de novo.',
     request_timeout: 'Demorou demais. Verifique a conexão e tente de novo.',
     unknown_error: 'Algo deu errado. Tente de novo.',
     internal_error: 'Algo deu errado do nosso lado. Tente de novo.',

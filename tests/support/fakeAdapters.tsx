@@ -56,6 +56,7 @@ export function createFakeAdapters(): DeviceAdapters {
       getSizeBytes: async () => 0,
       readBytes: async (_uri, { length }) => new Uint8Array(length),
       downloadToCache: jest.fn(async ({ fileName }) => `file:///cache/${fileName}`),
+      deleteDownloads: jest.fn(async () => {}),
     },
     geolocation: createFakeGeolocation(),
     MarkerMap: null,

@@ -1,9 +1,11 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { ProfileSetupScreen } from '@/features/onboarding/ProfileSetupScreen';
+import { takePendingAction } from '@/lib/auth/requireSignIn';
+import { startSession } from '@/lib/auth/session';
 import { createCurrentUser } from '@/tests/support/factories';
 import { createErrorResponse, getApiRequests, mockApiRoute } from '@/tests/support/fakeApi';
-import { renderScreen } from '@/tests/support/renderScreen';
+import { advanceTime, renderScreen } from '@/tests/support/renderScreen';
 
 const user = createCurrentUser({ isOnboarded: false });
 
@@ -68,6 +70,21 @@ it('saves the profile before opening the taste picker', async () => {
   expect(getApiRequests('PATCH /me')).toMatchObject([
     { body: { displayName: 'Ana', handle: 'ana', isOnboarded: true } },
   ]);
+});
+
+it('repeats the save after a 401 and sign-in', async () => {
+  mockApiRoute('PATCH /me', createErrorResponse(401, 'unauthenticated'));
+  enterName('Ana');
+  pressContinue();
+  await advanceTime(0);
+  mockApiRoute('PATCH /me', user);
+
+  await act(async () => {
+    await startSession({ token: 'new-token', user });
+    takePendingAction()?.(user);
+  });
+
+  await waitFor(() => expect(getApiRequests('PATCH /me')).toHaveLength(2));
 });
 
 describe('the opt-in to being found by contacts', () => {

@@ -20,7 +20,9 @@ it('inserts a value literally', () => {
 it('finds an error code in any namespace', () => {
   setLocale('es-419');
 
-  expect(translateErrorCode('account_suspended')).toBe('Esta cuenta está suspendida.');
+  expect(translateErrorCode('account_suspended')).toBe(
+    'Esta cuenta está suspendida. Para apelar, escribe al correo que aparece en los Términos.',
+  );
 });
 
 it('has no text for an unknown error code', () => {
