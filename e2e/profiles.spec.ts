@@ -12,7 +12,7 @@ test('a visitor who taps Follow is a follower after signing up', async ({ page }
 
   await signInWithEmail(page, createUniqueEmail());
 
-  await expect(page.getByRole('button', { name: '1 Followers' })).toBeVisible();
+  await expect(page.getByRole('button', { name: '1 Follower', exact: true })).toBeVisible();
   await expect(page.getByRole('button', { name: 'Following Ana Souza' })).toBeVisible();
 });
 

@@ -34,7 +34,7 @@ test("another user's profile", async ({ page, messages, signInAsDemoUser }) => {
   await page.goto(`/users/${getDemoUser('member').id}`, { waitUntil: 'networkidle' });
   await saveScreenshot(page, 'profile-other');
 
-  await page.getByRole('button', { name: messages.profile.counts.followers }).click();
+  await page.getByRole('button', { name: messages.profile.counts.followers.other }).click();
   await expect(page.getByRole('progressbar')).toHaveCount(0);
   await saveScreenshot(page, 'profile-followers');
 });
@@ -51,7 +51,7 @@ test('settings', async ({ page, messages, signInAsDemoUser }) => {
     credits: messages.settings.credits.heading,
   };
   for (const [name, label] of Object.entries(labelsByName)) {
-    await page.getByRole('button', { name: label }).click();
+    await page.getByRole('button', { name: label, exact: true }).click();
     await expect(page.getByRole('progressbar')).toHaveCount(0);
     await saveScreenshot(page, `settings-${name}`);
     await page.getByRole('button', { name: messages.common.back, exact: true }).click();

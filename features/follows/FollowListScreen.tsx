@@ -34,7 +34,7 @@ export function FollowListScreen({ userId, initialListName }: FollowListScreenPr
   return (
     <ScreenLayout header={<ScreenHeader title={profile?.displayName} />}>
       <TabSelector
-        tabs={LIST_NAMES.map((value) => ({ value, label: t(`profile.counts.${value}`) }))}
+        tabs={LIST_NAMES.map((value) => ({ value, label: t(`follows.tabs.${value}`) }))}
         value={listName}
         onChange={setListName}
       />

@@ -97,8 +97,8 @@ function EditProfileForm({ user }: { user: CurrentUser }) {
         value={city}
         onChangeText={setCity}
         autoCapitalize="words"
-        autoComplete="postal-address-locality"
-        textContentType="addressCity"
+        // The city is public, so autofilling the name must not also fill it.
+        autoComplete="off"
         enterKeyHint="done"
       />
       <DiscardChangesGuard hasChanges={hasChanges && !form.isSaved} />

@@ -34,7 +34,7 @@ function Count({ name, count, ...pressProps }: CountProps) {
           {format.formatNumber(count)}
         </Text>
       )}
-      <Text variant="metadata">{t(`profile.counts.${name}`)}</Text>
+      <Text variant="metadata">{t(`profile.counts.${name}`, { count: count ?? 0 })}</Text>
     </Container>
   );
 }

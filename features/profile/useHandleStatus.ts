@@ -9,9 +9,9 @@ import { isValidHandle } from './handles';
 const CHECK_DEBOUNCE_MS = 300;
 
 /** `unknown` means that the check failed. Saving is allowed, and the server then decides. */
-export type HandleStatus = 'invalid' | 'checking' | 'available' | 'taken' | 'unknown';
+export type HandleStatus = 'unchanged' | 'invalid' | 'checking' | 'available' | 'taken' | 'unknown';
 
-export function useHandleStatus(handle: string): HandleStatus {
+export function useHandleStatus(handle: string, savedHandle?: string): HandleStatus {
   const debouncedHandle = useDebouncedValue(handle, CHECK_DEBOUNCE_MS);
   const { data, isLoading } = useQuery({
     ...transientQueryOptions,
@@ -20,10 +20,13 @@ export function useHandleStatus(handle: string): HandleStatus {
       unwrapResponse(
         api.GET('/handles/{handle}', { params: { path: { handle: debouncedHandle } }, signal }),
       ),
-    enabled: isValidHandle(debouncedHandle),
+    enabled: debouncedHandle !== savedHandle && isValidHandle(debouncedHandle),
     staleTime: 0,
   });
 
+  if (handle === savedHandle) {
+    return 'unchanged';
+  }
   if (!isValidHandle(handle)) {
     return 'invalid';
   }

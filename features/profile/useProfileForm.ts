@@ -36,7 +36,7 @@ export function useProfileForm({
 
   const handleText = typedHandle ?? suggestHandle(displayName);
   const handle = normalizeHandle(handleText);
-  const checkedStatus = useHandleStatus(handle);
+  const checkedStatus = useHandleStatus(handle, initialNames?.handle);
   // Another user can take the handle between the availability check and the save.
   const isHandleConflict = error instanceof ApiError && error.code === 'handle_taken';
   const handleStatus = isHandleConflict && variables?.handle === handle ? 'taken' : checkedStatus;

@@ -7,6 +7,7 @@ export const follows = {
     label: 'Following',
     description: 'Following %{name}',
   },
+  tabs: { followers: 'Followers', following: 'Following' },
   followsYou: 'Follows you',
   suggested: 'People to follow',
   mutualCount: {

@@ -12,8 +12,8 @@ export const profile = {
   setup: { message: 'Choose your name and tell us what you like.', action: 'Set up' },
   counts: {
     watched: 'Watched',
-    reviews: 'Reviews',
-    followers: 'Followers',
+    reviews: { zero: 'Reviews', one: 'Review', other: 'Reviews' },
+    followers: { zero: 'Followers', one: 'Follower', other: 'Followers' },
     following: 'Following',
   },
   tabs: {

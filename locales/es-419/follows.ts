@@ -10,6 +10,7 @@ export const follows: Translation<typeof source> = {
     label: 'Siguiendo',
     description: 'Siguiendo a %{name}',
   },
+  tabs: { followers: 'Seguidores', following: 'Siguiendo' },
   followsYou: 'Te sigue',
   suggested: 'Personas para seguir',
   mutualCount: {

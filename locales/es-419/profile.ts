@@ -16,8 +16,8 @@ export const profile: Translation<typeof source> = {
   setup: { message: 'Elige tu nombre y cuéntanos qué te gusta.', action: 'Empezar' },
   counts: {
     watched: 'Vistos',
-    reviews: 'Reseñas',
-    followers: 'Seguidores',
+    reviews: { zero: 'Reseñas', one: 'Reseña', other: 'Reseñas' },
+    followers: { zero: 'Seguidores', one: 'Seguidor', other: 'Seguidores' },
     following: 'Siguiendo',
   },
   tabs: {

@@ -10,6 +10,7 @@ export const follows: Translation<typeof source> = {
     label: 'Seguindo',
     description: 'Seguindo %{name}',
   },
+  tabs: { followers: 'Seguidores', following: 'Seguindo' },
   followsYou: 'Segue você',
   suggested: 'Pessoas para seguir',
   mutualCount: {

@@ -15,8 +15,8 @@ export const profile: Translation<typeof source> = {
   setup: { message: 'Escolha seu nome e conte do que você gosta.', action: 'Começar' },
   counts: {
     watched: 'Já vi',
-    reviews: 'Resenhas',
-    followers: 'Seguidores',
+    reviews: { zero: 'Resenhas', one: 'Resenha', other: 'Resenhas' },
+    followers: { zero: 'Seguidores', one: 'Seguidor', other: 'Seguidores' },
     following: 'Seguindo',
   },
   tabs: {
