@@ -1,5 +1,5 @@
-import { FlashList, type FlashListProps } from '@shopify/flash-list';
-import type { ReactNode } from 'react';
+import { FlashList, type FlashListProps, type ListRenderItemInfo } from '@shopify/flash-list';
+import { useCallback, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import type { Schemas } from '@/lib/api/types';
@@ -31,6 +31,20 @@ export function PosterGrid<Item>({
   ...listProps
 }: PosterGridProps<Item>) {
   const scrollPadding = useScrollPadding();
+  // FlashList renders every cell again when `renderItem` changes.
+  const renderCell = useCallback(
+    ({ item }: ListRenderItemInfo<Item>) => (
+      <View className="gap-1.5 pb-gap" style={CELL_STYLE}>
+        <TitlePoster
+          title={getTitle(item)}
+          onPress={onPressItem && (() => onPressItem(item))}
+          isSelected={isItemSelected?.(item)}
+        />
+        {renderCaption?.(item)}
+      </View>
+    ),
+    [getTitle, renderCaption, onPressItem, isItemSelected],
+  );
 
   return (
     <View className="-mx-gutter flex-1">
@@ -48,16 +62,7 @@ export function PosterGrid<Item>({
         }}
         ListHeaderComponentStyle={CELL_STYLE}
         ListFooterComponentStyle={CELL_STYLE}
-        renderItem={({ item }) => (
-          <View className="gap-1.5 pb-gap" style={CELL_STYLE}>
-            <TitlePoster
-              title={getTitle(item)}
-              onPress={onPressItem && (() => onPressItem(item))}
-              isSelected={isItemSelected?.(item)}
-            />
-            {renderCaption?.(item)}
-          </View>
-        )}
+        renderItem={renderCell}
         {...listProps}
       />
     </View>

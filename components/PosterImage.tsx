@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { View } from 'react-native';
 
 import type { Schemas } from '@/lib/api/types';
@@ -15,7 +16,7 @@ type PosterImageProps = {
 };
 
 /** A poster without press handling; `TitlePoster` is the interactive one. */
-export function PosterImage({ title, width }: PosterImageProps) {
+export const PosterImage = memo(function PosterImage({ title, width }: PosterImageProps) {
   const displayWidth = width ?? GRID_CELL_WIDTH;
   const radiusClassName =
     displayWidth <= MAX_SMALL_WIDTH ? 'rounded-poster-small' : 'rounded-poster';
@@ -31,4 +32,4 @@ export function PosterImage({ title, width }: PosterImageProps) {
       <View className={`absolute inset-0 border border-divider ${radiusClassName}`} />
     </View>
   );
-}
+});

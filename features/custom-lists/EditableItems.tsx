@@ -18,6 +18,8 @@ import { useNoteEditor } from './useNoteEditor';
 
 /** In points. Only vertical movement starts the pan, which leaves iOS its swipe to go back. */
 const PAN_ACTIVATION_OFFSET = 4;
+/** Half the default, because a batch blocks the JavaScript thread, where a drag starts. */
+const ROWS_PER_BATCH = 5;
 const CELL_ANIMATIONS = { opacity: 1 };
 const CONTENT_STYLE = { paddingHorizontal: SPACING.gutter, paddingBottom: SPACING.gap };
 
@@ -57,6 +59,7 @@ export function EditableItems({ list, items, header }: EditableItemsProps) {
         panGesture={panGesture}
         shouldUpdateActiveItem
         cellAnimations={CELL_ANIMATIONS}
+        maxToRenderPerBatch={ROWS_PER_BATCH}
         {...dragWindowProps}
         contentContainerStyle={CONTENT_STYLE}
         ListHeaderComponent={header}

@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import { memo, useMemo } from 'react';
 
 import { FilterChip } from '@/components/FilterChip';
 import { OptionChip } from '@/components/OptionChip';
@@ -25,7 +25,12 @@ function listDistinctDescending(values: (number | null)[]): number[] {
   return [...new Set(values)].filter((value) => value !== null).sort((left, right) => right - left);
 }
 
-export function ListFilterChips({ template, items, filters, onChange }: ListFilterChipsProps) {
+export const ListFilterChips = memo(function ListFilterChips({
+  template,
+  items,
+  filters,
+  onChange,
+}: ListFilterChipsProps) {
   const { t } = useTranslation();
   const format = useFormatter();
   const { getGenreLabel } = useCatalogLabels();
@@ -95,4 +100,4 @@ export function ListFilterChips({ template, items, filters, onChange }: ListFilt
       )}
     </>
   );
-}
+});

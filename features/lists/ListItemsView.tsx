@@ -1,5 +1,5 @@
 import { FlashList, type ListRenderItemInfo } from '@shopify/flash-list';
-import type { ReactElement } from 'react';
+import { useCallback, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { PosterGrid } from '@/components/PosterGrid';
@@ -25,6 +25,10 @@ interface ListItemsViewProps {
   onRefresh: () => unknown;
 }
 
+function getTitle(item: ListItem) {
+  return item.title;
+}
+
 function renderRow({ item }: ListRenderItemInfo<ListItem>) {
   return <ListItemRow item={item} />;
 }
@@ -39,6 +43,10 @@ export function ListItemsView({
 }: ListItemsViewProps) {
   const scrollPadding = useScrollPadding();
   const refreshControl = useRefreshControl(onRefresh);
+  const renderCaption = useCallback(
+    (item: ListItem) => <ListItemCaption item={item} showsAverage={showsAverage} />,
+    [showsAverage],
+  );
   const listProps = {
     ListHeaderComponent: header,
     ListEmptyComponent: emptyView,
@@ -48,12 +56,7 @@ export function ListItemsView({
 
   if (layout === 'grid') {
     return (
-      <PosterGrid
-        items={items}
-        getTitle={(item) => item.title}
-        renderCaption={(item) => <ListItemCaption item={item} showsAverage={showsAverage} />}
-        {...listProps}
-      />
+      <PosterGrid items={items} getTitle={getTitle} renderCaption={renderCaption} {...listProps} />
     );
   }
   return (

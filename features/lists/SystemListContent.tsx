@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { View } from 'react-native';
 
 import { ChipRow } from '@/components/ChipRow';
@@ -26,7 +26,7 @@ interface SystemListContentProps {
   onRefresh: () => unknown;
 }
 
-export function SystemListContent({
+export const SystemListContent = memo(function SystemListContent({
   listId,
   template,
   items,
@@ -93,4 +93,4 @@ export function SystemListContent({
       onRefresh={onRefresh}
     />
   );
-}
+});

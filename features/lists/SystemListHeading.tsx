@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { View } from 'react-native';
 
 import { joinMetadata } from '@/components/joinMetadata';
@@ -22,7 +23,11 @@ function countWatchedThisYear(items: Schemas['ListItem'][]): number {
   return items.filter((item) => item.watchedOn?.startsWith(currentYear)).length;
 }
 
-export function SystemListHeading({ listId, template, items }: SystemListHeadingProps) {
+export const SystemListHeading = memo(function SystemListHeading({
+  listId,
+  template,
+  items,
+}: SystemListHeadingProps) {
   const { t } = useTranslation();
   const list = useOwnLists().data?.find(({ id }) => id === listId);
   const thisYearCount = countWatchedThisYear(items ?? []);
@@ -42,4 +47,4 @@ export function SystemListHeading({ listId, template, items }: SystemListHeading
       </View>
     </>
   );
-}
+});

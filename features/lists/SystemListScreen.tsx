@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useCallback, useDeferredValue, useState } from 'react';
 import { View } from 'react-native';
 
 import { IconButton } from '@/components/IconButton';
@@ -26,6 +26,9 @@ export function SystemListScreen({ template }: { template: SystemTemplate }) {
   const isGrid = useListPreferencesStore((state) => state[template].layout === 'grid');
   const [isSearchOpen, setIsSearchOpen] = useState(false);
   const [searchText, setSearchText] = useState('');
+  const clearSearch = useCallback(() => setSearchText(''), []);
+  // A rating paints in its sheet or title page before this screen renders underneath.
+  const deferredItems = useDeferredValue(itemsQuery.data);
 
   if (listId === undefined) {
     return (
@@ -37,7 +40,7 @@ export function SystemListScreen({ template }: { template: SystemTemplate }) {
 
   function toggleSearch() {
     setIsSearchOpen(!isSearchOpen);
-    setSearchText('');
+    clearSearch();
   }
 
   const actions = (
@@ -80,9 +83,9 @@ export function SystemListScreen({ template }: { template: SystemTemplate }) {
           <SystemListContent
             listId={listId}
             template={template}
-            items={items}
+            items={deferredItems ?? items}
             searchText={searchText}
-            onClearSearch={() => setSearchText('')}
+            onClearSearch={clearSearch}
             onRefresh={itemsQuery.refetch}
           />
         )}

@@ -54,14 +54,9 @@ export function readBlockType(element: HTMLElement, parentType: TextBlockType): 
   return parentType;
 }
 
-/** Inline styles override tags: Google Docs wraps a whole paste in `<b style="font-weight:normal">`. */
-export function readMarks(element: HTMLElement, parentMarks: Marks): Marks {
-  const marks = { ...parentMarks };
-  for (const [markName, selector] of MARK_SELECTORS) {
-    if (element.matches(selector)) marks[markName] = true;
-  }
-
-  const { fontWeight, fontStyle, textDecoration, textDecorationLine } = element.style;
+function readStyleMarks(style: CSSStyleDeclaration): Marks {
+  const marks: Marks = {};
+  const { fontWeight, fontStyle, textDecoration, textDecorationLine } = style;
   const decoration = `${textDecoration} ${textDecorationLine}`;
   if (fontWeight && fontWeight !== 'inherit') {
     marks.bold = fontWeight.startsWith('bold') || Number(fontWeight) >= MIN_BOLD_WEIGHT;
@@ -69,6 +64,17 @@ export function readMarks(element: HTMLElement, parentMarks: Marks): Marks {
   if (fontStyle && fontStyle !== 'inherit') marks.italic = fontStyle !== 'normal';
   if (decoration.includes('underline')) marks.underline = true;
   if (decoration.includes('line-through')) marks.strikethrough = true;
+  return marks;
+}
+
+/** Inline styles override tags: Google Docs wraps a whole paste in `<b style="font-weight:normal">`. */
+export function readMarks(element: HTMLElement, parentMarks: Marks): Marks {
+  const marks = { ...parentMarks };
+  for (const [markName, selector] of MARK_SELECTORS) {
+    if (element.matches(selector)) marks[markName] = true;
+  }
+  // Reading `element.style` is slow, and only pasted or irregular markup has one.
+  if (element.hasAttribute('style')) Object.assign(marks, readStyleMarks(element.style));
 
   const href = element.matches('a') && element.getAttribute('href')?.trim();
   if (href && isHttpUrl(href)) marks.href = href;

@@ -4,7 +4,7 @@ import { listenForCommands } from './bridge';
 import { handleCopyOrCut, handlePaste } from './clipboard';
 import { handleBodyClick, runCommand } from './commands';
 import { bodyField, titleField } from './elements';
-import { reportChanges, scheduleReport } from './reporting';
+import { reportChanges, scheduleSelectionReport } from './reporting';
 import { saveBodyRange, scrollCaretIntoView } from './selection';
 import {
   handleBeforeInput,
@@ -46,7 +46,7 @@ function initializePage(): void {
   // Dropped markup would bypass `handlePaste`.
   document.addEventListener('drop', (event) => event.preventDefault());
   document.addEventListener('selectionchange', saveBodyRange);
-  document.addEventListener('selectionchange', scheduleReport);
+  document.addEventListener('selectionchange', scheduleSelectionReport);
   document.addEventListener('visibilitychange', reportChanges);
   bodyField.addEventListener('click', handleBodyClick);
   window.addEventListener('keydown', handleKeyDown, { capture: true });

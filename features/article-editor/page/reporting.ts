@@ -10,7 +10,8 @@ import { getHistoryState } from './history';
 import { scrollCaretIntoView } from './selection';
 
 /** Keeps serialization out of each keystroke. With `AUTOSAVE_DELAY_MS`, it totals under a second. */
-const REPORT_DELAY_MS = 150;
+const EDIT_REPORT_DELAY_MS = 300;
+const SELECTION_REPORT_DELAY_MS = 150;
 const NATIVE_MARK_NAMES = ['bold', 'italic', 'underline', 'strikethrough'] as const;
 
 let reportedContent: EditorContent = { title: '', bodyHtml: '' };
@@ -63,14 +64,18 @@ export function reportChanges(): void {
   reportedToolbarJson = toolbarJson;
 }
 
-export function scheduleReport(): void {
-  reportTimeoutId ??= window.setTimeout(reportChanges, REPORT_DELAY_MS);
+function scheduleReport(delayMs: number): void {
+  reportTimeoutId ??= window.setTimeout(reportChanges, delayMs);
+}
+
+export function scheduleSelectionReport(): void {
+  scheduleReport(SELECTION_REPORT_DELAY_MS);
 }
 
 /** Call after every change that the user makes. */
 export function finishEdit(): void {
   scrollCaretIntoView();
-  scheduleReport();
+  scheduleReport(EDIT_REPORT_DELAY_MS);
 }
 
 /** Prevents content that came from the app from being reported as an edit. */

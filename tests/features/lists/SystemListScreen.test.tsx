@@ -1,6 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
-import * as posterImageModule from '@/components/PosterImage';
+import * as ratingShortcutModule from '@/components/useRatingShortcut';
 import { useListPreferencesStore } from '@/features/lists/listPreferences';
 import { SystemListScreen } from '@/features/lists/SystemListScreen';
 import { rateTitle } from '@/features/ratings/actions';
@@ -138,13 +138,14 @@ describe('when a rating syncs', () => {
   });
 
   it('renders no other poster', async () => {
-    const posterSpy = jest.spyOn(posterImageModule, 'PosterImage');
+    // Each render of `TitlePoster` calls this hook with its title.
+    const posterSpy = jest.spyOn(ratingShortcutModule, 'useRatingShortcut');
     await renderWatchedList();
     posterSpy.mockClear();
 
     await rateMovie();
 
-    const renderedTitles = posterSpy.mock.calls.map(([props]) => props.title);
+    const renderedTitles = posterSpy.mock.calls.map(([title]) => title);
     expect(renderedTitles).toContainEqual(ratedItem.title);
     expect(renderedTitles).not.toContainEqual(showItem.title);
   });
