@@ -1,13 +1,20 @@
 -- Who may see what. Every read of users or content goes through these functions, which PostgreSQL
 -- inlines like views. viewer_id is NULL for a visitor.
 
--- A block works in both directions, and hides nothing from staff.
-CREATE FUNCTION blocked_users(viewer_id uuid) RETURNS TABLE (id uuid)
+-- A block works in both directions.
+CREATE FUNCTION block_counterparts(viewer_id uuid) RETURNS TABLE (id uuid)
 LANGUAGE sql STABLE AS $$
   SELECT CASE WHEN blocker_id = viewer_id THEN blocked_id ELSE blocker_id END
     FROM blocks
-   WHERE (blocker_id = viewer_id OR blocked_id = viewer_id)
-     AND NOT EXISTS (SELECT FROM users WHERE users.id = viewer_id AND role = 'staff')
+   WHERE blocker_id = viewer_id OR blocked_id = viewer_id
+$$;
+
+-- A block hides nothing from staff.
+CREATE FUNCTION blocked_users(viewer_id uuid) RETURNS TABLE (id uuid)
+LANGUAGE sql STABLE AS $$
+  SELECT id
+    FROM block_counterparts(viewer_id)
+   WHERE NOT EXISTS (SELECT FROM users WHERE users.id = viewer_id AND role = 'staff')
 $$;
 
 CREATE FUNCTION visible_users(viewer_id uuid) RETURNS SETOF users

@@ -56,3 +56,11 @@ CREATE TABLE review_drafts (
   PRIMARY KEY (user_id, title_id)
 );
 CREATE INDEX ON review_drafts (title_id);
+
+-- The reviews that were deleted while hidden. The author's next review of the title takes over the
+-- row in contents, so it is hidden too and has the same moderation case.
+CREATE VIEW deleted_hidden_reviews AS
+SELECT id, user_id, title_id
+  FROM contents JOIN content_titles ON content_id = id
+ WHERE type = 'review' AND hidden_at IS NOT NULL AND deleted_at IS NOT NULL;
+CREATE INDEX ON contents (user_id) WHERE hidden_at IS NOT NULL AND deleted_at IS NOT NULL;

@@ -36,22 +36,46 @@ $$;
 CREATE TRIGGER count_new_comment AFTER INSERT ON comments
 FOR EACH ROW EXECUTE FUNCTION count_new_comment();
 
+-- The count runs after the locks are held, so it sees each comment that has incremented a total.
+CREATE FUNCTION recount_comments(parent_ids uuid[]) RETURNS void
+LANGUAGE sql AS $$
+  SELECT FROM contents WHERE id = ANY (parent_ids) ORDER BY id FOR NO KEY UPDATE;
+
+  UPDATE contents AS parents
+     SET comment_count = (
+           SELECT count(*)
+             FROM comments JOIN contents USING (id)
+            WHERE comments.parent_id = parents.id
+              AND contents.hidden_at IS NULL AND contents.deleted_at IS NULL
+              AND NOT EXISTS (
+                SELECT FROM users WHERE users.id = contents.user_id AND suspended_at IS NOT NULL
+              )
+         )
+   WHERE id = ANY (parent_ids);
+$$;
+
 CREATE FUNCTION update_comment_count() RETURNS trigger
 LANGUAGE plpgsql AS $$
-DECLARE
-  count_change integer := (NEW.hidden_at IS NULL AND NEW.deleted_at IS NULL)::int
-                        - (OLD.hidden_at IS NULL AND OLD.deleted_at IS NULL)::int;
 BEGIN
-  IF count_change <> 0 THEN
-    UPDATE contents
-       SET comment_count = comment_count + count_change
-     WHERE id = (SELECT parent_id FROM comments WHERE id = NEW.id);
-  END IF;
+  PERFORM recount_comments(ARRAY(SELECT parent_id FROM comments WHERE id = NEW.id));
   RETURN NULL;
 END
 $$;
 CREATE TRIGGER update_comment_count AFTER UPDATE OF hidden_at, deleted_at ON contents
 FOR EACH ROW WHEN (NEW.type = 'comment') EXECUTE FUNCTION update_comment_count();
+
+CREATE FUNCTION recount_user_comments() RETURNS trigger
+LANGUAGE plpgsql AS $$
+BEGIN
+  PERFORM recount_comments(ARRAY(
+    SELECT parent_id FROM contents JOIN comments USING (id) WHERE user_id = NEW.id AND type = 'comment'
+  ));
+  RETURN NULL;
+END
+$$;
+CREATE TRIGGER recount_user_comments AFTER UPDATE OF suspended_at ON users
+FOR EACH ROW WHEN (OLD.suspended_at IS DISTINCT FROM NEW.suspended_at)
+EXECUTE FUNCTION recount_user_comments();
 
 -- The cascade from a parent reaches its rows in `comments`, but not their rows in `contents`.
 CREATE FUNCTION delete_comment_content() RETURNS trigger

@@ -33,6 +33,7 @@ CREATE INDEX ON notification_events (notification_id, id);
 CREATE INDEX ON notification_events (content_id);
 
 -- The events that have not been undone and whose actor and content the recipient may see.
+-- Staff see across a block, but are not notified across it.
 CREATE FUNCTION visible_notification_events(viewer_id uuid) RETURNS SETOF notification_events
 LANGUAGE sql STABLE AS $$
   SELECT events.*
@@ -44,6 +45,7 @@ LANGUAGE sql STABLE AS $$
            )
            ELSE (SELECT true FROM reachable_contents(viewer_id) WHERE id = events.content_id)
          END
+     AND events.actor_id NOT IN (SELECT id FROM block_counterparts(viewer_id))
      AND (events.type <> 'like' OR (
        SELECT true FROM likes WHERE content_id = events.content_id AND user_id = events.actor_id
      ))

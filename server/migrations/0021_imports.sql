@@ -76,7 +76,10 @@ SELECT DISTINCT ON (entries.import_id, drafts.title_id)
    AND drafts.half_stars IS NULL
    AND char_length(drafts.body) BETWEEN 20 AND 5000
    AND ratings.half_stars IS NOT NULL
-   AND NOT EXISTS (SELECT FROM reviews WHERE user_id = drafts.user_id AND title_id = drafts.title_id);
+   AND NOT EXISTS (SELECT FROM reviews WHERE user_id = drafts.user_id AND title_id = drafts.title_id)
+   AND NOT EXISTS (
+     SELECT FROM deleted_hidden_reviews WHERE user_id = drafts.user_id AND title_id = drafts.title_id
+   );
 
 -- Each title as an export names it. Other services match English names best.
 CREATE VIEW exported_titles AS

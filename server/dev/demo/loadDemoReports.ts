@@ -6,7 +6,6 @@ import { insertContent, setContentPublic } from '../../src/features/contents/que
 import { lockOrCreateCase } from '../../src/features/moderation/caseQueries.ts';
 import { decideCase } from '../../src/features/moderation/decisionService.ts';
 import type { CaseAction } from '../../src/features/moderation/schemas.ts';
-import { updateUserRole } from '../../src/features/moderation/userQueries.ts';
 import type { NewReport, TargetKey } from '../../src/features/reports/schemas.ts';
 import { submitReport } from '../../src/features/reports/service.ts';
 import { updateUser } from '../../src/features/users/queries.ts';
@@ -134,11 +133,10 @@ async function backdateCase(
   );
 }
 
-/** Gives the staff login its role, a queue and a log. The test logins neither report nor are reported. */
+/** Gives the staff login a queue and a log. The test logins neither report nor are reported. */
 export async function loadDemoReports({ db, users }: DemoContext): Promise<void> {
   const staff = users.find(({ email }) => email === TEST_LOGINS.staff.email);
   if (!staff) throw new Error(`No demo user has email=${TEST_LOGINS.staff.email}`);
-  await updateUserRole(db, staff.email, 'staff');
 
   const members = users.slice(Object.keys(TEST_LOGINS).length);
   const contents = (await listPublicContents(db)).filter(({ userId }) =>

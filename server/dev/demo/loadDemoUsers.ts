@@ -1,7 +1,9 @@
 import type { PoolClient } from 'pg';
 
 import { executeStatement } from '../../src/db/query.ts';
+import { updateUserRole } from '../../src/features/moderation/userQueries.ts';
 import { createAccount } from '../../src/features/users/service.ts';
+import { TEST_LOGINS } from '../testLogins.ts';
 import type { DemoUser } from './demoContext.ts';
 import { listDemoProfiles } from './demoProfiles.ts';
 
@@ -18,5 +20,6 @@ export async function loadDemoUsers(db: PoolClient): Promise<DemoUser[]> {
     );
     users.push({ ...profile, id });
   }
+  await updateUserRole(db, TEST_LOGINS.staff.email, 'staff');
   return users;
 }

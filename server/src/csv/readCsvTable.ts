@@ -5,6 +5,8 @@ import { CsvFileError } from './CsvFileError.ts';
 
 const DELIMITERS = [',', ';', '\t', '|'];
 const MAX_HEADER_RECORD_NUMBER = 50;
+/** No valid cell contains NUL. */
+const UNCLOSED_QUOTE_MARKER = '\0';
 
 interface CsvFormat<Column extends string> {
   /** Each column's headers, the preferred one first. Case, accents and punctuation are ignored. */
@@ -17,8 +19,8 @@ export interface CsvRow<Column extends string> {
   lineNumber: number;
   /** Trimmed and in NFC. An empty cell is absent. */
   cells: Partial<Record<Column, string>>;
-  /** The row is wider than the header, so an unquoted delimiter may have shifted its cells. */
-  hasExtraCells: boolean;
+  /** The row has an unclosed quote, a NUL or more cells than the header, so its cells are unreliable. */
+  isMalformed: boolean;
 }
 
 interface CsvRecord {
@@ -40,6 +42,16 @@ function decodeUtf8(bytes: Uint8Array): string {
   } catch (cause) {
     throw new CsvFileError('not_utf8', 'The file is not UTF-8. Save it as "CSV UTF-8".', { cause });
   }
+}
+
+/** The parser would join the rows from an unclosed quote to the next quote into one cell. */
+function markUnclosedQuotes(text: string, delimiter: string): string {
+  const openingQuote = String.raw`(?<=^|[${delimiter}\n]) *"`;
+  const restOfQuotedCell = String.raw`[^"]*(?:""[^"]*)*"(?= *(?:[${delimiter}\n]|$))`;
+  // As in `"Crocodile" Dundee`.
+  const restOfQuotedPrefix = String.raw`[^"${delimiter}\n]*"(?!")`;
+  const pattern = new RegExp(`${openingQuote}(${restOfQuotedCell}|${restOfQuotedPrefix})?`, 'g');
+  return text.replace(pattern, (match, rest?: string) => (rest ? match : UNCLOSED_QUOTE_MARKER));
 }
 
 function parseRecords(text: string, options: Options): CsvRecord[] {
@@ -100,15 +112,18 @@ export function readCsvTable<Column extends string>(
 ): { columns: Column[]; rows: CsvRow<Column>[] } {
   const text = decodeUtf8(bytes).replace(/\r\n?/g, '\n');
   const header = findHeader(text, format);
+  const { delimiter } = header;
 
-  const rows = parseRecords(text, { delimiter: header.delimiter })
+  const rows = parseRecords(markUnclosedQuotes(text, delimiter), { delimiter })
     .filter((record) => record.lineNumber > header.lineNumber)
     .map(({ lineNumber, values }) => {
       const cells: CsvRow<Column>['cells'] = {};
       for (const [column, index] of header.indexesByColumn) {
         if (values[index]) cells[column] = values[index];
       }
-      return { lineNumber, cells, hasExtraCells: values.slice(header.values.length).some(Boolean) };
+      const hasExtraCells = values.slice(header.values.length).some(Boolean);
+      const hasMarker = values.some((value) => value.includes(UNCLOSED_QUOTE_MARKER));
+      return { lineNumber, cells, isMalformed: hasExtraCells || hasMarker };
     });
   return { columns: [...header.indexesByColumn.keys()], rows };
 }

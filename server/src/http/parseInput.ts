@@ -5,7 +5,7 @@ import { HttpError } from './HttpError.ts';
 const MAX_REPORTED_ISSUES = 5;
 
 /** Lists the first invalid fields of `error` on one line. */
-export function formatIssues(error: z.ZodError): string {
+function formatIssues(error: z.ZodError): string {
   return error.issues
     .slice(0, MAX_REPORTED_ISSUES)
     .map((issue) => `${issue.path.join('.')}: ${issue.message}`)

@@ -7,7 +7,11 @@ import {
   runImportStepJob,
 } from '../features/imports/jobs.ts';
 import { deleteExpiredListingsJob, linkListedTitlesJob } from '../features/listings/jobs.ts';
-import { fanOutNotificationJob, sendPushJob } from '../features/notifications/jobs.ts';
+import {
+  deleteExpiredNotificationsJob,
+  fanOutNotificationJob,
+  sendPushJob,
+} from '../features/notifications/jobs.ts';
 import { deleteExpiredIdempotencyKeysJob } from '../features/sync/jobs.ts';
 import { buildTrendRecapsJob } from '../features/trends/jobs.ts';
 import {
@@ -22,6 +26,7 @@ export const jobs: Job[] = [
   deleteExpiredCredentialsJob,
   deleteExpiredIdempotencyKeysJob,
   deleteExpiredListingsJob,
+  deleteExpiredNotificationsJob,
   deleteExpiredUploadsJob,
   fanOutNotificationJob,
   linkListedTitlesJob,

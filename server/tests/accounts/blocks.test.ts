@@ -202,6 +202,16 @@ describe.each([
     it('refuses a follow', async () => {
       await viewer.api.put(`/users/${otherUser.id}/follow`).expect(403);
     });
+
+    it('stops the notification of a community post', async () => {
+      const community = await createCommunity(viewer);
+      await joinCommunity(otherUser, community);
+
+      await createPost(otherUser, community);
+      await runPendingJobs();
+
+      expect(await getItems(viewer, '/notifications')).toEqual([]);
+    });
   });
 
   describe('who owns a community', () => {

@@ -28,7 +28,7 @@ function listInputs({ parameters = [], requestBody }) {
 }
 
 /** Every operation of the OpenAPI file. `name` has the form `GET /titles/{id}`. */
-export const operations = Object.entries(inlineReferences(document.paths)).flatMap(
+const operations = Object.entries(inlineReferences(document.paths)).flatMap(
   ([path, definitions]) =>
     Object.entries(definitions).map(([method, definition]) => ({
       name: `${method.toUpperCase()} ${path}`,

@@ -36,13 +36,33 @@ describe('readCsvTable', () => {
   });
 
   it('flags a row that is wider than the header', () => {
-    expect(readRows('name,year\nParis, Texas,1984')[0].hasExtraCells).toBe(true);
+    expect(readRows('name,year\nParis, Texas,1984')[0].isMalformed).toBe(true);
+  });
+
+  it.each([
+    ['no later quote', 'name,year\n"Roma,2018\nCoco,2017\nHer,2013'],
+    ['a later quoted cell', 'name,year\n"Roma,2018\nCoco,2017\n"Her",2013'],
+    ['an unread column', 'name,year,notes\nRoma,2018,"Wow\nCoco,2017,\nHer,2013,"Sad, kind"'],
+  ])('confines an unclosed quote to its row in a file with %s', (_description, text) => {
+    expect(readRows(text)).toMatchObject([
+      { lineNumber: 2, isMalformed: true },
+      { cells: { name: 'Coco' }, isMalformed: false },
+      { cells: { name: 'Her' }, isMalformed: false },
+    ]);
+  });
+
+  it.each([
+    ['"Crocodile" Dundee', '"Crocodile" Dundee'],
+    ['"One,\n""two"",""three"" "', 'One,\n"two","three"'],
+  ])('reads the cell %j as %j', (cell, expectedName) => {
+    expect(readRows(`name,year\n${cell},1986`)).toMatchObject([
+      { cells: { name: expectedName }, isMalformed: false },
+    ]);
   });
 
   it.each([
     ['not_utf8', 'name,year\nAmélie,2001', 'latin1'],
     ['missing_header', 'Roma,2018', 'utf8'],
-    ['malformed', 'name,year\n"Roma,2018', 'utf8'],
   ])('refuses a file with code=%s', (code, text, encoding) => {
     expect(() => readRows(text, encoding)).toThrow(expect.objectContaining({ code }));
   });

@@ -1,5 +1,7 @@
 import { beforeEach, describe, expect, it } from 'vitest';
 
+import { parseUpload } from '../../src/features/imports/parsing/parseUpload.ts';
+import { hideContent } from '../support/contents.ts';
 import {
   createArchive,
   getLibrary,
@@ -10,11 +12,14 @@ import {
 } from '../support/imports.ts';
 import {
   createList,
+  getListItems,
   getWatchedItems,
   getWatchlistTitleIds,
+  putList,
   rateTitle,
   unwatchTitle,
 } from '../support/lists.ts';
+import { publishReview } from '../support/reviews.ts';
 import { db } from '../support/testServer.ts';
 import { createTitle } from '../support/titles.ts';
 import { createUser } from '../support/users.ts';
@@ -230,6 +235,17 @@ describe('reviews', () => {
     ]);
   });
 
+  it('does not publish over a hidden review that was deleted', async () => {
+    const review = await publishReview(user, roma);
+    await hideContent(review);
+    await user.api.delete(`/reviews/${review.id}`).expect(204);
+    await user.api.put(`/titles/${roma.id}/review`).send({ body: REVIEW_BODY }).expect(200);
+
+    const result = await importArchive(user, ARCHIVE);
+
+    expect(result.summary.publishableReviewCount).toBe(0);
+  });
+
   it('leaves the watchlist alone when publishing', async () => {
     const result = await importArchive(user, ARCHIVE);
 
@@ -237,6 +253,19 @@ describe('reviews', () => {
 
     expect(await getWatchlistTitleIds(user)).toEqual([roma.id]);
   });
+});
+
+it("writes nothing to another user's list that has the imported list's id", async () => {
+  const bytes = Buffer.from(createListLines(['1,Roma,2018,,Private note']).join('\n'));
+  const owner = { userId: user.id, listIds: [] };
+  const [{ listId }] = (await parseUpload({ path: 'export.csv', bytes }, {}, owner)).lists;
+  const otherUser = await createUser();
+  await putList(otherUser, { isPublic: true }, listId).expect(200);
+
+  const result = await importFile(user, bytes);
+
+  expect(await getListItems(otherUser, listId)).toEqual([]);
+  expect(result).toMatchObject({ status: 'completed', summary: { skippedRowCount: 1 } });
 });
 
 describe('limits', () => {

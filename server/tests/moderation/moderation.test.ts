@@ -9,6 +9,7 @@ import { createCommunity, createPost, joinCommunity, sendPost } from '../support
 import { blockUser, createContent, hideContent } from '../support/contents.ts';
 import { uploadImage } from '../support/images.ts';
 import { createList } from '../support/lists.ts';
+import { sendWhileRowIsLocked } from '../support/locks.ts';
 import {
   createStaffUser,
   listModerationItems,
@@ -147,6 +148,15 @@ describe('auto-hide', () => {
     await publishReview(author, title, { body: 'An entirely different opinion.' });
 
     await visitor.get(`/reviews/${review.id}`).expect(404);
+  });
+
+  it('outlasts deleting the review and publishing it again', async () => {
+    await reportTarget(reporters);
+    await author.api.delete(`/reviews/${review.id}`).expect(204);
+
+    const republishedReview = await publishReview(author, title);
+
+    expect(await findCase(republishedReview)).toMatchObject({ isHidden: true });
   });
 
   it("ignores a suspended user's report", async () => {
@@ -368,6 +378,12 @@ describe('a hidden community', () => {
     await member.api.get(`/posts/${post.id}`).expect(404);
   });
 
+  it("leaves the feed of a post's author", async () => {
+    const { body } = await author.api.get('/me/community-posts').expect(200);
+
+    expect(body.items).toEqual([]);
+  });
+
   it('takes no posts from its members', async () => {
     await sendPost(member, community).expect(404);
   });
@@ -392,6 +408,31 @@ describe('suspension', () => {
     await sendSuspension(author).expect(200);
 
     await visitor.get(`/reviews/${review.id}`).expect(404);
+  });
+
+  it("removes the user's comments from counts", async () => {
+    await createComment(reporters[0], review);
+
+    await sendSuspension(reporters[0]).expect(200);
+
+    expect((await getReview(visitor, review)).commentCount).toBe(0);
+  });
+
+  it('counts the comments again on undo, except those hidden meanwhile', async () => {
+    await createComment(reporters[0], review);
+    const comment = await createComment(reporters[0], review);
+    const { body: decision } = await sendSuspension(reporters[0]).expect(200);
+    await hideContent(comment);
+
+    await sendUndo(staff, decision).expect(200);
+
+    expect((await getReview(visitor, review)).commentCount).toBe(1);
+  });
+
+  it('does not deadlock with the deletion of the account', async () => {
+    const requests = [author.api.delete('/me'), sendSuspension(author)];
+
+    expect(await sendWhileRowIsLocked('users', author.id, requests)).toEqual([204, 404]);
   });
 
   it('revokes sessions permanently', async () => {

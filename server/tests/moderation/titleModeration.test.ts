@@ -6,11 +6,13 @@ import { findOrCreateTitles } from '../../src/features/added-titles/service.ts';
 import { publishArticle, saveArticleDraft, VALID_BODY_HTML } from '../support/articles.ts';
 import { createComment, createReply, likeContent } from '../support/comments.ts';
 import { clearRating, createList, getListItems, putListItem, rateTitle } from '../support/lists.ts';
+import { sendWhileRowIsLocked } from '../support/locks.ts';
 import { createStaffUser, listModerationItems, sendUndo } from '../support/moderation.ts';
 import { getReview, publishReview } from '../support/reviews.ts';
 import { db, visitor } from '../support/testServer.ts';
 import { createTitle, getTitle } from '../support/titles.ts';
 import { createUser } from '../support/users.ts';
+import { SHORT_CLIP, uploadVideo } from '../support/videos.ts';
 
 let staff;
 let user;
@@ -218,6 +220,35 @@ describe('merging', () => {
     expect(body).toMatchObject(createArticleFields(target));
   });
 
+  it('filters articles by the merged id', async () => {
+    const { id } = await publishArticle(user, createArticleFields(source));
+
+    await sendMerge().expect(200);
+
+    const { body } = await visitor.get(`/articles?titleId=${source.id}`).expect(200);
+    expect(body.items).toMatchObject([{ id }]);
+  });
+
+  it('filters videos by the merged id', async () => {
+    const { id } = await uploadVideo(user, SHORT_CLIP, { titleIds: source.id });
+
+    await sendMerge().expect(200);
+
+    const { body } = await visitor.get(`/videos?titleId=${source.id}`).expect(200);
+    expect(body.items).toMatchObject([{ id }]);
+  });
+
+  it("does not deadlock with the deletion of a reader's account", async () => {
+    await publishReview(user, target);
+    const newerReview = await publishReview(user, source);
+    const reader = await createUser();
+    await rateTitle(reader, target, 3);
+    await likeContent(reader, newerReview);
+    const requests = [sendMerge(), reader.api.delete('/me')];
+
+    expect(await sendWhileRowIsLocked('contents', newerReview.id, requests)).toEqual([200, 204]);
+  });
+
   it('lets the same import row find the target', async () => {
     const reference = { name: 'Misspelled', year: 2000, letterboxdUri: 'https://boxd.it/abc' };
     const [id] = await findOrCreateTitles(db, user.id, [reference]);
@@ -239,6 +270,7 @@ describe('merging', () => {
       'title_aliases',
       'title_submissions',
       'trend_entries',
+      'trend_on_air_shows',
     ];
     const catalogDataTables = ['awards', 'credits', 'title_search', 'title_translations'];
 

@@ -1,5 +1,6 @@
 import { beforeEach, describe, expect, it } from 'vitest';
 
+import { deleteExpiredNotificationsJob } from '../../src/features/notifications/jobs.ts';
 import {
   notifyCommunityPost,
   notifyFollow,
@@ -12,7 +13,7 @@ import {
   unlikeContent,
 } from '../support/comments.ts';
 import { blockUser, createContent, hideContent } from '../support/contents.ts';
-import { db, runPendingJobs } from '../support/testServer.ts';
+import { db, runPendingJobs, services } from '../support/testServer.ts';
 import { createUsers } from '../support/users.ts';
 
 let author;
@@ -245,4 +246,19 @@ describe('community posts', () => {
       { path: `/communities/${community.id}` },
     ]);
   });
+});
+
+it.each([
+  [179, 1],
+  [181, 0],
+])('keeps, at ageDays=%i, notificationCount=%i', async (ageDays, expectedCount) => {
+  await likeContent(reader, review);
+  await db.query(
+    'UPDATE notifications SET updated_at = now() - make_interval(days => $2) WHERE recipient_id = $1',
+    [author.id, ageDays],
+  );
+
+  await deleteExpiredNotificationsJob.runJob(services, {});
+
+  expect(await getNotifications(author)).toHaveLength(expectedCount);
 });

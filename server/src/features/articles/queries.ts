@@ -60,7 +60,8 @@ export async function listArticles(
         AND ($3::text IS NULL OR contents.language = $3)
         AND ($4::uuid IS NULL OR contents.user_id = $4)
         AND ($5::uuid IS NULL OR contents.id = ANY (ARRAY(
-              SELECT id FROM content_titles JOIN articles ON id = content_id WHERE title_id = $5)))
+              SELECT id FROM content_titles JOIN articles ON id = content_id
+               WHERE title_id = resolve_title_id($5))))
         AND ($6::uuid IS NULL OR contents.id = ANY (ARRAY(
               SELECT related.id
                 FROM visible_contents($1) AS source

@@ -22,7 +22,7 @@ export interface SeedCity {
 }
 
 /** `citiesJson` is a serialized `SeedCity[]`. */
-export async function insertCities(db: Queryable, citiesJson: string): Promise<void> {
+async function insertCities(db: Queryable, citiesJson: string): Promise<void> {
   await executeStatement(
     db,
     `INSERT INTO cities (id, name, names_by_locale, search_names, region_code, region_name,

@@ -74,6 +74,12 @@ export function findVisibleContent(
   );
 }
 
+/** Also true for a tombstone and for another user's content. */
+export async function isContentIdTaken(db: Queryable, contentId: string): Promise<boolean> {
+  const row = await queryOptionalRow(db, 'SELECT FROM contents WHERE id = $1', [contentId]);
+  return row !== null;
+}
+
 export async function isContentDeleted(db: Queryable, key: ContentKey): Promise<boolean> {
   const tombstone = await queryOptionalRow(
     db,

@@ -2,7 +2,7 @@ import { clamp } from 'date-fns/clamp';
 import type { PoolClient } from 'pg';
 
 import { LIMITS } from '../../limits.ts';
-import { isContentDeleted } from '../contents/queries.ts';
+import { isContentIdTaken } from '../contents/queries.ts';
 import { countCustomLists } from '../lists/customListQueries.ts';
 import { saveList } from '../lists/customListService.ts';
 import { findListRecord, getSystemListIds, type SystemListIds } from '../lists/queries.ts';
@@ -57,10 +57,11 @@ export async function writeLists(
   const edit = { userId, editedAt: EPOCH.toISOString() };
   const notices: NewNotice[] = [];
   for (const { listId, fields, rowCount } of await claimPendingLists(transaction, id)) {
-    if (await findListRecord(transaction, userId, listId)) continue;
+    const existingList = await findListRecord(transaction, userId, listId);
+    if (existingList?.userId === userId) continue;
 
     const notice = { subject: fields.name, skippedRowCount: rowCount };
-    if (await isContentDeleted(transaction, { id: listId, type: 'list', userId })) {
+    if (await isContentIdTaken(transaction, listId)) {
       notices.push({ ...notice, code: 'list_deleted' });
     } else if ((await countCustomLists(transaction, userId)) >= LIMITS.customLists.maxCount) {
       notices.push({ ...notice, code: 'list_limit_reached' });

@@ -107,12 +107,12 @@ export function parseShowtimeCsv(bytes: Uint8Array, options: ParseOptions, repor
 
   const theatersById = new Map<string, TheaterRecord>();
   const showtimes: ShowtimeRecord[] = [];
-  for (const { lineNumber, cells, hasExtraCells } of rows) {
+  for (const { lineNumber, cells, isMalformed } of rows) {
     const result = rowSchema.safeParse({ time: cells.date, ...cells });
-    if (hasExtraCells) {
+    if (isMalformed) {
       report.skipRow(
         `line ${lineNumber}`,
-        'has more cells than the header; quote cells that contain the delimiter',
+        'has an unclosed quote or more cells than the header; quote cells that contain the delimiter',
       );
     } else if (result.error) {
       report.skipRow(`line ${lineNumber}`, describeParseError(result.error));

@@ -20,7 +20,13 @@ export const CASE_RECORD_COLUMNS = `
   cases.opened_at AS "openedAt",
   cases.is_auto_hidden AS "isAutoHidden"`;
 
-export function lockCase(db: Queryable, caseId: string): Promise<CaseRecord | null> {
+/** Locks the user of a profile's case first, in the same order as `suspendUser`. */
+export async function lockCase(db: Queryable, caseId: string): Promise<CaseRecord | null> {
+  await executeStatement(
+    db,
+    'SELECT FROM users WHERE id = (SELECT user_id FROM moderation_cases WHERE id = $1) FOR NO KEY UPDATE',
+    [caseId],
+  );
   return queryOptionalRow(
     db,
     `SELECT ${CASE_RECORD_COLUMNS} FROM moderation_cases AS cases WHERE id = $1 FOR NO KEY UPDATE`,

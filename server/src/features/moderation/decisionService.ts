@@ -6,6 +6,7 @@ import { revokeUserSessions } from '../auth/sessionQueries.ts';
 import { lockCatalog } from '../catalog/lookupQueries.ts';
 import { closeReports, countEligibleReports, reopenReports } from '../reports/queries.ts';
 import type { TargetType } from '../reports/schemas.ts';
+import { lockUser } from '../sync/queries.ts';
 import {
   lockCase,
   lockOrCreateCase,
@@ -58,9 +59,7 @@ export async function suspendUser(
   userId: string,
 ): Promise<string> {
   const description = `userId=${userId}`;
-  requireFound(await findAccountStatus(db, userId), description);
-  const moderationCase = await lockOrCreateCase(db, { targetType: 'profile', targetId: userId });
-  // The transaction that held the lock may have suspended the user.
+  await lockUser(db, userId);
   const { role, isSuspended } = requireFound(await findAccountStatus(db, userId), description);
   if (role === 'staff') {
     throw new HttpError(403, 'staff_not_suspendable', `${description} has role=staff`);
@@ -68,6 +67,7 @@ export async function suspendUser(
   if (isSuspended) throw new HttpError(409, 'already_decided', `${description} is suspended`);
 
   await revokeUserSessions(db, userId);
+  const moderationCase = await lockOrCreateCase(db, { targetType: 'profile', targetId: userId });
   return closeCase(db, moderationCase, { action: 'suspend', moderatorId });
 }
 

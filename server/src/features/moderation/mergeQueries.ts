@@ -23,6 +23,11 @@ export async function lockTitleUsers(db: Queryable, titleId: string): Promise<vo
   );
 }
 
+/** Account deletion locks titles before contents, so a merge must too. */
+export async function lockTargetTitle(db: Queryable, titleId: string): Promise<void> {
+  await executeStatement(db, 'SELECT FROM titles WHERE id = $1 FOR NO KEY UPDATE', [titleId]);
+}
+
 /**
  * For each user who wrote about the source title, joins their distinct reviews and drafts of both
  * titles, and each note that does not fit beside the note on the target.

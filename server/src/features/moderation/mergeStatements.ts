@@ -97,6 +97,8 @@ const CONTENT_STATEMENTS = [
 const CATALOG_STATEMENTS = [
   `UPDATE trend_entries SET title_id = $2
     WHERE title_id = $1 AND recap_id NOT IN (SELECT recap_id FROM trend_entries WHERE title_id = $2)`,
+  `UPDATE trend_on_air_shows SET title_id = $2
+    WHERE title_id = $1 AND recap_id NOT IN (SELECT recap_id FROM trend_on_air_shows WHERE title_id = $2)`,
   'UPDATE listed_titles SET title_id = $2 WHERE title_id = $1',
   'UPDATE moderation_decisions SET title_id = $2 WHERE title_id = $1',
   `INSERT INTO title_submissions (title_id, user_id)

@@ -5,7 +5,7 @@ import { lockCatalog } from '../catalog/lookupQueries.ts';
 import { refreshTitles } from '../titles/queries.ts';
 import { resolveTitleId } from '../titles/service.ts';
 import { insertTitleDecision } from './decisionQueries.ts';
-import { listJoinedTexts, lockTitleUsers, replaceTitle, saveJoinedTexts } from './mergeQueries.ts';
+import { listJoinedTexts, lockTargetTitle, lockTitleUsers, replaceTitle, saveJoinedTexts } from './mergeQueries.ts';
 import type { TitleMerge } from './schemas.ts';
 import { lockTitle, setTitleApproved } from './titleQueries.ts';
 
@@ -45,6 +45,7 @@ export async function mergeTitle(
     throw new HttpError(400, 'invalid_request', `titleId=${sourceId} cannot be merged into itself`);
   }
 
+  await lockTargetTitle(db, targetId);
   const joinedTexts = await listJoinedTexts(db, { sourceId, targetId });
   await replaceTitle(db, { sourceId, targetId });
   await saveJoinedTexts(db, targetId, joinedTexts);

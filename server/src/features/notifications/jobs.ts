@@ -3,6 +3,7 @@ import type { Job } from '../../jobs/job.ts';
 import { findVisibleContent } from '../contents/queries.ts';
 import { FAN_OUT_JOB_NAME, notifyRecipients, PUSH_JOB_NAME } from './notifyService.ts';
 import { deliverPush } from './pushService.ts';
+import { deleteExpiredNotifications } from './queries.ts';
 import { notificationEventSchema, pushDeliverySchema } from './schemas.ts';
 
 export const fanOutNotificationJob: Job = {
@@ -18,4 +19,10 @@ export const fanOutNotificationJob: Job = {
 export const sendPushJob: Job = {
   name: PUSH_JOB_NAME,
   runJob: (services, payload) => deliverPush(services, pushDeliverySchema.parse(payload)),
+};
+
+export const deleteExpiredNotificationsJob: Job = {
+  name: 'deleteExpiredNotifications',
+  schedule: '20 6 * * *',
+  runJob: ({ db }) => deleteExpiredNotifications(db),
 };

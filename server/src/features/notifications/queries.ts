@@ -13,6 +13,7 @@ import type { Notification, NotificationEvent } from './schemas.ts';
 const MAX_EXCERPT_LENGTH = 140;
 /** The badge shows "99+", so counting further is wasted work. */
 const MAX_UNREAD_COUNT = 100;
+const RETENTION_DAYS = 180;
 
 export interface NotificationRecord extends Omit<Notification, 'path'> {
   recipientId: string;
@@ -130,7 +131,15 @@ export async function markNotificationsRead(
   );
 }
 
-/** Skips the actor, and recipients who cannot see the actor, disabled the type or have the event. */
+export async function deleteExpiredNotifications(db: Queryable): Promise<void> {
+  await executeStatement(
+    db,
+    'DELETE FROM notifications WHERE updated_at < now() - make_interval(days => $1)',
+    [RETENTION_DAYS],
+  );
+}
+
+/** Skips the actor, and recipients who are across a block, disabled the type or have the event. */
 export function insertNotificationEvents(
   db: Queryable,
   event: NotificationEvent,
@@ -142,7 +151,8 @@ export function insertNotificationEvents(
        SELECT recipients.id, $2::text, $3
          FROM visible_users(NULL) AS recipients
         WHERE recipients.id = ANY ($1) AND recipients.id <> $4
-          AND EXISTS (SELECT FROM visible_users(recipients.id) WHERE id = $4)
+          AND EXISTS (SELECT FROM visible_users(NULL) WHERE id = $4)
+          AND recipients.id NOT IN (SELECT id FROM block_counterparts($4))
           AND NOT EXISTS (
             SELECT FROM notification_preferences
              WHERE user_id = recipients.id AND type = $2 AND NOT is_enabled

@@ -70,6 +70,7 @@ export async function listJoinedPosts(
        ) AS contents
        JOIN posts USING (id)
       WHERE memberships.user_id = $1
+        AND memberships.community_id IN (SELECT id FROM visible_communities(NULL))
       ORDER BY published_at DESC, contents.id DESC
       LIMIT $5`,
     [viewer.id, viewer.locale, cursor?.time ?? 'infinity', cursor?.id, limit + 1],

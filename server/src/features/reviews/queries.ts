@@ -156,13 +156,30 @@ export async function upsertReview(
 ): Promise<void> {
   await executeStatement(
     db,
-    `INSERT INTO reviews (id, user_id, title_id, body, spoiler, half_stars)
-     VALUES ($1, $2, $3, $4, $5, (SELECT half_stars FROM ratings WHERE user_id = $2 AND title_id = $3))
+    `INSERT INTO reviews (id, user_id, title_id, body, spoiler, published_at, like_count, half_stars)
+     SELECT id, $2, $3, $4, $5, published_at, like_count,
+            (SELECT half_stars FROM ratings WHERE user_id = $2 AND title_id = $3)
+       FROM contents WHERE id = $1
      ON CONFLICT (id) DO UPDATE
         SET body = $4,
             spoiler = $5,
             edited_at = CASE WHEN reviews.body = $4 THEN reviews.edited_at ELSE now() END`,
     [id, userId, titleId, body, spoiler],
+  );
+}
+
+/** Returns null unless the user has deleted a hidden review of the title. */
+export function restoreHiddenReview(
+  db: Queryable,
+  userId: string,
+  titleId: string,
+): Promise<{ id: string } | null> {
+  return queryOptionalRow(
+    db,
+    `UPDATE contents SET deleted_at = NULL, is_public = true
+      WHERE id = (SELECT id FROM deleted_hidden_reviews WHERE user_id = $1 AND title_id = $2 LIMIT 1)
+      RETURNING id`,
+    [userId, titleId],
   );
 }
 

@@ -21,6 +21,7 @@ import {
   findReview,
   listMostLikedTitleReviews,
   listNewestTitleReviews,
+  restoreHiddenReview,
   upsertReview,
 } from './queries.ts';
 import type { Review, ReviewContent, ReviewSummary, TitleReviewsQuery } from './schemas.ts';
@@ -39,9 +40,10 @@ export async function publishReview(
   const edit = { userId, editedAt: await getEditTime(db, 0) };
   const viewer = { id: userId, locale: language };
   const publishedReview = await findOwnReview(db, viewer, titleId);
-  const id = publishedReview?.id ?? randomUUID();
+  const existingReview = publishedReview ?? (await restoreHiddenReview(db, userId, titleId));
+  const id = existingReview?.id ?? randomUUID();
 
-  if (!publishedReview) {
+  if (!existingReview) {
     await insertContent(db, { id, type: 'review', userId, language });
     await setContentPublic(db, id, true);
     await replaceLinkedTitles(db, id, [titleId]);

@@ -63,7 +63,8 @@ export async function listPublishedVideos(
       WHERE type = 'video'
         AND ($2::uuid IS NULL OR user_id = $2)
         AND ($3::uuid IS NULL OR id = ANY (ARRAY(
-              SELECT id FROM content_titles JOIN videos ON id = content_id WHERE title_id = $3)))
+              SELECT id FROM content_titles JOIN videos ON id = content_id
+               WHERE title_id = resolve_title_id($3))))
         AND ($4::timestamptz IS NULL OR (published_at, id) < ($4, $5::uuid))
       ORDER BY published_at DESC, id DESC
       LIMIT $6`,
@@ -86,7 +87,7 @@ export async function listOwnVideos(
        FROM visible_contents($1) AS contents JOIN videos USING (id)
       WHERE user_id = $1 AND type = 'video'
         AND ($3::uuid IS NULL
-             OR $3 IN (SELECT title_id FROM content_titles WHERE content_id = contents.id))
+             OR resolve_title_id($3) IN (SELECT title_id FROM content_titles WHERE content_id = contents.id))
         AND (coalesce(published_at, created_at), contents.id) < ($4, $5)
       ORDER BY coalesce(published_at, created_at) DESC, contents.id DESC
       LIMIT $6`,

@@ -50,7 +50,7 @@ function parseReference({ table, cells, addNotice }: RowContext): EntryReference
     table.source === 'platea' ? unescapeFormula(cells.name ?? '') : (cells.name ?? '');
   const shortName = truncateText(fullName, LIMITS.titleName.maxLength);
   const name = nameSchema.safeParse(shortName).data;
-  // A line break in a name means that an unclosed quote has joined several rows.
+  // A line break in a name means that two stray quotes have joined several rows.
   if (!name || fullName.includes('\n')) {
     addNotice({ code: 'invalid_row', skippedRowCount: 1 });
     return null;
@@ -111,7 +111,7 @@ export function parseRow(table: Table, row: TableRow, notices: NewNotice[]): Par
     notices.push({ ...location, ...notice, value: notice.value && createLabel(notice.value) });
   }
 
-  if (row.hasExtraCells || Object.values(cells).some((cell) => cell.includes('\0'))) {
+  if (row.isMalformed) {
     addNotice({ code: 'invalid_row', skippedRowCount: 1 });
     return null;
   }

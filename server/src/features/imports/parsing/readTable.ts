@@ -119,29 +119,12 @@ function resolveDateOrder({ file, rows }: UnclassifiedTable, options: ImportOpti
   }
 }
 
-/**
- * A quote that never closes fails the whole file. The second attempt has NUL in its position, which
- * makes only that row invalid.
- */
-function readRows(bytes: Buffer): { columns: Column[]; rows: TableRow[] } {
-  const requiredColumns: Column[] = ['name', 'year'];
-  const format = { headersByColumn: HEADERS_BY_COLUMN, requiredColumns };
-  try {
-    return readCsvTable(bytes, format);
-  } catch (error) {
-    const quoteIndex = bytes.lastIndexOf('"');
-    if (!(error instanceof CsvFileError) || error.code !== 'malformed' || quoteIndex < 0)
-      throw error;
-    return readCsvTable(bytes.with(quoteIndex, 0), format);
-  }
-}
-
 /** In an archive a file's path tells what it holds. A single file may have been renamed. */
 export function readTable(
   file: UploadedFile,
   options: ImportOptions & { isArchived: boolean },
 ): Table {
-  const { columns, rows } = readRows(file.bytes);
+  const { columns, rows } = readCsvTable(file.bytes, { headersByColumn: HEADERS_BY_COLUMN, requiredColumns: ['name', 'year'] });
   const table = { file, source: detectSource(columns), columns, rows };
   return {
     ...table,
