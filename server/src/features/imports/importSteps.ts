@@ -7,7 +7,7 @@ import type { Queryable } from '../../db/query.ts';
 import { runInTransaction } from '../../db/transactions.ts';
 import { enqueueJob } from '../../jobs/job.ts';
 import type { Services } from '../../services.ts';
-import { listOwnLists } from '../lists/queries.ts';
+import { listOwnListIds } from '../lists/queries.ts';
 import { lockUser } from '../sync/queries.ts';
 import {
   insertEntries,
@@ -52,9 +52,9 @@ function commitStep(
 }
 
 async function parseImport({ db, storage }: Services, record: ImportRecord): Promise<void> {
-  const { id, userId, locale, fileName, options } = record;
+  const { id, userId, fileName, options } = record;
   const bytes = await readFile(storage.resolvePath(getUploadKey(record)));
-  const listIds = (await listOwnLists(db, { id: userId, locale })).map((list) => list.id);
+  const listIds = await listOwnListIds(db, userId);
   try {
     const history = await parseUpload({ path: fileName, bytes }, options, { userId, listIds });
     const preview = await createPreview(db, userId, history);

@@ -5,7 +5,12 @@ import { LIMITS } from '../../limits.ts';
 import { isContentIdTaken } from '../contents/queries.ts';
 import { countCustomLists } from '../lists/customListQueries.ts';
 import { saveList } from '../lists/customListService.ts';
-import { findListRecord, getSystemListIds, type SystemListIds } from '../lists/queries.ts';
+import {
+  findListRecord,
+  getSystemListIds,
+  listOwnListIds,
+  type SystemListIds,
+} from '../lists/queries.ts';
 import {
   setListCreationTime,
   writeItems,
@@ -81,7 +86,10 @@ export async function writeBatch(
   const entries = await claimMatchedEntries(transaction, record.id, BATCH_SIZE);
   const systemListIds = await getSystemListIds(transaction, record.userId);
 
-  const items = entries.flatMap((entry) => listItemWrites(record, systemListIds, entry));
+  const ownListIds = await listOwnListIds(transaction, record.userId);
+  const items = entries
+    .flatMap((entry) => listItemWrites(record, systemListIds, entry))
+    .filter((item) => ownListIds.includes(item.listId));
   const ratings = entries.flatMap(({ titleId, name, offeredRowCount, activity: { rating } }) =>
     rating && offeredRowCount === 0
       ? { ...rating, titleId, name, editedAt: getEditTime(record, rating) }

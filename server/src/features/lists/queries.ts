@@ -73,6 +73,13 @@ export function getSystemListIds(db: Queryable, userId: string): Promise<SystemL
   );
 }
 
+export async function listOwnListIds(db: Queryable, userId: string): Promise<string[]> {
+  const rows = await queryRows<{ id: string }>(db, 'SELECT id FROM lists WHERE user_id = $1', [
+    userId,
+  ]);
+  return rows.map((row) => row.id);
+}
+
 /** Returns Watched, Want to Watch, then the viewer's custom lists, newest first. */
 export function listOwnLists(
   db: Queryable,
