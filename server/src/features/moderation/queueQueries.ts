@@ -7,9 +7,10 @@ import { MEDIA_URL_COLUMNS } from '../videos/queries.ts';
 import { CASE_RECORD_COLUMNS } from './caseQueries.ts';
 import type { CaseDetail, CaseSummary } from './schemas.ts';
 
+/** `LIMIT 1` makes the planner look up each case's target, instead of joining whole tables. */
 const CASE_RELATIONS = `
   moderation_cases AS cases
-  JOIN case_targets AS targets ON targets.case_id = cases.id
+  CROSS JOIN LATERAL (SELECT * FROM case_targets WHERE case_id = cases.id LIMIT 1) AS targets
   LEFT JOIN contents ON contents.id = cases.content_id
   LEFT JOIN (SELECT id, ${MEDIA_URL_COLUMNS} FROM videos) AS video_urls ON video_urls.id = cases.content_id`;
 

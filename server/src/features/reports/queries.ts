@@ -47,8 +47,9 @@ export async function countEligibleReports(db: Queryable, caseId: string): Promi
       WHERE case_id = $1 AND status = 'open'
         AND reporter_id NOT IN (
           SELECT reporter_id
-            FROM reports JOIN case_targets USING (case_id)
-           WHERE case_id = $1 AND status = 'dismissed' AND decided_version_hash = version_hash
+            FROM reports
+           WHERE case_id = $1 AND status = 'dismissed'
+             AND decided_version_hash = (SELECT version_hash FROM case_targets WHERE case_id = $1)
         )`,
     [caseId],
   );
