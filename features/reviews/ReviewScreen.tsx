@@ -25,7 +25,7 @@ import { ReviewScreenSkeleton, ReviewTextSkeleton } from './ReviewSkeletons';
 import { ReviewStars } from './ReviewStars';
 import { SpoilerGuard } from './SpoilerGuard';
 
-const STAR_SIZE = 20;
+const STAR_SIZE = 18;
 
 interface ReviewProps {
   review: Schemas['ReviewSummary'];
@@ -47,10 +47,12 @@ function ReviewHeading({ review }: ReviewProps) {
         <Text role="heading" variant="subheading">
           {title.name}
         </Text>
-        <Text variant="metadata" color="foreground-muted">
-          {joinMetadata([title.year, title.directorName])}
-        </Text>
-        <ReviewStars review={review} size={STAR_SIZE} />
+        <View className="flex-row flex-wrap items-center justify-between gap-1">
+          <Text variant="metadata" color="foreground-muted">
+            {joinMetadata([title.year, title.directorName])}
+          </Text>
+          <ReviewStars review={review} size={STAR_SIZE} />
+        </View>
       </ArtworkCard>
       <AuthorByline
         author={review.author}

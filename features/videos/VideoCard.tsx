@@ -1,13 +1,12 @@
 import { useQuery } from '@tanstack/react-query';
 import { useWindowDimensions, View } from 'react-native';
 
-import { joinMetadata } from '@/components/joinMetadata';
-import { Text } from '@/components/Text';
 import { ContentCounts } from '@/features/comments/ContentCounts';
 import { AuthorByline } from '@/features/contents/AuthorByline';
 import { HiddenNotice } from '@/features/contents/HiddenNotice';
 import { useFormatter } from '@/lib/i18n/useFormatter';
 
+import { LinkedTitleNames } from './LinkedTitleNames';
 import { getVideoQueryOptions, type Video } from './queries';
 import { VideoLink } from './VideoLink';
 
@@ -32,11 +31,7 @@ export function VideoCard({ video }: { video: Video }) {
           subtitle={formatRelativeTime(video.publishedAt ?? video.createdAt)}
         />
         <VideoLink video={video} displayWidth={width}>
-          {video.titles.length > 0 && (
-            <Text variant="overline" numberOfLines={1} className="-mb-1 pt-1">
-              {joinMetadata(video.titles.map(({ name }) => name))}
-            </Text>
-          )}
+          <LinkedTitleNames titles={video.titles} />
         </VideoLink>
       </View>
       {video.mediaUrl !== null && <ContentCounts content={video} type="video" />}

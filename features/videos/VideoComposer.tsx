@@ -1,7 +1,7 @@
 import { randomUUID } from 'expo-crypto';
 import { router, useIsFocused } from 'expo-router';
 import { useEffect, useEffectEvent, useState } from 'react';
-import { Keyboard, View } from 'react-native';
+import { Keyboard } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { DiscardChangesGuard } from '@/components/DiscardChangesGuard';
@@ -16,6 +16,7 @@ import { countCharacters } from '@/lib/text/countCharacters';
 import { deleteVideo } from './actions';
 import { ClipPicker } from './ClipPicker';
 import { ClipPreview } from './ClipPreview';
+import { LinkedTitleNames } from './LinkedTitleNames';
 import type { Video } from './queries';
 import { UploadProgress } from './UploadProgress';
 import type { Clip } from './uploadVideo';
@@ -35,7 +36,7 @@ export function VideoComposer() {
   const [titles, setTitles] = useState<Video['titles']>([]);
   const uploader = useVideoUpload();
   const { activeUpload, completedUpload } = uploader;
-  const isLocked = activeUpload !== undefined;
+  const isUploading = activeUpload !== undefined;
   const isCaptionTooLong = countCharacters(caption) > maxLength;
   const hasInput = clip !== null || caption !== '' || titles.length > 0;
 
@@ -63,7 +64,7 @@ export function VideoComposer() {
     <FormLayout
       header={<ScreenHeader title={t('videos.composer.heading')} backIcon="close" />}
       footer={
-        isLocked ? (
+        isUploading ? (
           <UploadProgress uploader={uploader} onCancel={cancelUpload} />
         ) : (
           <Button
@@ -76,26 +77,25 @@ export function VideoComposer() {
       }
     >
       {clip ? (
-        <ClipPreview clip={clip} onRemove={isLocked ? undefined : () => setClip(null)} />
+        <ClipPreview clip={clip} onRemove={isUploading ? undefined : () => setClip(null)} />
       ) : (
         <ClipPicker onPicked={setClip} />
       )}
-      <View
-        aria-hidden={isLocked}
-        className={`gap-gutter ${isLocked ? 'pointer-events-none opacity-60' : ''}`}
-      >
-        <FormField
-          label={t('videos.composer.caption')}
-          placeholder={t('videos.composer.captionPlaceholder')}
-          error={isCaptionTooLong ? t('videos.composer.captionTooLong', { maxLength }) : null}
-          maxCharacterCount={maxLength}
-          value={caption}
-          onChangeText={setCaption}
-          readOnly={isLocked}
-          multiline
-        />
+      <FormField
+        label={t('videos.composer.caption')}
+        placeholder={t('videos.composer.captionPlaceholder')}
+        error={isCaptionTooLong ? t('videos.composer.captionTooLong', { maxLength }) : null}
+        maxCharacterCount={maxLength}
+        value={caption}
+        onChangeText={setCaption}
+        readOnly={isUploading}
+        multiline
+      />
+      {isUploading ? (
+        <LinkedTitleNames titles={titles} />
+      ) : (
         <LinkedTitlesField titles={titles} onChange={setTitles} />
-      </View>
+      )}
       <DiscardChangesGuard hasChanges={hasInput && !completedUpload} />
     </FormLayout>
   );

@@ -8,7 +8,7 @@ export const home: Translation<typeof source> = {
     trends: 'Tendencias',
   },
   featuredToday: 'Destacado de hoy',
-  trending: 'Tendencias de la semana',
+  trending: 'Top de la semana',
   following: {
     visitor: {
       title: 'Sigue a gente con tus gustos',

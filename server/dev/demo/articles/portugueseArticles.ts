@@ -46,7 +46,7 @@ export const PORTUGUESE_ARTICLES: DemoArticle[] = [
     title: 'De Veneza ao Oscar: os seis meses de Ainda Estou Aqui',
     tag: 'news',
     publishedHoursAgo: 270,
-    titleSlugs: ['im-still-here-2024', 'central-station-1998'],
+    titleSlugs: ['im-still-here-2024', 'central-station-1998', 'roma-2018'],
     bodyHtml: `
       <p>Era domingo de Carnaval quando o Brasil ganhou seu primeiro Oscar de filme internacional. <em>Ainda Estou Aqui</em>, adaptado do livro de Marcelo Rubens Paiva, conta como Eunice Paiva criou cinco filhos e enfrentou o Estado depois que a ditadura levou seu marido, em 1971.</p>
       <figure data-title-id="im-still-here-2024"></figure>
@@ -57,6 +57,7 @@ export const PORTUGUESE_ARTICLES: DemoArticle[] = [
         <li><strong>Janeiro de 2025.</strong> Fernanda Torres ganha o Globo de Ouro, e chegam três indicações da <a href="https://www.oscars.org/">Academia</a>, uma delas a melhor filme.</li>
         <li><strong>2 de março.</strong> Walter Salles recebe a estatueta e a dedica a Eunice.</li>
       </ol>
+      <p>É o mesmo caminho que <em>Roma</em>, de Alfonso Cuarón, havia feito seis anos antes.</p>
       <h3>Assunto de família</h3>
       <p>Antes de Fernanda Torres, só uma brasileira havia concorrido a melhor atriz: sua mãe, Fernanda Montenegro, em 1999, com o mesmo diretor. As duas dividem o papel de Eunice, e nenhuma precisa levantar a voz para ocupar a tela inteira.</p>`,
   },
