@@ -1,6 +1,6 @@
 import { expect, test } from '../support/fixtures';
 import { answerQuestions, getFirstEnabledOption, openQuiz } from '../support/quizzes';
-import { saveScreenshot } from '../support/saveScreenshot';
+import { saveScreenshot, saveUnscannedScreenshot } from '../support/saveScreenshot';
 
 const ELAPSED_MS = 4_000;
 
@@ -22,8 +22,9 @@ test('quiz attempt', async ({ page, user: _user, messages: { quizzes } }) => {
   await page.getByRole('button', { name: quizzes.play }).click();
   await answerQuestions(page, 3);
   await expect(getFirstEnabledOption(page)).toBeVisible();
+  // The offline test scans the play screen, with a running clock.
   await page.clock.pauseAt(Date.now() + ELAPSED_MS);
-  await saveScreenshot(page, 'quizzes-question');
+  await saveUnscannedScreenshot(page, 'quizzes-question');
 
   await getFirstEnabledOption(page).click();
   const correctLabel = quizzes.gradedOption.correct.replace('%{option}', '');
@@ -31,7 +32,7 @@ test('quiz attempt', async ({ page, user: _user, messages: { quizzes } }) => {
     await page.clock.runFor(1);
     expect(await page.getByRole('button', { name: correctLabel }).isVisible()).toBe(true);
   }).toPass();
-  await saveScreenshot(page, 'quizzes-feedback');
+  await saveUnscannedScreenshot(page, 'quizzes-feedback');
 
   await page.clock.resume();
   await answerQuestions(page, 6);

@@ -39,7 +39,11 @@ async function captureSettledPage(page: Page, filePath: string): Promise<void> {
   let previousImage: Buffer | undefined;
   for (let captureCount = 0; captureCount < MAX_CAPTURE_COUNT; captureCount += 1) {
     await page.waitForFunction(loadVisibleImages);
-    const image = await page.screenshot({ path: filePath, style: PHONE_CHROME_STYLE, animations: 'disabled' });
+    const image = await page.screenshot({
+      path: filePath,
+      style: PHONE_CHROME_STYLE,
+      animations: 'disabled',
+    });
     if (previousImage?.equals(image)) {
       return;
     }
@@ -47,13 +51,17 @@ async function captureSettledPage(page: Page, filePath: string): Promise<void> {
   }
 }
 
-/** Writes `output/screenshots/<project>/<name>.png`, and in one project scans for accessibility. */
-export async function saveScreenshot(page: Page, name: string): Promise<void> {
+/** Writes `output/screenshots/<project>/<name>.png`. Unlike a scan, works with a paused clock. */
+export async function saveUnscannedScreenshot(page: Page, name: string): Promise<void> {
   const projectName = test.info().project.name;
   const outputDirectory = path.join(REPOSITORY_DIRECTORY, 'output/screenshots', projectName);
   await captureSettledPage(page, path.join(outputDirectory, `${name}.png`));
+}
 
-  if (projectName === SCANNED_PROJECT_NAME) {
+/** Writes the screenshot, and in one project scans the page for accessibility. */
+export async function saveScreenshot(page: Page, name: string): Promise<void> {
+  await saveUnscannedScreenshot(page, name);
+  if (test.info().project.name === SCANNED_PROJECT_NAME) {
     expect.soft(await listSeriousViolations(page), `accessibility of ${name}`).toEqual([]);
   }
 }

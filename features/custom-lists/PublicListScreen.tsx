@@ -8,6 +8,7 @@ import { QueryView } from '@/components/QueryView';
 import { RowListSkeleton } from '@/components/RowListSkeleton';
 import { ScreenHeader } from '@/components/ScreenHeader';
 import { ScreenLayout } from '@/components/ScreenLayout';
+import { Skeleton } from '@/components/Skeleton';
 import { LikeButton } from '@/features/comments/LikeButton';
 import { AuthorByline } from '@/features/contents/AuthorByline';
 import { ListItemRow } from '@/features/lists/ListItemRow';
@@ -20,6 +21,18 @@ import { CopyListButton } from './CopyListButton';
 import { ListHeading } from './ListHeading';
 import { ListMenu } from './ListMenu';
 import { PublicItemRow } from './PublicItemRow';
+
+function PublicListSkeleton() {
+  return (
+    <>
+      <Skeleton className="mb-gutter mt-1 h-touch w-40 rounded-full" />
+      <Skeleton className="mb-2 h-3 w-32 rounded-md" />
+      <Skeleton className="mb-4 h-8 w-4/5 rounded-lg" />
+      <Skeleton className="mb-4 h-20 rounded-panel" />
+      <RowListSkeleton />
+    </>
+  );
+}
 
 function PublicListHeader({ list }: { list: Schemas['ListDetail'] }) {
   return (
@@ -48,7 +61,7 @@ export function PublicListScreen({ listId }: { listId: string }) {
 
   return (
     <ScreenLayout header={<ScreenHeader actions={menu} />}>
-      <QueryView query={listQuery} skeleton={<RowListSkeleton />}>
+      <QueryView query={listQuery} skeleton={<PublicListSkeleton />}>
         {(list) => (
           <PagedList
             query={itemsQuery}

@@ -25,7 +25,9 @@ import { useSavedPositionRefresh } from './useDevicePosition';
 function CityButton({ location }: { location: NearbyLocation }) {
   const { t } = useTranslation();
   const { getCountryLabel } = useCatalogLabels();
-  const city = useQuery(getCoverageQueryOptions(location)).data?.city;
+  const { data: coverage, isLoading } = useQuery(getCoverageQueryOptions(location));
+  const city = coverage?.city;
+  const fallbackLabel = t(isLoading ? 'common.loading' : 'nearby.chooseCity');
 
   return (
     <Touchable
@@ -35,7 +37,7 @@ function CityButton({ location }: { location: NearbyLocation }) {
     >
       <Icon name={'city' in location ? 'location' : 'navigate'} size={16} color="accent" />
       <Text variant="label" color="accent" className="shrink">
-        {city ? `${city.name}, ${getCountryLabel(city.countryCode)}` : t('nearby.chooseCity')}
+        {city ? `${city.name}, ${getCountryLabel(city.countryCode)}` : fallbackLabel}
       </Text>
       <Icon name="chevron-down" size={15} color="accent" />
     </Touchable>

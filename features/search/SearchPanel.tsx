@@ -7,7 +7,6 @@ import { TextButton } from '@/components/TextButton';
 import { subscribeToSignOut } from '@/lib/auth/session';
 import { useTranslation } from '@/lib/i18n/useTranslation';
 
-import { refetchSearches } from './queries';
 import { saveRecentSearch } from './recentSearches';
 import { SearchResults } from './SearchResults';
 
@@ -24,8 +23,6 @@ export function SearchPanel({ children }: PropsWithChildren) {
     () => navigation.addListener('blur', () => saveRecentSearch(fieldText)),
     [navigation, fieldText],
   );
-  // The user may have added, edited or deleted a result on another screen.
-  useEffect(() => navigation.addListener('focus', refetchSearches), [navigation]);
   useEffect(() => subscribeToSignOut(() => setSearchText(null)), []);
 
   function submitSearch(text: string) {

@@ -6,6 +6,7 @@ import { GroupedResults } from './GroupedResults';
 import type { SearchFilter } from './queries';
 import { RecentSearchList } from './RecentSearchList';
 import { TitleResults } from './TitleResults';
+import { useSearchRefresh } from './useSearchRefresh';
 
 type SearchResultsProps = { searchText: string; onSelectRecent: (query: string) => void };
 
@@ -13,6 +14,7 @@ type SearchResultsProps = { searchText: string; onSelectRecent: (query: string) 
 export function SearchResults({ searchText, onSelectRecent }: SearchResultsProps) {
   const [filter, setFilter] = useState<SearchFilter>('all');
   const query = searchText.trim();
+  useSearchRefresh();
 
   function renderResults() {
     if (query === '') return <RecentSearchList onSelect={onSelectRecent} />;

@@ -14,7 +14,7 @@ export const addTitle: Translation<typeof source> = {
   submit: 'Agregar título',
   submitAnyway: 'No, agregar mi título',
   explanation:
-    'Podrás calificarlo, reseñarlo y ponerlo en tus listas de inmediato. Cualquiera podrá encontrarlo cuando nuestro equipo lo apruebe.',
+    'Podrás calificarlo, reseñarlo y ponerlo en listas al instante. Los demás lo encontrarán cuando lo aprobemos.',
   awaitingReview:
     'Lo agregó un miembro y está pendiente de revisión. Ya puedes calificarlo, reseñarlo y ponerlo en tus listas.',
 };

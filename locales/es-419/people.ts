@@ -12,5 +12,5 @@ export const people: Translation<typeof source> = {
     one: '%{count} título',
     other: '%{count} títulos',
   },
-  watchedProgress: 'Has visto %{watchedCount} de %{titleCount}',
+  watchedProgress: 'Viste %{watchedCount} de %{titleCount}',
 };

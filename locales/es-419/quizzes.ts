@@ -52,8 +52,8 @@ export const quizzes: Translation<typeof source> = {
   leaderboard: 'Clasificación',
   playerCount: {
     zero: 'Desempata el menor tiempo',
-    one: '1 participante · Desempata el menor tiempo',
-    other: '%{count} participantes · Desempata el menor tiempo',
+    one: '1 participante · Desempata el tiempo',
+    other: '%{count} participantes · Desempata el tiempo',
   },
   ownBest: 'Tu récord',
   emptyLeaderboardTitle: 'Aún no hay puntajes',

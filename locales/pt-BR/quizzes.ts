@@ -52,8 +52,8 @@ export const quizzes: Translation<typeof source> = {
   leaderboard: 'Ranking',
   playerCount: {
     zero: 'O menor tempo desempata',
-    one: '1 participante · O menor tempo desempata',
-    other: '%{count} participantes · O menor tempo desempata',
+    one: '1 participante · O tempo desempata',
+    other: '%{count} participantes · O tempo desempata',
   },
   ownBest: 'Seu recorde',
   emptyLeaderboardTitle: 'Nenhuma pontuação ainda',

@@ -4,7 +4,7 @@ import type { Translation } from '../Translation';
 export const radar: Translation<typeof source> = {
   heading: 'Radar de avaliações',
   subtitle: 'Sua média por gênero, em %{count} avaliações',
-  rowTitle: 'Seu radar de avaliações',
+  rowTitle: 'Seu radar',
   rowHint: 'Sua média por gênero',
   chart: 'Gráfico de radar da sua nota média por gênero',
   axis: {
