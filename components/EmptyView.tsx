@@ -17,7 +17,7 @@ type EmptyViewProps = {
 
 export function EmptyView({ icon, title, message, action, secondaryAction }: EmptyViewProps) {
   return (
-    <View className="grow items-center justify-center gap-5 py-10">
+    <View className="grow items-center justify-center gap-4 py-6">
       {icon ? (
         <View className="h-20 w-20 items-center justify-center rounded-full border border-divider bg-surface-raised">
           <Icon name={icon} size={34} color="foreground-muted" />
@@ -46,7 +46,7 @@ export function EmptyView({ icon, title, message, action, secondaryAction }: Emp
           size="small"
           label={secondaryAction.label}
           onPress={() => secondaryAction.onPress()}
-          className="-mt-3 max-w-full"
+          className="-mt-2 max-w-full"
         />
       )}
     </View>

@@ -8,7 +8,7 @@ import { Touchable, type TouchableProps } from './Touchable';
 const VARIANTS = {
   surface: { className: 'bg-control', color: 'foreground' },
   accent: { className: 'bg-accent', color: 'on-accent' },
-  overlay: { className: 'bg-scrim', color: 'foreground' },
+  overlay: { className: 'border border-outline bg-scrim', color: 'foreground' },
   plain: { className: '', color: 'foreground-muted' },
 } as const;
 

@@ -8,8 +8,8 @@ const IMAGE_CLASS_NAMES = {
 };
 
 type RowListSkeletonProps = {
-  /** `poster` matches `TitleRow`; `avatar` matches `UserRow`. */
-  image?: keyof typeof IMAGE_CLASS_NAMES;
+  /** `poster` matches `TitleRow`; `avatar` matches `UserRow`; null draws only the text lines. */
+  image?: keyof typeof IMAGE_CLASS_NAMES | null;
   rowCount?: number;
 };
 
@@ -17,8 +17,8 @@ export function RowListSkeleton({ image = 'poster', rowCount = 7 }: RowListSkele
   return (
     <View>
       {Array.from({ length: rowCount }, (_, rowIndex) => (
-        <View key={rowIndex} className="flex-row items-center gap-gap py-2">
-          <Skeleton className={IMAGE_CLASS_NAMES[image]} />
+        <View key={rowIndex} className="min-h-14 flex-row items-center gap-gap py-2">
+          {image && <Skeleton className={IMAGE_CLASS_NAMES[image]} />}
           <View className="flex-1 gap-2">
             <Skeleton className="h-4 w-3/5 rounded-md" />
             <Skeleton className="h-3 w-2/5 rounded-md" />

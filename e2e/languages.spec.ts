@@ -23,7 +23,7 @@ test('switching to Portuguese translates navigation and buttons', async ({ page 
 
 test('the language switches offline', async ({ page, context }) => {
   await page.goto('/');
-  await expect(page.getByRole('tablist')).toBeVisible();
+  await expect(page.getByRole('tab', { name: 'Home' })).toBeVisible();
   await context.setOffline(true);
 
   await selectPortuguese(page);

@@ -10,9 +10,9 @@
       body,
       #root {
         height: 100%;
+        overflow: clip;
       }
       body {
-        overflow: hidden;
         background: #2a2b31;
         color-scheme: dark;
       }

@@ -72,7 +72,7 @@ export function NoticesScreen({ importId }: { importId: string }) {
         ItemSeparatorComponent={Divider}
         keyExtractor={(notice) => String(notice.position)}
         renderItem={({ item }) => <NoticeRow notice={item} />}
-        skeleton={<RowListSkeleton image="avatar" />}
+        skeleton={<RowListSkeleton image={null} />}
         emptyView={<NothingPendingView />}
       />
     </ScreenLayout>

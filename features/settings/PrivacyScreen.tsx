@@ -22,7 +22,7 @@ function SystemListSwitches() {
   const query = useOwnLists();
 
   return (
-    <QueryView isInline query={query} skeleton={<RowListSkeleton image="avatar" rowCount={2} />}>
+    <QueryView isInline query={query} skeleton={<RowListSkeleton image={null} rowCount={2} />}>
       {(lists) =>
         lists
           .filter((list) => list.isSystem)

@@ -27,8 +27,8 @@ export const common: Translation<typeof source> = {
   playbackFailed: 'No se pudo reproducir el video. Revisa tu conexión.',
   offlineStatus: {
     zero: 'Sin conexión',
-    one: 'Sin conexión · %{count} pendiente',
-    other: 'Sin conexión · %{count} pendientes',
+    one: 'Sin conexión · %{count}\u00a0pendiente',
+    other: 'Sin conexión · %{count}\u00a0pendientes',
   },
   offlineTitle: 'Necesitas conexión',
   offlineMessage:

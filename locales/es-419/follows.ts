@@ -11,7 +11,7 @@ export const follows: Translation<typeof source> = {
     description: 'Siguiendo a %{name}',
   },
   tabs: { followers: 'Seguidores', following: 'Siguiendo' },
-  followsYou: 'Te sigue',
+  followsYou: 'Te\u00a0sigue',
   suggested: 'Personas para seguir',
   mutualCount: {
     zero: 'Sin conexiones en común',

@@ -27,8 +27,8 @@ export const common: Translation<typeof source> = {
   playbackFailed: 'Não foi possível reproduzir o vídeo. Verifique sua conexão.',
   offlineStatus: {
     zero: 'Sem conexão',
-    one: 'Sem conexão · %{count} pendente',
-    other: 'Sem conexão · %{count} pendentes',
+    one: 'Sem conexão · %{count}\u00a0pendente',
+    other: 'Sem conexão · %{count}\u00a0pendentes',
   },
   offlineTitle: 'Você precisa de conexão',
   offlineMessage:

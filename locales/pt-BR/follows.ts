@@ -11,7 +11,7 @@ export const follows: Translation<typeof source> = {
     description: 'Seguindo %{name}',
   },
   tabs: { followers: 'Seguidores', following: 'Seguindo' },
-  followsYou: 'Segue você',
+  followsYou: 'Segue\u00a0você',
   suggested: 'Pessoas para seguir',
   mutualCount: {
     zero: 'Nenhuma conexão em comum',

@@ -1,6 +1,8 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { router } from 'expo-router';
 
 import * as rootLayout from '@/app/_layout';
+import { resetNavigation } from '@/components/resetNavigation';
 import { onboardingStore } from '@/features/onboarding/onboardingStore';
 import { ProfileSetupScreen } from '@/features/onboarding/ProfileSetupScreen';
 import { WelcomeScreen } from '@/features/onboarding/WelcomeScreen';
@@ -48,6 +50,20 @@ it('lets a new user postpone the profile step that opens at launch', async () =>
 
   expect(await screen.findByRole('tab', { name: 'Home' })).toBeSelected();
 });
+
+it.each([true, false])(
+  'leaves no screen to go back to after a reset when isOnboarded is %s',
+  async (isOnboarded) => {
+    await launchApp(createCurrentUser({ isOnboarded }));
+    await screen.findByText(isOnboarded ? 'Home' : 'Later');
+    await act(async () => router.push('/welcome'));
+
+    await act(async () => resetNavigation('/lists'));
+
+    expect(await screen.findByRole('tab', { name: 'Lists' })).toBeSelected();
+    expect(router.canDismiss()).toBe(false);
+  },
+);
 
 it('opens the tab that is pressed', async () => {
   await launchApp(createCurrentUser());
