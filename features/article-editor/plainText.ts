@@ -9,7 +9,7 @@ export function getPlainText(bodyHtml: string): string {
   return DomUtils.textContent(parseDocument(bodyHtml.replace(LINE_END_PATTERN, '$&\n'))).trim();
 }
 
-/** Stands in for the server's excerpt while a body is still queued. */
+/** Replaces the server's excerpt while a body is still queued. */
 export function createLocalExcerpt(bodyHtml: string): string {
   const text = getPlainText(bodyHtml.replace(SPOILER_PATTERN, '…'));
   return text.slice(0, MAX_EXCERPT_LENGTH).replaceAll('\n', ' ');

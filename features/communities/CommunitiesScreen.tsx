@@ -25,7 +25,7 @@ function useTabName(isSignedIn: boolean) {
   const [tabName, setTabName] = useState<TabName>();
   const joinedQuery = useInfiniteQuery({ ...joinedCommunitiesQueryOptions, enabled: isSignedIn });
 
-  if (tabName === undefined && !joinedQuery.isLoading) {
+  if (tabName === undefined && (!isSignedIn || joinedQuery.data)) {
     setTabName(joinedQuery.data?.length ? 'joined' : 'discover');
   }
   return [tabName ?? 'joined', setTabName] as const;

@@ -9,11 +9,13 @@ import { ScreenLayout } from '@/components/ScreenLayout';
 import { useSessionUserId } from '@/lib/auth/useSessionUserId';
 import { useTranslation } from '@/lib/i18n/useTranslation';
 
-import { CommunitySkeleton } from './CommunityCard';
 import { getCommunityQueryOptions, type Community } from './queries';
 
 type CommunityLoaderProps = {
   communityId: string;
+  /** The header title and the skeleton that show until the community has loaded. */
+  title: string;
+  skeleton: ReactNode;
   isOwnerOnly?: boolean;
   /** Renders a whole screen. It stays mounted after a failed refetch, so typed text is kept. */
   children: (community: Community) => ReactNode;
@@ -21,6 +23,8 @@ type CommunityLoaderProps = {
 
 export function CommunityLoader({
   communityId,
+  title,
+  skeleton,
   isOwnerOnly = false,
   children,
 }: CommunityLoaderProps) {
@@ -30,8 +34,8 @@ export function CommunityLoader({
 
   if (query.data && (!isOwnerOnly || query.data.ownerId === userId)) return children(query.data);
   return (
-    <ScreenLayout isScrollable header={<ScreenHeader />}>
-      <QueryView query={query} skeleton={<CommunitySkeleton />}>
+    <ScreenLayout isScrollable header={<ScreenHeader title={title} />}>
+      <QueryView query={query} skeleton={skeleton}>
         {() => (
           <EmptyView
             icon="lock-closed-outline"

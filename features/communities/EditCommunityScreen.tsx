@@ -1,9 +1,19 @@
+import { useTranslation } from '@/lib/i18n/useTranslation';
+
 import { CommunityForm } from './CommunityForm';
 import { CommunityLoader } from './CommunityLoader';
+import { FormSkeleton } from './FormSkeleton';
 
 export function EditCommunityScreen({ communityId }: { communityId: string }) {
+  const { t } = useTranslation();
+
   return (
-    <CommunityLoader communityId={communityId} isOwnerOnly>
+    <CommunityLoader
+      communityId={communityId}
+      title={t('communities.form.editHeading')}
+      skeleton={<FormSkeleton fieldCount={3} />}
+      isOwnerOnly
+    >
       {(community) => <CommunityForm community={community} />}
     </CommunityLoader>
   );

@@ -68,8 +68,15 @@ function NewOwnerPicker({ communityId }: { communityId: string }) {
 }
 
 export function TransferScreen({ communityId }: { communityId: string }) {
+  const { t } = useTranslation();
+
   return (
-    <CommunityLoader communityId={communityId} isOwnerOnly>
+    <CommunityLoader
+      communityId={communityId}
+      title={t('communities.transfer.action')}
+      skeleton={<RowListSkeleton image="avatar" />}
+      isOwnerOnly
+    >
       {() => <NewOwnerPicker communityId={communityId} />}
     </CommunityLoader>
   );

@@ -1,13 +1,14 @@
 import { useQuery } from '@tanstack/react-query';
 import { Fragment } from 'react';
+import { View } from 'react-native';
 
 import { Divider } from '@/components/Divider';
 import type { IconName } from '@/components/Icon';
 import { QueryView } from '@/components/QueryView';
-import { RowListSkeleton } from '@/components/RowListSkeleton';
 import { ScreenHeader } from '@/components/ScreenHeader';
 import { ScreenLayout } from '@/components/ScreenLayout';
 import { SectionTitle } from '@/components/SectionTitle';
+import { Skeleton } from '@/components/Skeleton';
 import { SwitchRow } from '@/components/SwitchRow';
 import { useOnlineMutation } from '@/features/mutations/useOnlineMutation';
 import { api, unwrapResponse } from '@/lib/api/client';
@@ -52,6 +53,19 @@ function PreferenceRow({ type, icon, isEnabled }: PreferenceOption & { isEnabled
   );
 }
 
+function PreferencesSkeleton() {
+  return PREFERENCE_OPTIONS.map(({ type }) => (
+    <View key={type} className="flex-row items-center gap-3.5 py-3">
+      <Skeleton className="h-5 w-5 rounded-md" />
+      <View className="flex-1 gap-2">
+        <Skeleton className="h-3.5 w-2/5 rounded-md" />
+        <Skeleton className="h-3 w-4/5 rounded-md" />
+      </View>
+      <Skeleton className="h-6 w-11 rounded-full" />
+    </View>
+  ));
+}
+
 function NotificationSettings() {
   const { t } = useTranslation();
   const query = useQuery(preferencesQueryOptions);
@@ -63,10 +77,7 @@ function NotificationSettings() {
         title={t('notifications.settings.activity')}
         subtitle={t('notifications.settings.hint')}
       />
-      <QueryView
-        query={query}
-        skeleton={<RowListSkeleton image="avatar" rowCount={PREFERENCE_OPTIONS.length} />}
-      >
+      <QueryView query={query} skeleton={<PreferencesSkeleton />}>
         {(preferences) =>
           PREFERENCE_OPTIONS.map((option) => (
             <Fragment key={option.type}>

@@ -10,7 +10,7 @@ export const moderation: Translation<typeof source> = {
     message: 'Para revisar reportes necesitas una cuenta del equipo de Platea.',
   },
   cases: {
-    tab: 'Reportes',
+    tab: 'Casos',
     emptyTitle: 'Todo en orden',
     emptyMessage: 'Lo que reporten los miembros aparecerá aquí.',
     reportCount: {
@@ -49,7 +49,7 @@ export const moderation: Translation<typeof source> = {
       '“%{source}” desaparece, y sus calificaciones, reseñas y lugares en listas pasan al otro título. No se puede deshacer.',
   },
   suspensions: {
-    tab: 'Suspensiones',
+    tab: 'Cuentas',
     emptyTitle: 'No hay cuentas suspendidas',
     emptyMessage: 'Puedes suspender una cuenta desde un reporte o desde su perfil.',
   },

@@ -49,7 +49,7 @@ export const moderation: Translation<typeof source> = {
       '“%{source}” deixa de existir, e suas avaliações, resenhas e itens de listas passam para o outro título. Não é possível desfazer.',
   },
   suspensions: {
-    tab: 'Suspensões',
+    tab: 'Contas',
     emptyTitle: 'Nenhuma conta suspensa',
     emptyMessage: 'Você pode suspender uma conta a partir de uma denúncia ou do perfil dela.',
   },
