@@ -10,6 +10,7 @@ import { browserPush } from './push';
 import { browserSecureStorage } from './secureStorage';
 import { browserShareSheet } from './shareSheet';
 import { browserVideoPicker } from './videoPicker';
+import { browserViewCapture } from './viewCapture';
 
 export const browserAdapters: DeviceAdapters = {
   addressBook: browserAddressBook,
@@ -19,6 +20,7 @@ export const browserAdapters: DeviceAdapters = {
   geolocation: browserGeolocation,
   MarkerMap: BrowserMarkerMap,
   push: browserPush,
+  viewCapture: browserViewCapture,
   secureStorage: browserSecureStorage,
   shareSheet: browserShareSheet,
   videoPicker: browserVideoPicker,

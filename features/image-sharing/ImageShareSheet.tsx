@@ -1,7 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
 import { useRef, type RefObject } from 'react';
 import type { View } from 'react-native';
-import { captureRef } from 'react-native-view-shot';
 
 import { Button } from '@/components/Button';
 import { Notice } from '@/components/Notice';
@@ -16,7 +15,7 @@ import { ShareCard, type ShareCardProps } from './ShareCard';
 
 function ShareButton({ cardRef }: { cardRef: RefObject<View | null> }) {
   const { t } = useTranslation();
-  const { shareSheet } = useDeviceAdapters();
+  const { shareSheet, viewCapture } = useDeviceAdapters();
   const { closeSheet } = useSheet();
 
   function shareImage(uri: string) {
@@ -26,9 +25,7 @@ function ShareButton({ cardRef }: { cardRef: RefObject<View | null> }) {
   }
 
   const capture = useMutation({
-    // The file is not released, because the receiving app may read it later. The library deletes
-    // its temporary files when the app exits.
-    mutationFn: () => captureRef(cardRef, { format: 'png' }),
+    mutationFn: () => viewCapture.capturePng(cardRef),
     onSuccess: (uri) => closeSheet(() => shareImage(uri)),
   });
 

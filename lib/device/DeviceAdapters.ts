@@ -10,6 +10,7 @@ import type { Push } from './push';
 import type { SecureStorage } from './secureStorage';
 import type { ShareSheet } from './shareSheet';
 import type { VideoPicker } from './videoPicker';
+import type { ViewCapture } from './viewCapture';
 
 /** Platform services that only a phone provides. The entry point supplies the implementations. */
 export interface DeviceAdapters {
@@ -21,6 +22,7 @@ export interface DeviceAdapters {
   /** Null when this build cannot show a map. */
   MarkerMap: ComponentType<MarkerMapProps> | null;
   push: Push;
+  viewCapture: ViewCapture;
   secureStorage: SecureStorage;
   shareSheet: ShareSheet;
   videoPicker: VideoPicker;

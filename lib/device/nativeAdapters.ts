@@ -9,6 +9,7 @@ import { nativePush } from './push';
 import { nativeSecureStorage } from './secureStorage';
 import { nativeShareSheet } from './shareSheet';
 import { nativeVideoPicker } from './videoPicker';
+import { nativeViewCapture } from './viewCapture';
 
 export const nativeAdapters: DeviceAdapters = {
   addressBook: nativeAddressBook,
@@ -18,6 +19,7 @@ export const nativeAdapters: DeviceAdapters = {
   geolocation: nativeGeolocation,
   MarkerMap: isNativeMapAvailable() ? NativeMarkerMap : null,
   push: nativePush,
+  viewCapture: nativeViewCapture,
   secureStorage: nativeSecureStorage,
   shareSheet: nativeShareSheet,
   videoPicker: nativeVideoPicker,

@@ -62,7 +62,6 @@ export function createTitle(overrides: Partial<Schemas['Title']> = {}): Schemas[
     isApproved: true,
     ratingDistribution: [0, 0, 0, 0, 0, 0, 0, 1, 0, 1],
     viewerScore: null,
-    similarTitles: [],
     ...overrides,
   };
 }

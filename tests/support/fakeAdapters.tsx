@@ -61,6 +61,7 @@ export function createFakeAdapters(): DeviceAdapters {
     geolocation: createFakeGeolocation(),
     MarkerMap: null,
     push: createFakePush(),
+    viewCapture: { capturePng: jest.fn() },
     secureStorage: createFakeSecureStorage(),
     shareSheet: { shareLink: jest.fn(async () => {}), shareFile: jest.fn(async () => {}) },
     videoPicker: {

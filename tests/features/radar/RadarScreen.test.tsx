@@ -1,6 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { Dimensions } from 'react-native';
-import { captureRef } from 'react-native-view-shot';
 
 import { RadarScreen } from '@/features/radar/RadarScreen';
 import { rateTitle } from '@/features/ratings/actions';
@@ -11,8 +10,6 @@ import { mockApiRoute } from '@/tests/support/fakeApi';
 import { advanceTime, renderScreen, setIsOnline } from '@/tests/support/renderScreen';
 
 import { createRatedItems, repeatScore } from './factories';
-
-jest.mock('react-native-view-shot', () => ({ captureRef: jest.fn() }));
 
 const GENRES: Schemas['Genre'][] = ['crime', 'drama', 'war'];
 const suggestedTitle = createTitleSummary({ name: 'Roma', genres: ['drama'] });
@@ -61,8 +58,8 @@ it('drops a suggestion that is rated offline', async () => {
 });
 
 it('hands the captured image to the share sheet', async () => {
-  jest.mocked(captureRef).mockResolvedValue('file:///radar.png');
   const { adapters } = await renderRadar();
+  jest.mocked(adapters.viewCapture.capturePng).mockResolvedValue('file:///radar.png');
 
   await shareImage();
 
@@ -73,8 +70,8 @@ it('hands the captured image to the share sheet', async () => {
 });
 
 it('reports a failed capture', async () => {
-  jest.mocked(captureRef).mockRejectedValue(new Error('Capture failed'));
-  await renderRadar();
+  const { adapters } = await renderRadar();
+  jest.mocked(adapters.viewCapture.capturePng).mockRejectedValue(new Error('Capture failed'));
 
   await shareImage();
 
