@@ -33,13 +33,13 @@ test('article reader', async ({ page, appLocale, messages }) => {
 });
 
 test('article list', async ({ page, messages }) => {
-  const article = await findDemoArticle('Parasite');
+  const firstCard = page.getByRole('button', { name: /· \d+ min/ }).first();
   await page.goto('/articles');
-  await page.getByText(article.title).waitFor();
+  await firstCard.waitFor();
   await saveScreenshot(page, 'articles');
 
-  await page.route(`${getServerUrl('E2E_API_URL')}/articles/${article.id}`, () => {});
-  await page.getByText(article.title).click();
+  await page.route(`${getServerUrl('E2E_API_URL')}/articles/*`, () => {});
+  await firstCard.click();
   await page.getByLabel(messages.common.loading).waitFor();
   await saveScreenshot(page, 'article-loading');
 });

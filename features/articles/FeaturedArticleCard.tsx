@@ -1,3 +1,5 @@
+import { View } from 'react-native';
+
 import { ArtworkCard } from '@/components/ArtworkCard';
 import { Text } from '@/components/Text';
 import type { Schemas } from '@/lib/api/types';
@@ -20,7 +22,10 @@ export function FeaturedArticleCard({ article }: { article: Schemas['ArticleSumm
       isTitleBackdrop={!article.coverImage}
       onPress={() => openArticle(article)}
     >
-      <ArticleOverline article={article} />
+      {/* The background keeps the contrast over a light cover, above the darkest part of the scrim. */}
+      <View className="self-start rounded-md bg-background/80 px-1.5 py-0.5">
+        <ArticleOverline article={article} />
+      </View>
       <Text variant="articleTitle" numberOfLines={3} className="pt-1">
         {article.title}
       </Text>
