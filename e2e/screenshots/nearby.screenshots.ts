@@ -47,7 +47,7 @@ test('nearby', async ({ page, context, messages: { nearby, common } }) => {
   await getButton(/Brasília/).click();
   await screening.click();
   await page
-    .getByText(nearby.titleSection)
+    .getByRole('heading', { name: nearby.titleSection })
     .evaluate((heading) => heading.scrollIntoView({ block: 'center' }));
   await saveScreenshot(page, 'nearby-title');
 });

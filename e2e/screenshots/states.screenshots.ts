@@ -115,11 +115,14 @@ async function interceptApi(page: Page, handleRoute: (route: Route) => unknown):
 
 /** Runs in the page. Opens `path` without a page load, and resolves once it is painted. */
 async function navigateInPage(path: string): Promise<void> {
+  const idleTimeoutMs = 1000;
   history.pushState(null, '', path);
   dispatchEvent(new PopStateEvent('popstate'));
   // The router writes its own history state once it has rendered the screen.
   while (history.state === null) await new Promise(requestAnimationFrame);
+  // A list renders its content only after it has been measured.
   await new Promise(requestAnimationFrame);
+  await new Promise((resolve) => requestIdleCallback(resolve, { timeout: idleTimeoutMs }));
 }
 
 async function saveRouteScreenshots(page: Page, stateName: string, routes = ROUTES) {

@@ -27,7 +27,7 @@ export function CastSection({ title }: { title: Schemas['Title'] }) {
         horizontal
         showsHorizontalScrollIndicator={false}
         className="-mx-gutter"
-        contentContainerClassName="gap-2 px-2"
+        contentContainerClassName="px-2"
       >
         {title.cast.slice(0, MAX_CAST_COUNT).map((credit, index) => (
           <Touchable

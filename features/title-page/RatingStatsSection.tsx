@@ -22,7 +22,7 @@ export function RatingStatsSection({ title }: { title: Schemas['Title'] }) {
           {t('titles.ratingCount', { count: ratingCount })}
         </Text>
       </View>
-      <View className="w-3/5">
+      <View className="w-1/2">
         <RatingDistribution counts={ratingDistribution} highlightedScore={viewerScore} />
       </View>
     </View>

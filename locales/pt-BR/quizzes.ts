@@ -3,7 +3,7 @@ import type { Translation } from '../Translation';
 
 export const quizzes: Translation<typeof source> = {
   heading: 'Quizzes',
-  tileHint: '%{questionCount} perguntas cada',
+  tileHint: 'De %{questionCount} perguntas',
   rules: '%{questionCount} perguntas · %{secondsPerQuestion} segundos cada',
   notPlayed: 'Ainda não jogou',
   bestScore: 'Recorde: %{score}',
