@@ -1,8 +1,28 @@
+import { View } from 'react-native';
+
+import { Text } from '@/components/Text';
 import { PostComposer } from '@/features/posts/PostComposer';
 import { useTranslation } from '@/lib/i18n/useTranslation';
 
 import { CommunityLoader } from './CommunityLoader';
 import { FormSkeleton } from './FormSkeleton';
+import { MembershipButton } from './MembershipButton';
+import type { Community } from './queries';
+
+/** Renders nothing for a member. */
+function JoinNotice({ community }: { community: Community }) {
+  const { t } = useTranslation();
+  if (community.viewerRole) return null;
+
+  return (
+    <View className="flex-row items-center gap-gap rounded-panel bg-surface px-3.5 py-2.5">
+      <Text variant="label" weight="regular" className="flex-1">
+        {t('posts.errors.membership_required')}
+      </Text>
+      <MembershipButton community={community} />
+    </View>
+  );
+}
 
 export function NewPostScreen({ communityId }: { communityId: string }) {
   const { t } = useTranslation();
@@ -13,7 +33,9 @@ export function NewPostScreen({ communityId }: { communityId: string }) {
       title={t('posts.composer.label')}
       skeleton={<FormSkeleton fieldCount={1} />}
     >
-      {(community) => <PostComposer community={community} />}
+      {(community) => (
+        <PostComposer community={community} notice={<JoinNotice community={community} />} />
+      )}
     </CommunityLoader>
   );
 }

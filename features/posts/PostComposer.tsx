@@ -1,5 +1,5 @@
 import { randomUUID } from 'expo-crypto';
-import { useEffect, useState } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { Keyboard, View } from 'react-native';
 
 import { Button } from '@/components/Button';
@@ -70,7 +70,12 @@ function LinkedTitleField({ title, onChange }: LinkedTitleFieldProps) {
   );
 }
 
-export function PostComposer({ community }: Pick<Post, 'community'>) {
+type PostComposerProps = Pick<Post, 'community'> & {
+  /** Shown above the fields. */
+  notice: ReactNode;
+};
+
+export function PostComposer({ community, notice }: PostComposerProps) {
   const { t } = useTranslation();
   // Every attempt sends this id, so a retry after a lost response cannot create a second post.
   const [postId] = useState(() => randomUUID());
@@ -105,6 +110,7 @@ export function PostComposer({ community }: Pick<Post, 'community'>) {
         </>
       }
     >
+      {notice}
       <FormField
         label={t('posts.composer.label')}
         placeholder={t('posts.composer.placeholder')}
