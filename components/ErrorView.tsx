@@ -1,4 +1,6 @@
+import { isUnauthorizedError } from '@/lib/api/ApiError';
 import { getErrorMessage } from '@/lib/api/getErrorMessage';
+import { openSignInPrompt } from '@/lib/auth/requireSignIn';
 import { useTranslation } from '@/lib/i18n/useTranslation';
 
 import { EmptyView } from './EmptyView';
@@ -9,7 +11,10 @@ type ErrorViewProps = { error: unknown; isInline?: boolean; onRetry: () => void 
 export function ErrorView({ error, isInline = false, onRetry }: ErrorViewProps) {
   const { t } = useTranslation();
   const message = getErrorMessage(error);
-  const action = { label: t('common.retry'), onPress: onRetry };
+  // Every query is refetched after a sign-in, whereas a retry would get another 401.
+  const action = isUnauthorizedError(error)
+    ? { label: t('common.signIn'), onPress: openSignInPrompt }
+    : { label: t('common.retry'), onPress: onRetry };
 
   if (isInline) {
     return <Notice tone="danger" message={message} action={action} className="my-2" />;
