@@ -4,7 +4,12 @@ import path from 'node:path';
 import { defineConfig } from '@playwright/test';
 
 /** The headless shell opens a page with much less CPU than the full browser. */
-const CHROMIUM_COMMANDS = ['chromium-headless-shell', 'chromium', 'chromium-browser', 'google-chrome'];
+const CHROMIUM_COMMANDS = [
+  'chromium-headless-shell',
+  'chromium',
+  'chromium-browser',
+  'google-chrome',
+];
 
 /** Undefined makes Playwright use the browser from `npx playwright install`. */
 function findChromiumPath(): string | undefined {

@@ -21,13 +21,11 @@ export async function loadDemoLikes({ db, users }: DemoContext): Promise<void> {
     const likeCount = Math.round(popularity * MAX_LIKE_COUNTS[content.type]);
     const audience = listAudience(shuffledUsers, content);
     const startIndex = random.nextInteger(0, audience.length - likeCount);
-    return audience
-      .slice(startIndex, startIndex + likeCount)
-      .map((user) => ({
-        contentId: content.id,
-        userId: user.id,
-        delayFraction: random.nextFraction(),
-      }));
+    return audience.slice(startIndex, startIndex + likeCount).map((user) => ({
+      contentId: content.id,
+      userId: user.id,
+      delayFraction: random.nextFraction(),
+    }));
   });
 
   await executeStatement(

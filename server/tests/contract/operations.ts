@@ -28,17 +28,16 @@ function listInputs({ parameters = [], requestBody }) {
 }
 
 /** Every operation of the OpenAPI file. `name` has the form `GET /titles/{id}`. */
-const operations = Object.entries(inlineReferences(document.paths)).flatMap(
-  ([path, definitions]) =>
-    Object.entries(definitions).map(([method, definition]) => ({
-      name: `${method.toUpperCase()} ${path}`,
-      method,
-      path,
-      access: definition['x-access'],
-      inputs: listInputs(definition),
-      contentType: Object.keys(definition.requestBody?.content ?? {})[0],
-      responses: definition.responses,
-    })),
+const operations = Object.entries(inlineReferences(document.paths)).flatMap(([path, definitions]) =>
+  Object.entries(definitions).map(([method, definition]) => ({
+    name: `${method.toUpperCase()} ${path}`,
+    method,
+    path,
+    access: definition['x-access'],
+    inputs: listInputs(definition),
+    contentType: Object.keys(definition.requestBody?.content ?? {})[0],
+    responses: definition.responses,
+  })),
 );
 
 /** Returns a `[name, operation]` row for `it.each` per operation that matches `predicate`. */

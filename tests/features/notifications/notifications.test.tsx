@@ -83,7 +83,9 @@ describe('settings and push', () => {
     await screen.findByText(/You're offline/);
     await advanceTime(1);
 
-    expect(screen.getByLabelText('Likes')).toBeChecked();
+    // `toBeChecked` does not recognize Android's native switch, which calls its value `on`.
+    const { value, on } = screen.getByLabelText('Likes').props;
+    expect(value ?? on).toBe(true);
   });
 
   it('registers the device token once permission is granted', async () => {

@@ -5,7 +5,13 @@ import { lockCatalog } from '../catalog/lookupQueries.ts';
 import { refreshTitles } from '../titles/queries.ts';
 import { resolveTitleId } from '../titles/service.ts';
 import { insertTitleDecision } from './decisionQueries.ts';
-import { listJoinedTexts, lockTargetTitle, lockTitleUsers, replaceTitle, saveJoinedTexts } from './mergeQueries.ts';
+import {
+  listJoinedTexts,
+  lockTargetTitle,
+  lockTitleUsers,
+  replaceTitle,
+  saveJoinedTexts,
+} from './mergeQueries.ts';
 import type { TitleMerge } from './schemas.ts';
 import { lockTitle, setTitleApproved } from './titleQueries.ts';
 

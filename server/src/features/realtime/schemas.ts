@@ -29,9 +29,7 @@ export const subscriptionSchema = z.object({
   contentIds: z.array(idSchema).max(LIMITS.commentSubscriptions.maxCount),
 });
 
-export const clientEventsSchema = z
-  .object({ 'comment:subscribe': subscriptionSchema })
-  .meta({
-    id: 'ClientSocketEvents',
-    description: 'The payload of each Socket.IO event that the server accepts.',
-  });
+export const clientEventsSchema = z.object({ 'comment:subscribe': subscriptionSchema }).meta({
+  id: 'ClientSocketEvents',
+  description: 'The payload of each Socket.IO event that the server accepts.',
+});

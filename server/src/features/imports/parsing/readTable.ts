@@ -124,7 +124,10 @@ export function readTable(
   file: UploadedFile,
   options: ImportOptions & { isArchived: boolean },
 ): Table {
-  const { columns, rows } = readCsvTable(file.bytes, { headersByColumn: HEADERS_BY_COLUMN, requiredColumns: ['name', 'year'] });
+  const { columns, rows } = readCsvTable(file.bytes, {
+    headersByColumn: HEADERS_BY_COLUMN,
+    requiredColumns: ['name', 'year'],
+  });
   const table = { file, source: detectSource(columns), columns, rows };
   return {
     ...table,
