@@ -1,5 +1,3 @@
-import { randomUUID } from 'node:crypto';
-
 import { beforeAll, beforeEach, describe, expect, it } from 'vitest';
 
 import { updateUserRole } from '../../src/features/moderation/userQueries.ts';
@@ -9,17 +7,17 @@ import { createCommunity, createPost, joinCommunity, sendPost } from '../support
 import { blockUser, createContent, hideContent } from '../support/contents.ts';
 import { uploadImage } from '../support/images.ts';
 import { createList } from '../support/lists.ts';
-import { sendWhileRowIsLocked } from '../support/locks.ts';
 import {
   createStaffUser,
   listModerationItems,
   sendReport,
+  sendSuspension,
   sendUndo,
 } from '../support/moderation.ts';
 import { getReview, publishReview, REVIEW_CONTENT } from '../support/reviews.ts';
 import { db, visitor } from '../support/testServer.ts';
 import { createTitle } from '../support/titles.ts';
-import { createUser, createUsers, signIn } from '../support/users.ts';
+import { createUsers } from '../support/users.ts';
 
 let title;
 let staff;
@@ -52,10 +50,6 @@ function sendDecision(moderationCase, action) {
 
 async function decideCase(action, target = review) {
   return (await sendDecision(await findCase(target), action).expect(200)).body;
-}
-
-function sendSuspension(user) {
-  return staff.api.post('/moderation/suspensions').send({ userId: user.id });
 }
 
 describe('reporting', () => {
@@ -161,7 +155,7 @@ describe('auto-hide', () => {
 
   it("ignores a suspended user's report", async () => {
     await reportTarget(reporters.slice(1));
-    await sendSuspension(reporters[1]).expect(200);
+    await sendSuspension(staff, reporters[1]).expect(200);
 
     await reportTarget([reporters[0]]);
 
@@ -395,78 +389,12 @@ describe('a hidden community', () => {
   });
 });
 
-describe('suspension', () => {
-  it('is what hiding a profile does', async () => {
+describe('a hidden profile', () => {
+  it('is suspended', async () => {
     await reportTarget([reporters[0]], 'profile', author);
 
     const decision = await decideCase('hide', author);
 
     expect(await listModerationItems(staff, 'suspensions')).toContainEqual(decision);
-  });
-
-  it("hides the user's content", async () => {
-    await sendSuspension(author).expect(200);
-
-    await visitor.get(`/reviews/${review.id}`).expect(404);
-  });
-
-  it("removes the user's comments from counts", async () => {
-    await createComment(reporters[0], review);
-
-    await sendSuspension(reporters[0]).expect(200);
-
-    expect((await getReview(visitor, review)).commentCount).toBe(0);
-  });
-
-  it('counts the comments again on undo, except those hidden meanwhile', async () => {
-    await createComment(reporters[0], review);
-    const comment = await createComment(reporters[0], review);
-    const { body: decision } = await sendSuspension(reporters[0]).expect(200);
-    await hideContent(comment);
-
-    await sendUndo(staff, decision).expect(200);
-
-    expect((await getReview(visitor, review)).commentCount).toBe(1);
-  });
-
-  it('does not deadlock with the deletion of the account', async () => {
-    const requests = [author.api.delete('/me'), sendSuspension(author)];
-
-    expect(await sendWhileRowIsLocked('users', author.id, requests)).toEqual([204, 404]);
-  });
-
-  it('revokes sessions permanently', async () => {
-    const { body: decision } = await sendSuspension(author).expect(200);
-    await sendUndo(staff, decision).expect(200);
-
-    await author.api.get('/me').expect(401);
-  });
-
-  it('allows signing in again once it is undone', async () => {
-    const { body: decision } = await sendSuspension(author).expect(200);
-
-    await sendUndo(staff, decision).expect(200);
-
-    expect((await signIn(author.email)).user.id).toBe(author.id);
-  });
-
-  it('refuses a staff account', async () => {
-    await sendSuspension(staff).expect(403);
-  });
-
-  it('refuses an unknown user', async () => {
-    await sendSuspension({ id: randomUUID() }).expect(404);
-  });
-
-  it('leaves no id of a purged user', async () => {
-    const user = await createUser();
-    await sendSuspension(user).expect(200);
-
-    await db.query('DELETE FROM users WHERE id = $1', [user.id]);
-
-    const { rowCount } = await db.query('SELECT FROM moderation_cases WHERE target_id = $1', [
-      user.id,
-    ]);
-    expect(rowCount).toBe(0);
   });
 });

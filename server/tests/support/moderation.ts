@@ -21,3 +21,7 @@ export async function listModerationItems(staff, collection) {
   const response = await staff.api.get(`/moderation/${collection}?limit=100`).expect(200);
   return response.body.items;
 }
+
+export function sendSuspension(staff, user) {
+  return staff.api.post('/moderation/suspensions').send({ userId: user.id });
+}
