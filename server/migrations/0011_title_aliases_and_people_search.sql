@@ -1,10 +1,19 @@
--- The id of a title that was merged into another. Links and queued edits may still hold it.
+-- A title that was merged into another. Links and queued edits may still hold its id, and users'
+-- files the fields that it was matched by.
 CREATE TABLE title_aliases (
   alias_id uuid PRIMARY KEY,
   title_id uuid NOT NULL REFERENCES titles ON DELETE CASCADE,
+  name_key text NOT NULL,
+  kind text NOT NULL,
+  year integer,
+  claimed_imdb_id text,
+  claimed_letterboxd_uri text,
   CHECK (alias_id <> title_id)
 );
 CREATE INDEX ON title_aliases (title_id);
+CREATE INDEX ON title_aliases (name_key);
+CREATE INDEX ON title_aliases (claimed_imdb_id);
+CREATE INDEX ON title_aliases (claimed_letterboxd_uri);
 
 -- Every title id from a request passes through this function. Returns NULL for an unknown id.
 CREATE FUNCTION resolve_title_id(requested_id uuid) RETURNS uuid

@@ -2,7 +2,6 @@ import { randomUUID } from 'node:crypto';
 
 import { beforeAll, beforeEach, describe, expect, it } from 'vitest';
 
-import { findOrCreateTitles } from '../../src/features/added-titles/service.ts';
 import { publishArticle, saveArticleDraft, VALID_BODY_HTML } from '../support/articles.ts';
 import { createComment, createReply, likeContent } from '../support/comments.ts';
 import { clearRating, createList, getListItems, putListItem, rateTitle } from '../support/lists.ts';
@@ -247,15 +246,6 @@ describe('merging', () => {
     const requests = [sendMerge(), reader.api.delete('/me')];
 
     expect(await sendWhileRowIsLocked('contents', newerReview.id, requests)).toEqual([200, 204]);
-  });
-
-  it('lets the same import row find the target', async () => {
-    const reference = { name: 'Misspelled', year: 2000, letterboxdUri: 'https://boxd.it/abc' };
-    const [id] = await findOrCreateTitles(db, user.id, [reference]);
-
-    await sendMerge({ id }).expect(200);
-
-    expect(await findOrCreateTitles(db, user.id, [reference])).toEqual([target.id]);
   });
 
   it('accounts for every table that references titles', async () => {

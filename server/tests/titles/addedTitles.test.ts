@@ -182,7 +182,10 @@ describe('an alias', () => {
   async function createAliasedTitle() {
     const title = await createTitle({ cast: [{ personName: 'Olga Breno' }] });
     const alias = { id: randomUUID() };
-    await db.query('INSERT INTO title_aliases VALUES ($1, $2)', [alias.id, title.id]);
+    await db.query(`INSERT INTO title_aliases VALUES ($1, $2, 'merged', 'movie')`, [
+      alias.id,
+      title.id,
+    ]);
     return { title, alias };
   }
 

@@ -9,6 +9,16 @@ export function getReferenceNames({ name, originalName }: TitleReference): strin
   return originalName ? [name, originalName] : [name];
 }
 
+export function getKeptTitleId(title: StoredTitle): string {
+  return title.keptTitleId ?? title.id;
+}
+
+/** A merged title matches as it did before the merge, unless an existing title fits equally well. */
+function preferExistingTitles(titles: StoredTitle[]): StoredTitle[] {
+  const existingTitles = titles.filter((title) => !title.keptTitleId);
+  return existingTitles.length > 0 ? existingTitles : titles;
+}
+
 function areIdsDifferent(storedId: string | null, referenceId?: string | null): boolean {
   return Boolean(storedId && referenceId && storedId !== referenceId);
 }
@@ -45,6 +55,7 @@ export function matchReference(reference: TitleReference, index: TitleIndex): St
     ...index.findById('claimedLetterboxdUri', letterboxdUri),
   ];
   const isNameOnly = year === null && !imdbId && !letterboxdUri;
+  const isNameUnique = preferExistingTitles(namesakes).length === 1;
 
   // The name outranks a claimed id, so one user's wrong file cannot redirect another user's rows.
   const rankedMatches = [
@@ -52,9 +63,9 @@ export function matchReference(reference: TitleReference, index: TitleIndex): St
     claimants.filter((title) => namesakes.includes(title) && hasCloseYear(title, reference)),
     namesakes.filter((title) => title.year === year),
     claimants.filter((title) => year !== null && title.year === year),
-    isNameOnly && namesakes.length === 1 ? namesakes : [],
+    isNameOnly && isNameUnique ? namesakes : [],
   ];
-  return rankedMatches.find((titles) => titles.length > 0) ?? [];
+  return preferExistingTitles(rankedMatches.find((titles) => titles.length > 0) ?? []);
 }
 
 /** Returns the catalog titles that are one year off, or of any year for a name without a year or id. */
@@ -87,7 +98,7 @@ export function matchFileReferences(references: TitleReference[], index: TitleIn
     const candidates = [...exactMatches, ...availableMatches];
     const isShared = availableMatches.some((title) => inexactRowCounts.get(title) !== 1);
     return {
-      candidateIds: candidates.map((title) => title.id),
+      candidateIds: candidates.map(getKeptTitleId),
       isExact: exactMatches.length > 0,
       isAmbiguous: candidates.length > 1 || isShared,
     };

@@ -1,7 +1,27 @@
-import { executeStatement, type Queryable } from '../../db/query.ts';
+import { executeStatement, queryRows, type Queryable } from '../../db/query.ts';
 import type { StoredTitle } from '../catalog/lookupQueries.ts';
 
 export type AddedTitle = StoredTitle & { name: string };
+
+/** Returns the merged titles that had one of `nameKeys` or `externalIds`. */
+export function listMergedTitles(
+  db: Queryable,
+  nameKeys: string[],
+  externalIds: string[],
+): Promise<StoredTitle[]> {
+  return queryRows(
+    db,
+    `SELECT alias_id AS id, title_id AS "keptTitleId", 'member' AS source, kind, year,
+            ARRAY[name_key] AS "nameKeys",
+            claimed_imdb_id AS "claimedImdbId",
+            claimed_letterboxd_uri AS "claimedLetterboxdUri",
+            NULL AS "sourceHash", NULL AS slug, NULL AS "imdbId", NULL AS "wikidataId"
+       FROM title_aliases
+      WHERE name_key = ANY ($1) OR claimed_imdb_id = ANY ($2) OR claimed_letterboxd_uri = ANY ($2)
+      ORDER BY alias_id`,
+    [nameKeys, externalIds],
+  );
+}
 
 export async function insertAddedTitles(db: Queryable, titles: AddedTitle[]): Promise<void> {
   await executeStatement(

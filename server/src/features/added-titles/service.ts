@@ -7,10 +7,16 @@ import { lockCatalog, type StoredTitle } from '../catalog/lookupQueries.ts';
 import { loadTitleIndex, type TitleIndex } from '../catalog/titleIndex.ts';
 import { runWithUserLock } from '../sync/service.ts';
 import { refreshTitles } from '../titles/queries.ts';
-import { getReferenceNames, matchFileReferences, matchReference } from './matchReference.ts';
+import {
+  getKeptTitleId,
+  getReferenceNames,
+  matchFileReferences,
+  matchReference,
+} from './matchReference.ts';
 import {
   insertAddedTitles,
   insertSubmissions,
+  listMergedTitles,
   updateClaimedIds,
   type AddedTitle,
 } from './queries.ts';
@@ -61,27 +67,33 @@ function planReferences(references: TitleReference[], index: TitleIndex): Refere
     const claimedTitle = claimIds(title, reference);
     index.setTitle(claimedTitle);
     plan.titlesById.set(title.id, claimedTitle);
-    plan.titleIds.push(title.id);
+    plan.titleIds.push(getKeptTitleId(title));
   }
   return plan;
 }
 
-function loadReferenceIndex(db: Queryable, references: TitleReference[]): Promise<TitleIndex> {
-  return loadTitleIndex(
-    db,
-    references.flatMap(getReferenceNames),
-    references.flatMap((reference) => [reference.imdbId, reference.letterboxdUri]),
-  );
+async function loadReferenceIndex(
+  db: Queryable,
+  references: TitleReference[],
+): Promise<TitleIndex> {
+  const names = references.flatMap(getReferenceNames);
+  const externalIds = references
+    .flatMap(({ imdbId, letterboxdUri }) => [imdbId, letterboxdUri])
+    .filter((id) => typeof id === 'string');
+  const index = await loadTitleIndex(db, names, externalIds);
+  const mergedTitles = await listMergedTitles(db, index.getNameKeys(names), externalIds);
+  mergedTitles.forEach(index.setTitle);
+  return index;
 }
 
 async function savePlan(
   db: Queryable,
   userId: string,
-  { titlesById, addedTitles }: ReferencePlan,
+  { titleIds, titlesById, addedTitles }: ReferencePlan,
 ): Promise<void> {
   await insertAddedTitles(db, addedTitles);
   await updateClaimedIds(db, [...titlesById.values()]);
-  await insertSubmissions(db, userId, [...titlesById.keys()]);
+  await insertSubmissions(db, userId, titleIds);
   await refreshTitles(
     db,
     addedTitles.map((title) => title.id),

@@ -21,6 +21,8 @@ export interface StoredTitle extends CatalogIds {
   claimedImdbId: string | null;
   claimedLetterboxdUri: string | null;
   nameKeys: string[];
+  /** Set on a title that was merged, whose own `id` is only an alias of this one. */
+  keptTitleId?: string;
 }
 
 /** Excludes other transactions that add titles, so that two cannot add the same one. */

@@ -17,7 +17,10 @@ const REVIEW_PAIRS = `
 
 const ALIAS_STATEMENTS = [
   'UPDATE title_aliases SET title_id = $2 WHERE title_id = $1',
-  'INSERT INTO title_aliases (alias_id, title_id) VALUES ($1, $2)',
+  `INSERT INTO title_aliases (alias_id, title_id, name_key, kind, year, claimed_imdb_id, claimed_letterboxd_uri)
+   SELECT id, $2, get_name_key(original_name), kind, year, claimed_imdb_id, claimed_letterboxd_uri
+     FROM titles
+    WHERE id = $1`,
 ];
 
 const RATING_AND_REVIEW_STATEMENTS = [
@@ -104,13 +107,13 @@ const CATALOG_STATEMENTS = [
   `INSERT INTO title_submissions (title_id, user_id)
    SELECT $2, user_id FROM title_submissions WHERE title_id = $1
    ON CONFLICT DO NOTHING`,
-  // With the claimed ids, importing the same file again finds the target.
+  // As in an import, only a title that users added takes ids from a user's file.
   `WITH source AS (DELETE FROM titles WHERE id = $1 RETURNING claimed_imdb_id, claimed_letterboxd_uri)
    UPDATE titles
       SET claimed_imdb_id = coalesce(titles.claimed_imdb_id, source.claimed_imdb_id),
           claimed_letterboxd_uri = coalesce(titles.claimed_letterboxd_uri, source.claimed_letterboxd_uri)
      FROM source
-    WHERE id = $2`,
+    WHERE id = $2 AND titles.source = 'member'`,
 ];
 
 /** In order. The last one deletes the source title. */
