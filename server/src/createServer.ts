@@ -1,5 +1,4 @@
 import { once } from 'node:events';
-import { createServer as createHttpServer } from 'node:http';
 
 import express, { type Express, type RequestHandler } from 'express';
 import helmet from 'helmet';
@@ -7,6 +6,7 @@ import helmet from 'helmet';
 import { authenticateRequest } from './features/auth/authenticateRequest.ts';
 import { attachSocketServer } from './features/realtime/socketServer.ts';
 import { combineRouters } from './http/combineRouters.ts';
+import { createHttpServer } from './http/createHttpServer.ts';
 import { handleError, handleUnknownRoute } from './http/errorHandlers.ts';
 import { limitWriteRate } from './http/limitWriteRate.ts';
 import { createRequestLogger } from './http/requestLogger.ts';

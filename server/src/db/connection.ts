@@ -1,6 +1,7 @@
 import pg, { type Pool } from 'pg';
 
 const CONNECTION_TIMEOUT_MS = 10_000;
+const KEEP_ALIVE_DELAY_MS = 60_000;
 
 const { builtins } = pg.types;
 pg.types.setTypeParser(builtins.INT8, Number);
@@ -20,6 +21,10 @@ export async function connectToDatabase(databaseUrl: string): Promise<Pool> {
   const pool = new pg.Pool({
     connectionString: databaseUrl,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    // A connection holds the plans of its prepared statements, so an idle one stays open.
+    idleTimeoutMillis: 0,
+    keepAlive: true,
+    keepAliveInitialDelayMillis: KEEP_ALIVE_DELAY_MS,
     // JIT compilation takes longer than any of this server's queries. The default page cost models
     // a spinning disk, and makes the planner scan a whole table to find one page of rows.
     options: '-c timezone=UTC -c jit=off -c random_page_cost=1.1',

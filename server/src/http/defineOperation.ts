@@ -57,7 +57,7 @@ export function defineOperation<
     const body: unknown = request.get('Content-Type') ? request.body : {};
     const input = parseInput(requestSchema, { params, query, headers, body });
 
-    const context = { ...input, user, viewer, request };
+    const context = { user, viewer, request, ...input };
     const result = await handleRequest(context, request.app.locals.services);
 
     if (operation.response instanceof z.ZodVoid) response.status(204).end();
