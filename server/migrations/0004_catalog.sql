@@ -28,6 +28,8 @@ CREATE TABLE titles (
   -- Maintained by refresh_titles().
   artwork_version text NOT NULL DEFAULT '0',
   director_name text,
+  -- A copy of the names in title_translations, by locale, so that a summary reads one row.
+  translated_names jsonb,
   -- Maintained by the trigger on ratings. Element n of the distribution counts n half stars.
   rating_count integer NOT NULL DEFAULT 0 CHECK (rating_count >= 0),
   half_star_sum integer NOT NULL DEFAULT 0,
@@ -104,27 +106,23 @@ CREATE TABLE awards (
 CREATE FUNCTION localized_titles(reader_locale text)
 RETURNS TABLE (id uuid, name text, summary json)
 LANGUAGE sql STABLE AS $$
-  SELECT titles.id,
-         localized.name,
-         json_build_object(
-           'id', titles.id,
-           'kind', titles.kind,
-           'name', localized.name,
-           'originalName', titles.original_name,
-           'year', titles.year,
-           'genres', titles.genres,
-           'directorName', titles.director_name,
-           'posterUrl', format('/posters/%s/%s/%s.webp', titles.id, titles.artwork_version, reader_locale),
-           'backdropUrl', format('/backdrops/%s/%s.webp', titles.id, titles.artwork_version),
-           'dominantColor', coalesce(titles.artwork #>> '{colors,0}', '#1D212B'),
-           'avgRating', titles.average_rating,
-           'ratingCount', titles.rating_count
-         )
-    FROM titles,
-         LATERAL (SELECT coalesce(
-           (SELECT name FROM title_translations WHERE title_id = titles.id AND locale = reader_locale),
-           CASE WHEN titles.original_language = left(reader_locale, 2) THEN titles.original_name END,
-           (SELECT name FROM title_translations WHERE title_id = titles.id AND locale = 'en-US'),
-           titles.original_name
-         ) AS name) AS localized
+  SELECT id, name, to_json(summary)
+    FROM (SELECT id,
+                 kind,
+                 coalesce(
+                   translated_names ->> reader_locale,
+                   CASE WHEN original_language = left(reader_locale, 2) THEN original_name END,
+                   translated_names ->> 'en-US',
+                   original_name
+                 ) AS name,
+                 original_name AS "originalName",
+                 year,
+                 genres,
+                 director_name AS "directorName",
+                 '/posters/' || id || '/' || artwork_version || '/' || reader_locale || '.webp' AS "posterUrl",
+                 '/backdrops/' || id || '/' || artwork_version || '.webp' AS "backdropUrl",
+                 coalesce(artwork -> 'colors' ->> 0, '#1D212B') AS "dominantColor",
+                 average_rating AS "avgRating",
+                 rating_count AS "ratingCount"
+            FROM titles) AS summary
 $$;

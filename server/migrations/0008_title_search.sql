@@ -72,6 +72,9 @@ LANGUAGE sql AS $$
             WHERE title_id = titles.id AND role IN ('director', 'creator')
             ORDER BY position
             LIMIT 1
+         ),
+         translated_names = (
+           SELECT jsonb_object_agg(locale, name) FROM title_translations WHERE title_id = titles.id
          )
    WHERE id = ANY (title_ids);
 

@@ -52,7 +52,7 @@ export async function findTitle(
       WHERE titles.id = (SELECT id FROM resolved)`,
     [titleId, viewer.id, viewer.locale],
   );
-  return row && { ...row.summary, ...row };
+  return row && Object.assign(row, row.summary);
 }
 
 /** Returns the titles in the order of `titleIds`, without those that do not exist. */
