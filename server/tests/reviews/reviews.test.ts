@@ -1,6 +1,5 @@
 import { beforeEach, describe, expect, it } from 'vitest';
 
-import { listReviewSummaries } from '../../src/features/reviews/queries.ts';
 import { blockUser, hideContent } from '../support/contents.ts';
 import {
   addToWatchlist,
@@ -264,20 +263,5 @@ describe("a user's reviews", () => {
     const { body } = await user.api.get('/reviews').query({ userId: user.id });
 
     expect(body.items).toMatchObject([{ isHidden: true }]);
-  });
-});
-
-describe('listReviewSummaries', () => {
-  it('returns the visible reviews in the requested order', async () => {
-    const [first, second, third] = await publishLikedReviews([0, 0, 0]);
-    await hideContent(second);
-
-    const summaries = await listReviewSummaries(
-      db,
-      { id: null, locale: 'en-US' },
-      getIds([third, second, first]),
-    );
-
-    expect(getIds(summaries)).toEqual(getIds([third, first]));
   });
 });

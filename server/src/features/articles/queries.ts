@@ -5,7 +5,8 @@ import { LINKED_TITLES_COLUMN } from '../contents/queries.ts';
 import { PUBLISHED_TITLE_IDS, VERSION_BODY_COLUMNS, VERSION_SUMMARY_COLUMNS } from './columns.ts';
 import type { Article, ArticleQuery, ArticleSummary } from './schemas.ts';
 
-const SUMMARY_COLUMNS = `
+/** Selects `articleSummarySchema` from `contents` and `version`, for viewer $1 and locale $2. */
+export const ARTICLE_SUMMARY_COLUMNS = `
   ${VERSION_SUMMARY_COLUMNS},
   ${LINKED_TITLES_COLUMN},
   ${PUBLISHED_TITLE_IDS} AS "titleIds",
@@ -19,7 +20,7 @@ export function findPublishedArticle(
 ): Promise<Article | null> {
   return queryOptionalRow(
     db,
-    `SELECT ${SUMMARY_COLUMNS}, ${VERSION_BODY_COLUMNS},
+    `SELECT ${ARTICLE_SUMMARY_COLUMNS}, ${VERSION_BODY_COLUMNS},
             to_json(ARRAY(
               SELECT summary FROM article_images JOIN image_summaries ON id = image_id
                WHERE article_id = $3 AND article_images.version = 'published'
@@ -31,14 +32,14 @@ export function findPublishedArticle(
 }
 
 /** Returns the articles in the order of `articleIds`, without those that feeds may not list. */
-export function listArticleSummaries(
+function listArticleSummaries(
   db: Queryable,
   viewer: Viewer,
   articleIds: string[],
 ): Promise<ArticleSummary[]> {
   return queryRows(
     db,
-    `SELECT ${SUMMARY_COLUMNS}
+    `SELECT ${ARTICLE_SUMMARY_COLUMNS}
        FROM published_contents($1) AS contents JOIN articles AS version USING (id)
       WHERE contents.id = ANY ($3)
       ORDER BY array_position($3::uuid[], contents.id)`,

@@ -1,8 +1,12 @@
 import { queryRows, type Queryable } from '../../db/query.ts';
+import type { Viewer } from '../../http/access.ts';
 import { createPage, type Page, type PageRequest, type TimeCursor } from '../../http/pagination.ts';
 import type { Locale } from '../../locales.ts';
-import { CARD_PREVIEW_TITLE_COUNT } from '../lists/queries.ts';
-import type { FeedItemType, Source } from './schemas.ts';
+import { ARTICLE_SUMMARY_COLUMNS } from '../articles/queries.ts';
+import { CARD_PREVIEW_TITLE_COUNT, LIST_CARD_COLUMNS } from '../lists/queries.ts';
+import { REVIEW_SUMMARY_COLUMNS } from '../reviews/queries.ts';
+import { VIDEO_COLUMNS } from '../videos/queries.ts';
+import type { FeedItem, FeedItemType, Source } from './schemas.ts';
 
 export interface SourceRead extends Source {
   limit: number;
@@ -41,7 +45,7 @@ export function listCandidates(
               unnest((SELECT genres FROM titles WHERE id = liked.title_id)) AS genre
         GROUP BY genre
      ), affinities AS MATERIALIZED (
-       SELECT jsonb_object_agg(genre, affinity) AS by_genre FROM liked_genres
+       SELECT array_agg(genre) AS genres, array_agg(affinity) AS scores FROM liked_genres
      )
      SELECT candidates.*
        FROM json_to_recordset($2) AS sources (type text, language text, time timestamptz, id uuid, "limit" int),
@@ -55,7 +59,9 @@ export function listCandidates(
                 FROM feed_contents($1) AS contents,
                      LATERAL (
                        SELECT bool_and(titles.is_approved) AS is_approved,
-                              coalesce(avg(coalesce(((SELECT by_genre FROM affinities) -> genre)::float, 0)), 0) AS affinity
+                              coalesce(sum((SELECT scores FROM affinities)[
+                                array_position((SELECT genres FROM affinities), genre)
+                              ]) / count(*), 0) AS affinity
                          FROM (SELECT title_id FROM content_titles WHERE content_id = contents.id
                                UNION ALL
                                (SELECT title_id FROM list_items
@@ -105,4 +111,31 @@ export async function listFolloweeContents(
     [followerId, cursor?.time ?? 'infinity', cursor?.id, limit + 1],
   );
   return createPage(rows, limit, (lastRow) => lastRow);
+}
+
+/** Returns the items in the order of `contentIds`, without those withdrawn since they were ranked. */
+export function listFeedItems(
+  db: Queryable,
+  viewer: Viewer,
+  contentIds: string[],
+): Promise<FeedItem[]> {
+  return queryRows(
+    db,
+    `SELECT id,
+            type,
+            CASE type
+              WHEN 'review' THEN (SELECT to_json(card) FROM (
+                SELECT ${REVIEW_SUMMARY_COLUMNS} FROM reviews WHERE id = contents.id) AS card)
+              WHEN 'article' THEN (SELECT to_json(card) FROM (
+                SELECT ${ARTICLE_SUMMARY_COLUMNS} FROM articles AS version WHERE id = contents.id) AS card)
+              WHEN 'video' THEN (SELECT to_json(card) FROM (
+                SELECT ${VIDEO_COLUMNS} FROM videos WHERE id = contents.id) AS card)
+              WHEN 'list' THEN (SELECT to_json(card) FROM (
+                SELECT ${LIST_CARD_COLUMNS} FROM lists WHERE id = contents.id) AS card)
+            END AS content
+       FROM unnest((SELECT $3::uuid[])) WITH ORDINALITY AS requested (id, rank)
+       JOIN published_contents($1) AS contents USING (id)
+      ORDER BY rank`,
+    [viewer.id, viewer.locale, contentIds],
+  );
 }

@@ -34,19 +34,27 @@ function applyPenalties({ candidate, score }: ScoredCandidate, previousItems: Ca
   return score - penalty;
 }
 
+/** `entries` are in descending order of score, so the search ends at one that cannot win. */
+function findBestIndex(entries: ScoredCandidate[], previousItems: Candidate[]): number {
+  let best = { index: 0, score: -Infinity };
+  for (const [index, entry] of entries.entries()) {
+    if (entry.score <= best.score) break;
+    const score = applyPenalties(entry, previousItems);
+    if (score > best.score) best = { index, score };
+  }
+  return best.index;
+}
+
 /** Returns the ids by descending score, separating items of the same author or type. */
 export function rankCandidates(candidates: Candidate[], locale: Locale): string[] {
   const nowMs = Date.now();
-  const unranked = candidates.map((candidate) => ({
-    candidate,
-    score: computeScore(candidate, locale, nowMs),
-  }));
+  const unranked = candidates
+    .map((candidate) => ({ candidate, score: computeScore(candidate, locale, nowMs) }))
+    .sort((left, right) => right.score - left.score);
   const ranked: Candidate[] = [];
 
   while (unranked.length > 0) {
-    const previousItems = ranked.slice(-LOOKBACK_COUNT);
-    const scores = unranked.map((entry) => applyPenalties(entry, previousItems));
-    const [best] = unranked.splice(scores.indexOf(Math.max(...scores)), 1);
+    const [best] = unranked.splice(findBestIndex(unranked, ranked.slice(-LOOKBACK_COUNT)), 1);
     if (best) ranked.push(best.candidate);
   }
   return ranked.map((candidate) => candidate.id);

@@ -2,39 +2,10 @@ import type { Pool } from 'pg';
 
 import type { Viewer } from '../../http/access.ts';
 import { createPage, type Page, type PageRequest, type TimeCursor } from '../../http/pagination.ts';
-import { listArticleSummaries } from '../articles/queries.ts';
-import { listListSummaries } from '../lists/queries.ts';
-import { listReviewSummaries } from '../reviews/queries.ts';
-import { listVideosByIds } from '../videos/queries.ts';
-import { listCandidates, listFolloweeContents } from './queries.ts';
+import { listCandidates, listFeedItems, listFolloweeContents } from './queries.ts';
 import { rankCandidates } from './rankCandidates.ts';
-import type { FeedItem, FeedItemType, ForYouCursor } from './schemas.ts';
+import type { FeedItem, ForYouCursor } from './schemas.ts';
 import { advanceSources, ALL_SOURCES, planWindow } from './sources.ts';
-
-function toFeedItems<Type extends FeedItemType, Content extends { id: string }>(
-  type: Type,
-  contents: Content[],
-) {
-  return contents.map((content) => ({ id: content.id, type, content }));
-}
-
-/** Returns the items in the order of `contentIds`, without those withdrawn since they were ranked. */
-async function listFeedItems(db: Pool, viewer: Viewer, contentIds: string[]): Promise<FeedItem[]> {
-  const [reviews, articles, videos, lists] = await Promise.all([
-    listReviewSummaries(db, viewer, contentIds),
-    listArticleSummaries(db, viewer, contentIds),
-    listVideosByIds(db, viewer, contentIds),
-    listListSummaries(db, viewer, contentIds),
-  ]);
-  return [
-    ...toFeedItems('review', reviews),
-    ...toFeedItems('article', articles),
-    ...toFeedItems('video', videos),
-    ...toFeedItems('list', lists),
-  ]
-    .filter((item) => !item.content.isHidden)
-    .sort((left, right) => contentIds.indexOf(left.id) - contentIds.indexOf(right.id));
-}
 
 export async function getForYouPage(
   db: Pool,

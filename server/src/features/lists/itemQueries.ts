@@ -1,7 +1,6 @@
 import { executeStatement, queryOptionalRow, queryRows, type Queryable } from '../../db/query.ts';
 import type { Viewer } from '../../http/access.ts';
 import { createPage, type Page, type PageRequest } from '../../http/pagination.ts';
-import type { ListRecord } from './queries.ts';
 import type { ItemCursor, ListItem } from './schemas.ts';
 
 /** Names one item, and the time of the edit that writes it. */
@@ -11,31 +10,37 @@ export interface ItemEdit {
   editedAt: string;
 }
 
+/** The page is empty for a list that the viewer may not open. */
 export async function listItems(
   db: Queryable,
   viewer: Viewer,
-  list: ListRecord,
+  listId: string,
   { cursor, limit }: PageRequest<ItemCursor>,
 ): Promise<Page<ListItem>> {
   // Ratings are as private as Watched, so no other list shows them to other users.
-  const showsScores = list.userId === viewer.id || list.template === 'watched';
   const rows = await queryRows<ListItem & { sortKey: number }>(
     db,
-    `SELECT title_id AS "titleId",
+    `WITH list AS MATERIALIZED (
+       SELECT id, CASE WHEN lists.user_id = $2 OR template = 'watched' THEN lists.user_id END AS rater_id
+         FROM lists JOIN visible_contents($2) USING (id)
+        WHERE id = $1
+     )
+     SELECT title_id AS "titleId",
             $6 + row_number() OVER (ORDER BY sort_key, title_id) AS position,
             note,
             watched_on AS "watchedOn",
             added_at AS "addedAt",
             sort_key AS "sortKey",
-            (SELECT score FROM ratings WHERE user_id = $2 AND title_id = list_items.title_id),
+            (SELECT score FROM ratings
+              WHERE user_id = (SELECT rater_id FROM list) AND title_id = list_items.title_id),
             (SELECT summary FROM localized_titles($3) WHERE id = title_id) AS title
        FROM list_items
-      WHERE list_id = $1 AND is_present AND (sort_key, title_id) > ($4, $5)
+      WHERE list_id = (SELECT id FROM list) AND is_present AND (sort_key, title_id) > ($4, $5)
       ORDER BY sort_key, title_id
       LIMIT $7`,
     [
-      list.id,
-      showsScores ? list.userId : null,
+      listId,
+      viewer.id,
       viewer.locale,
       cursor?.sortKey ?? Number.MIN_SAFE_INTEGER,
       cursor?.titleId,

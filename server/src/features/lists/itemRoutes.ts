@@ -42,8 +42,11 @@ listItemRouter.get(
       response: createPageSchema(listItemSchema),
     },
     async ({ params, query, viewer }, { db }) => {
-      const list = await findListRecord(db, viewer.id, params.id);
-      return listItems(db, viewer, requireFound(list, `listId=${params.id}`), query);
+      const page = await listItems(db, viewer, params.id, query);
+      if (page.items.length === 0) {
+        requireFound(await findListRecord(db, viewer.id, params.id), `listId=${params.id}`);
+      }
+      return page;
     },
   ),
 );

@@ -47,6 +47,8 @@ function getListColumns(previewTitleCount: number): string {
     )) AS "previewTitles"`;
 }
 
+export const LIST_CARD_COLUMNS = getListColumns(CARD_PREVIEW_TITLE_COUNT);
+
 export async function insertSystemLists(
   db: Queryable,
   userId: string,
@@ -130,7 +132,7 @@ export function listListSummaries(
 ): Promise<List[]> {
   return queryRows(
     db,
-    `SELECT ${getListColumns(CARD_PREVIEW_TITLE_COUNT)}
+    `SELECT ${LIST_CARD_COLUMNS}
        FROM lists JOIN published_contents($1) AS contents USING (id)
       WHERE id = ANY ($3)
       ORDER BY array_position($3::uuid[], id)`,

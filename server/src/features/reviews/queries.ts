@@ -19,7 +19,7 @@ import type {
 } from './schemas.ts';
 
 /** Selects `reviewSummarySchema` from `contents` and `reviews`, for viewer $1 and locale $2. */
-const SUMMARY_COLUMNS = `${CONTENT_COLUMNS},
+export const REVIEW_SUMMARY_COLUMNS = `${CONTENT_COLUMNS},
   reviews.title_id AS "titleId",
   reviews.half_stars / 2.0 AS "ratingScore",
   reviews.spoiler,
@@ -41,7 +41,7 @@ export function findReview(
 ): Promise<Review | null> {
   return queryOptionalRow(
     db,
-    `SELECT ${SUMMARY_COLUMNS}, reviews.body
+    `SELECT ${REVIEW_SUMMARY_COLUMNS}, reviews.body
        FROM reviews JOIN visible_contents($1) AS contents USING (id)
       WHERE id = $3`,
     [viewer.id, viewer.locale, reviewId],
@@ -55,7 +55,7 @@ export function findOwnReview(
 ): Promise<ReviewSummary | null> {
   return queryOptionalRow(
     db,
-    `SELECT ${SUMMARY_COLUMNS}
+    `SELECT ${REVIEW_SUMMARY_COLUMNS}
        FROM reviews JOIN visible_contents($1) AS contents USING (id)
       WHERE reviews.user_id = $1 AND reviews.title_id = $3`,
     [viewer.id, viewer.locale, titleId],
@@ -70,22 +70,6 @@ export function listOwnReviewReferences(db: Queryable, userId: string): Promise<
   );
 }
 
-/** Returns the reviews in the order of `reviewIds`, without those that the viewer may not open. */
-export function listReviewSummaries(
-  db: Queryable,
-  viewer: Viewer,
-  reviewIds: string[],
-): Promise<ReviewSummary[]> {
-  return queryRows(
-    db,
-    `SELECT ${SUMMARY_COLUMNS}
-       FROM reviews JOIN visible_contents($1) AS contents USING (id)
-      WHERE id = ANY ($3)
-      ORDER BY array_position($3, id)`,
-    [viewer.id, viewer.locale, reviewIds],
-  );
-}
-
 /** Newest first. A hidden review is listed only when its author asks for their own reviews. */
 export async function listReviews(
   db: Queryable,
@@ -94,7 +78,7 @@ export async function listReviews(
 ): Promise<Page<ReviewSummary>> {
   // Not prepared, because the best index depends on whether `userId` is set.
   const { rows } = await db.query<ReviewSummary>(
-    `SELECT ${SUMMARY_COLUMNS}
+    `SELECT ${REVIEW_SUMMARY_COLUMNS}
        FROM visible_contents($1) AS contents JOIN reviews USING (id)
       WHERE contents.type = 'review' AND contents.is_public
         AND (contents.user_id = $3 OR ($3 IS NULL AND contents.hidden_at IS NULL))
@@ -115,7 +99,7 @@ export async function listNewestTitleReviews(
 ): Promise<Page<ReviewSummary>> {
   const rows = await queryRows<ReviewSummary>(
     db,
-    `SELECT ${SUMMARY_COLUMNS}
+    `SELECT ${REVIEW_SUMMARY_COLUMNS}
        FROM reviews JOIN published_contents($1) AS contents USING (id)
       WHERE reviews.title_id = $3 AND reviews.user_id IS DISTINCT FROM $1
         AND (reviews.published_at, reviews.id) < ($4, $5)
@@ -136,7 +120,7 @@ export async function listMostLikedTitleReviews(
   const maxLikeCount = cursor?.likeCount ?? MAX_INT32;
   const rows = await queryRows<ReviewSummary>(
     db,
-    `SELECT ${SUMMARY_COLUMNS}
+    `SELECT ${REVIEW_SUMMARY_COLUMNS}
        FROM reviews JOIN published_contents($1) AS contents USING (id)
       WHERE reviews.title_id = $3 AND reviews.user_id IS DISTINCT FROM $1
         AND (reviews.like_count, reviews.published_at, reviews.id) < ($4, $5, $6)

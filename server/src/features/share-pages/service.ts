@@ -80,7 +80,7 @@ const findListPage: PageFinder = async (db, viewer, listId) => {
   const { template } = list;
   const wording = WORDING[viewer.locale];
   const metadata = [list.author.displayName, formatCount(viewer.locale, 'titles', list.itemCount)];
-  const itemPage = await listItems(db, viewer, list, { limit: LIMITS.listItems.maxCount });
+  const itemPage = await listItems(db, viewer, listId, { limit: LIMITS.listItems.maxCount });
   return {
     overline: wording.list,
     heading: template === 'watched' || template === 'want' ? wording[template] : list.name,

@@ -9,7 +9,7 @@ export const MEDIA_URL_COLUMNS = `
   CASE WHEN videos.status = 'ready' THEN '/videos/' || videos.id || '/thumbnail.webp' END AS "thumbUrl"`;
 
 /** Selects `videoSchema` from `contents` and `videos`, for the viewer in $1 and the locale in $2. */
-const VIDEO_COLUMNS = `
+export const VIDEO_COLUMNS = `
   ${CONTENT_COLUMNS},
   ${LINKED_TITLES_COLUMN},
   ${MEDIA_URL_COLUMNS},
@@ -36,11 +36,7 @@ export function findVideo(db: Queryable, viewer: Viewer, videoId: string): Promi
 }
 
 /** Returns the videos in the order of `videoIds`, without those that feeds may not list. */
-export function listVideosByIds(
-  db: Queryable,
-  viewer: Viewer,
-  videoIds: string[],
-): Promise<Video[]> {
+function listVideosByIds(db: Queryable, viewer: Viewer, videoIds: string[]): Promise<Video[]> {
   return queryRows(
     db,
     `SELECT ${VIDEO_COLUMNS}
