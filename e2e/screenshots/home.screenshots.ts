@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import { test } from '../support/fixtures';
-import { saveScreenshot } from '../support/saveScreenshot';
+import { saveLoadedScreenshot, saveScreenshot } from '../support/saveScreenshot';
 import { getServerUrl } from '../support/servers';
 
 async function scrollDown(page: Page, distance: number): Promise<void> {
@@ -14,30 +14,36 @@ test('home', async ({ page, messages, signInAsDemoUser }) => {
   await signInAsDemoUser('member');
   await page.goto('/');
   await page.getByText(home.trending).waitFor();
-  await saveScreenshot(page, 'home');
+  await saveLoadedScreenshot(page, 'home');
   for (const index of [1, 2, 3]) {
     await scrollDown(page, 700);
-    await saveScreenshot(page, `home-scrolled-${index}`);
+    await saveLoadedScreenshot(page, `home-scrolled-${index}`);
   }
 
   await page.getByRole('tab', { name: home.tabs.following }).click();
   await page.getByRole('tabpanel').locator('img').first().waitFor();
-  await saveScreenshot(page, 'home-following');
+  await saveLoadedScreenshot(page, 'home-following');
 
   await page.getByRole('tab', { name: home.tabs.trends }).click();
-  await saveScreenshot(page, 'home-trends');
+  await saveLoadedScreenshot(page, 'home-trends');
   await scrollDown(page, 700);
-  await saveScreenshot(page, 'home-trends-scrolled');
+  await saveLoadedScreenshot(page, 'home-trends-scrolled');
   await page.getByRole('button', { name: trends.previousWeek }).click();
   await page.getByRole('button', { name: trends.previousWeek }).waitFor();
-  await saveScreenshot(page, 'home-trends-past');
+  await saveLoadedScreenshot(page, 'home-trends-past');
+
+  await page.getByRole('button', { name: trends.weekOf.replace('%{date}', '') }).click();
+  await page.getByRole('heading', { name: trends.chooseWeek }).waitFor();
+  await saveLoadedScreenshot(page, 'home-trends-weeks');
+  await page.getByRole('radio').first().click();
 
   await page.getByRole('button', { name: home.create.heading, exact: true }).click();
   await page.getByText(home.create.list.description).waitFor();
-  await saveScreenshot(page, 'home-create');
+  await saveLoadedScreenshot(page, 'home-create');
 });
 
-test('home on a new server', async ({ page, context, user: _user, messages: { home } }) => {
+test('home on a new server', async ({ page, context, user: _user, messages }) => {
+  const { follows, home } = messages;
   const apiUrl = getServerUrl('E2E_API_URL');
   await page.route(
     `${apiUrl}/feed`,
@@ -53,13 +59,24 @@ test('home on a new server', async ({ page, context, user: _user, messages: { ho
   );
   await page.goto('/');
   await page.getByText(home.featuredToday).waitFor();
-  await saveScreenshot(page, 'home-no-posts');
+  await saveLoadedScreenshot(page, 'home-no-posts');
 
   await page.getByRole('tab', { name: home.tabs.following }).click();
   await page.getByRole('tabpanel').getByText('@').first().waitFor();
-  await saveScreenshot(page, 'home-following-empty');
+  await saveLoadedScreenshot(page, 'home-following-empty');
+
+  await page.getByText(follows.follow.label, { exact: true }).first().click();
+  await page.getByText(home.following.ready.title).waitFor();
+  await saveLoadedScreenshot(page, 'home-following-ready');
 
   await context.setOffline(true);
   await page.getByRole('tab', { name: home.tabs.trends }).click();
-  await saveScreenshot(page, 'home-trends-empty');
+  await saveLoadedScreenshot(page, 'home-trends-empty');
+});
+
+test('following as a visitor', async ({ page, messages: { home } }) => {
+  await page.goto('/');
+  await page.getByRole('tab', { name: home.tabs.following }).click();
+  await page.getByText(home.following.visitor.title).waitFor();
+  await saveLoadedScreenshot(page, 'home-following-visitor');
 });

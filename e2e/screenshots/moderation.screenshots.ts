@@ -1,7 +1,7 @@
 import { test } from '../support/fixtures';
 import { createReports, pressReport } from '../support/moderation';
 import { publishReview } from '../support/reviews';
-import { saveScreenshot } from '../support/saveScreenshot';
+import { saveLoadedScreenshot } from '../support/saveScreenshot';
 import { findTitle } from '../support/titles';
 import { readBody } from '../support/users';
 
@@ -11,7 +11,7 @@ test('reporting', async ({ page, user, messages }) => {
   await page.getByRole('heading', { name: communities[0]?.name }).first().waitFor();
   await pressReport(page, { menu: messages.common.moreOptions, action: messages.reports.action });
   await page.getByRole('radio', { name: messages.reports.reasons.spoiler }).click();
-  await saveScreenshot(page, 'report-sheet');
+  await saveLoadedScreenshot(page, 'report-sheet');
 });
 
 test('a hidden review', async ({ page, user, messages }) => {
@@ -19,7 +19,7 @@ test('a hidden review', async ({ page, user, messages }) => {
   await createReports({ targetType: 'review', targetId: review.id }, 5);
   await page.goto(`/reviews/${review.id}`);
   await page.getByText(messages.contents.hiddenNotice).waitFor();
-  await saveScreenshot(page, 'report-hidden-review');
+  await saveLoadedScreenshot(page, 'report-hidden-review');
 });
 
 test('moderating', async ({ page, signInAsDemoUser, messages: { moderation, common } }) => {
@@ -29,21 +29,32 @@ test('moderating', async ({ page, signInAsDemoUser, messages: { moderation, comm
   await page.goto('/settings');
   await page.getByText(moderation.settingsDescription).click();
   await page.getByText('Why pay for a ticket').waitFor();
-  await saveScreenshot(page, 'moderation-queue');
+  await saveLoadedScreenshot(page, 'moderation-queue');
 
   await page.getByText('Why pay for a ticket').click();
   await page.getByText(moderation.cases.autoHiddenNotice).waitFor();
-  await saveScreenshot(page, 'moderation-case');
+  await saveLoadedScreenshot(page, 'moderation-case');
 
   await pressButton(moderation.suspension.action);
   await page.getByText(moderation.suspension.message).waitFor();
-  await saveScreenshot(page, 'moderation-suspend');
+  await saveLoadedScreenshot(page, 'moderation-suspend');
   await pressButton(common.cancel);
   await pressButton(common.back);
 
   await page.getByRole('tab', { name: moderation.decisions.tab }).click();
   await page.getByText(moderation.outcomes.dismiss).first().waitFor();
-  await saveScreenshot(page, 'moderation-log');
+  await saveLoadedScreenshot(page, 'moderation-log');
+
+  await page.getByRole('tab', { name: moderation.suspensions.tab }).click();
+  await page.getByText(moderation.suspension.lift).first().waitFor();
+  await saveLoadedScreenshot(page, 'moderation-suspensions');
+
+  await page.route('**/moderation/cases', (route) =>
+    route.fulfill({ json: { items: [], nextCursor: null } }),
+  );
+  await page.getByRole('tab', { name: moderation.cases.tab }).click();
+  await page.getByText(moderation.cases.emptyTitle).waitFor();
+  await saveLoadedScreenshot(page, 'moderation-empty');
 });
 
 test('merging a title', async ({ page, signInAsDemoUser, messages: { moderation, common } }) => {
@@ -52,13 +63,13 @@ test('merging a title', async ({ page, signInAsDemoUser, messages: { moderation,
   await page.getByRole('tab', { name: moderation.titles.tab }).click();
   const duplicateRow = page.getByTestId('pending-title').filter({ hasText: 'Central do Brazil' });
   await duplicateRow.waitFor();
-  await saveScreenshot(page, 'moderation-titles');
+  await saveLoadedScreenshot(page, 'moderation-titles');
 
   await duplicateRow.getByRole('button', { name: moderation.merge.action }).click();
   await page.getByText('Walter Salles').waitFor();
-  await saveScreenshot(page, 'moderation-merge');
+  await saveLoadedScreenshot(page, 'moderation-merge');
 
   await page.getByText('Walter Salles').click();
   await page.getByRole('button', { name: common.cancel }).waitFor();
-  await saveScreenshot(page, 'moderation-merge-confirmation');
+  await saveLoadedScreenshot(page, 'moderation-merge-confirmation');
 });

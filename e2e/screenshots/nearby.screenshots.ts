@@ -1,6 +1,6 @@
 import { expect, test } from '../support/fixtures';
 import { enterCity } from '../support/nearby';
-import { saveScreenshot } from '../support/saveScreenshot';
+import { saveLoadedScreenshot } from '../support/saveScreenshot';
 
 test('nearby', async ({ page, context, messages: { nearby, common } }) => {
   test.slow();
@@ -10,44 +10,54 @@ test('nearby', async ({ page, context, messages: { nearby, common } }) => {
   await context.grantPermissions([]);
   await page.goto('/explore');
   await expect(page.getByRole('heading', { name: nearby.carousels.theaters })).toBeVisible();
-  await saveScreenshot(page, 'nearby-explore');
+  await saveLoadedScreenshot(page, 'nearby-explore');
 
   await getButton(nearby.tileHint).click();
   await expect(page.getByText(nearby.introTitle)).toBeVisible();
-  await saveScreenshot(page, 'nearby-intro');
+  await saveLoadedScreenshot(page, 'nearby-intro');
 
   await getButton(nearby.useLocation).click();
   await expect(page.getByText(nearby.positionFailures.denied)).toBeVisible();
-  await saveScreenshot(page, 'nearby-denied');
+  await saveLoadedScreenshot(page, 'nearby-denied');
 
-  await page.getByRole('searchbox', { name: nearby.cityField }).fill('sao');
+  const cityField = page.getByRole('searchbox', { name: nearby.cityField });
+  await cityField.fill('zzzz');
+  await expect(page.getByText(nearby.noCityTitle)).toBeVisible();
+  await saveLoadedScreenshot(page, 'nearby-no-city');
+
+  await cityField.fill('sao');
   await expect(getButton(/São Paulo/)).toBeVisible();
-  await saveScreenshot(page, 'nearby-suggestions');
+  await saveLoadedScreenshot(page, 'nearby-suggestions');
 
   await getButton(/São Paulo/).click();
+  // Late in the day, few of today's showtimes are left.
+  await page.getByRole('checkbox', { name: nearby.tomorrow }).click();
   await expect(screening).toBeVisible();
-  await saveScreenshot(page, 'nearby-theaters');
+  await saveLoadedScreenshot(page, 'nearby-theaters');
 
   await getButton(nearby.showMap).click();
   await expect(page.getByText(nearby.mapTitle)).toBeVisible();
-  await saveScreenshot(page, 'nearby-map');
+  await saveLoadedScreenshot(page, 'nearby-map');
 
   await getButton(common.back).click();
   await page.getByRole('tab', { name: nearby.tabs.tv }).click();
   await expect(page.getByText('Canal Farol')).toBeVisible();
-  await saveScreenshot(page, 'nearby-tv');
+  await saveLoadedScreenshot(page, 'nearby-tv');
 
   await getButton(/São Paulo, /).click();
+  await expect(cityField).toBeVisible();
+  await saveLoadedScreenshot(page, 'nearby-change-city');
+
   await enterCity(page, nearby.cityField, 'Palmas');
   await expect(page.getByText(nearby.noListings.tv)).toBeVisible();
   await page.getByRole('tab', { name: nearby.tabs.theaters }).click();
   await expect(getButton(/Brasília/)).toBeVisible();
-  await saveScreenshot(page, 'nearby-empty');
+  await saveLoadedScreenshot(page, 'nearby-empty');
 
   await getButton(/Brasília/).click();
   await screening.click();
   await page
     .getByRole('heading', { name: nearby.titleSection })
     .evaluate((heading) => heading.scrollIntoView({ block: 'center' }));
-  await saveScreenshot(page, 'nearby-title');
+  await saveLoadedScreenshot(page, 'nearby-title');
 });

@@ -1,49 +1,52 @@
 import { getDemoUser } from '../support/demoUsers';
 import { expect, test } from '../support/fixtures';
-import { saveScreenshot } from '../support/saveScreenshot';
+import { saveLoadedScreenshot } from '../support/saveScreenshot';
 
 test('own profile', async ({ page, context, messages, signInAsDemoUser }) => {
   await signInAsDemoUser('member');
   await page.goto('/profile', { waitUntil: 'networkidle' });
-  await saveScreenshot(page, 'profile');
+  await saveLoadedScreenshot(page, 'profile');
 
   for (const [name, { label }] of Object.entries(messages.profile.tabs).reverse()) {
     await page.getByRole('tab', { name: label }).first().click();
-    await expect(page.getByRole('progressbar')).toHaveCount(0);
-    await saveScreenshot(page, `profile-${name}`);
+    await saveLoadedScreenshot(page, `profile-${name}`);
   }
 
   await context.setOffline(true);
   await page.mouse.wheel(0, 400);
-  await saveScreenshot(page, 'profile-scrolled-offline');
+  await saveLoadedScreenshot(page, 'profile-scrolled-offline');
 });
 
 test('empty profile', async ({ page, messages, signInAsDemoUser }) => {
   await signInAsDemoUser('newcomer');
   await page.goto('/profile');
   await expect(page.getByText(messages.profile.tabs.reviews.emptyTitle)).toBeVisible();
-  await saveScreenshot(page, 'profile-empty');
+  await saveLoadedScreenshot(page, 'profile-empty');
 
   await page.getByRole('button', { name: messages.profile.counts.following }).click();
   await expect(page.getByText(messages.follows.empty.following.title)).toBeVisible();
-  await saveScreenshot(page, 'profile-following-empty');
+  await saveLoadedScreenshot(page, 'profile-following-empty');
 });
 
 test("another user's profile", async ({ page, messages, signInAsDemoUser }) => {
   await signInAsDemoUser('staff');
   await page.goto(`/users/${getDemoUser('member').id}`, { waitUntil: 'networkidle' });
-  await saveScreenshot(page, 'profile-other');
+  await saveLoadedScreenshot(page, 'profile-other');
 
   await page.getByRole('button', { name: messages.profile.counts.followers.other }).click();
-  await expect(page.getByRole('progressbar')).toHaveCount(0);
-  await saveScreenshot(page, 'profile-followers');
+  await saveLoadedScreenshot(page, 'profile-followers');
+
+  await page.getByRole('button', { name: messages.common.back, exact: true }).click();
+  await page.getByRole('button', { name: messages.common.moreOptions }).click();
+  await expect(page.getByText(messages.profile.share)).toBeInViewport();
+  await saveLoadedScreenshot(page, 'profile-menu');
 });
 
 test('settings', async ({ page, messages, signInAsDemoUser }) => {
   await signInAsDemoUser('member');
   await page.goto('/settings');
   await expect(page.getByText(messages.settings.language)).toBeVisible();
-  await saveScreenshot(page, 'settings');
+  await saveLoadedScreenshot(page, 'settings');
 
   const labelsByName = {
     profile: messages.profile.edit.heading,
@@ -52,14 +55,13 @@ test('settings', async ({ page, messages, signInAsDemoUser }) => {
   };
   for (const [name, label] of Object.entries(labelsByName)) {
     await page.getByRole('button', { name: label, exact: true }).click();
-    await expect(page.getByRole('progressbar')).toHaveCount(0);
-    await saveScreenshot(page, `settings-${name}`);
+    await saveLoadedScreenshot(page, `settings-${name}`);
     await page.getByRole('button', { name: messages.common.back, exact: true }).click();
   }
 
   await page.getByRole('button', { name: messages.settings.language }).click();
   await expect(page.getByRole('radio').last()).toBeInViewport();
-  await saveScreenshot(page, 'settings-language');
+  await saveLoadedScreenshot(page, 'settings-language');
 });
 
 test('find friends', async ({ page, messages, user }) => {
@@ -67,19 +69,19 @@ test('find friends', async ({ page, messages, user }) => {
   await user.api.PUT('/me/discovery', { body: { isDiscoverable: true } });
   await page.goto('/find-friends');
   await expect(page.getByText(phone.label)).toBeVisible();
-  await saveScreenshot(page, 'friends');
+  await saveLoadedScreenshot(page, 'friends');
 
   page.once('dialog', (dialog) => void dialog.dismiss());
   await page.getByRole('button', { name: contacts.check }).click();
   await expect(page.getByText(contacts.denied.title)).toBeVisible();
-  await saveScreenshot(page, 'friends-denied');
+  await saveLoadedScreenshot(page, 'friends-denied');
 
   page.once('dialog', (dialog) => void dialog.accept(dialog.defaultValue()));
   await page.getByRole('button', { name: contacts.recheck }).click();
   await expect(page.getByText(contacts.matches)).toBeVisible();
-  await saveScreenshot(page, 'friends-matches');
+  await saveLoadedScreenshot(page, 'friends-matches');
 
   await page.getByRole('button', { name: phone.label }).click();
   await page.getByRole('textbox').fill('+5511912345678');
-  await saveScreenshot(page, 'friends-phone');
+  await saveLoadedScreenshot(page, 'friends-phone');
 });

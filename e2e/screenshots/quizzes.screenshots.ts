@@ -1,6 +1,6 @@
 import { expect, test } from '../support/fixtures';
 import { answerQuestions, getFirstEnabledOption, openQuiz } from '../support/quizzes';
-import { saveScreenshot, saveUnscannedScreenshot } from '../support/saveScreenshot';
+import { saveLoadedScreenshot, saveUnscannedScreenshot } from '../support/saveScreenshot';
 
 const ELAPSED_MS = 4_000;
 
@@ -9,11 +9,11 @@ test('quizzes', async ({ page, signInAsDemoUser, messages: { quizzes } }) => {
   await page.goto('/quizzes');
   const playedQuiz = page.getByRole('button', { name: /\d+$/ }).first();
   await expect(playedQuiz).toBeVisible();
-  await saveScreenshot(page, 'quizzes');
+  await saveLoadedScreenshot(page, 'quizzes');
 
   await playedQuiz.click();
   await expect(page.getByText(quizzes.ownBest, { exact: true })).toBeVisible();
-  await saveScreenshot(page, 'quizzes-detail');
+  await saveLoadedScreenshot(page, 'quizzes-detail');
 });
 
 test('quiz attempt', async ({ page, user: _user, messages: { quizzes } }) => {
@@ -37,10 +37,10 @@ test('quiz attempt', async ({ page, user: _user, messages: { quizzes } }) => {
   await page.clock.resume();
   await answerQuestions(page, 6);
   await expect(page.getByRole('tab', { name: quizzes.answers })).toBeVisible();
-  await saveScreenshot(page, 'quizzes-score');
+  await saveLoadedScreenshot(page, 'quizzes-score');
 
   await page.getByRole('tab', { name: quizzes.answers }).click();
-  await saveScreenshot(page, 'quizzes-answers');
+  await saveLoadedScreenshot(page, 'quizzes-answers');
 });
 
 test('quiz offline', async ({ page, context, user: _user, messages: { quizzes, common } }) => {
@@ -50,5 +50,9 @@ test('quiz offline', async ({ page, context, user: _user, messages: { quizzes, c
   await context.setOffline(true);
   await answerQuestions(page, 1);
   await expect(page.getByRole('button', { name: common.retry })).toBeVisible();
-  await saveScreenshot(page, 'quizzes-offline');
+  await saveLoadedScreenshot(page, 'quizzes-offline');
+
+  await page.getByRole('button', { name: common.close }).click();
+  await expect(page.getByText(quizzes.exit.message)).toBeInViewport();
+  await saveLoadedScreenshot(page, 'quizzes-exit');
 });

@@ -1,6 +1,6 @@
 import { pressButton } from '../support/editor';
 import { expect, test } from '../support/fixtures';
-import { saveScreenshot } from '../support/saveScreenshot';
+import { saveLoadedScreenshot, saveScreenshot } from '../support/saveScreenshot';
 import { findTitle } from '../support/titles';
 import {
   createCorruptClip,
@@ -16,7 +16,7 @@ test('video view', async ({ page, messages }) => {
   const heading = page.getByRole('heading', { name: messages.videos.heading });
   await page.goto(`/titles/${(await findTitle('Spirited Away')).id}`);
   await heading.evaluate((element) => element.scrollIntoView({ block: 'center' }));
-  await saveScreenshot(page, 'video-title-section');
+  await saveLoadedScreenshot(page, 'video-title-section');
 
   await page.getByText('0:30').nth(1).click();
   const player = page.locator('video');
@@ -26,7 +26,7 @@ test('video view', async ({ page, messages }) => {
     video.currentTime = seconds;
   }, PAUSED_FRAME_SECONDS);
   await expect(player).toHaveJSProperty('seeking', false);
-  await saveScreenshot(page, 'video-view');
+  await saveLoadedScreenshot(page, 'video-view');
 });
 
 test('video upload', async ({ page, user, messages }) => {
@@ -35,11 +35,11 @@ test('video upload', async ({ page, user, messages }) => {
   await page.getByRole('tab', { name: text.heading }).click();
   await pressButton(page, messages.profile.tabs.videos.create);
   await page.getByText(text.clip.prompt).waitFor();
-  await saveScreenshot(page, 'video-new');
+  await saveLoadedScreenshot(page, 'video-new');
 
   await pickClip(page, await createTinyClip(240), text.clip.pick);
   await page.getByText('4:00').waitFor();
-  await saveScreenshot(page, 'video-too-long');
+  await saveLoadedScreenshot(page, 'video-too-long');
 
   const restoreConnection = await interruptUpload(page, 2);
   await pickClip(page, await createFilmClip(), text.clip.pick);
@@ -50,19 +50,19 @@ test('video upload', async ({ page, user, messages }) => {
 
   await pressButton(page, text.upload.cancel);
   await restoreConnection();
-  await saveScreenshot(page, 'video-preview');
+  await saveLoadedScreenshot(page, 'video-preview');
 
   await pressButton(page, text.clip.remove);
   await pickClip(page, await createCorruptClip(), text.clip.pick);
   await pressButton(page, text.composer.submit);
   await page.getByText(text.failureReasons.unreadable).waitFor();
-  await saveScreenshot(page, 'video-failed');
+  await saveLoadedScreenshot(page, 'video-failed');
 
   await pickClip(page, await createFilmClip(), text.replace);
   await page.getByText(text.processingMessage).waitFor();
-  await saveScreenshot(page, 'video-processing');
+  await saveLoadedScreenshot(page, 'video-processing');
 
   await pressButton(page, messages.common.back);
   await page.getByText('0:02').waitFor();
-  await saveScreenshot(page, 'video-profile');
+  await saveLoadedScreenshot(page, 'video-profile');
 });
