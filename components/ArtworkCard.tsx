@@ -13,13 +13,15 @@ const SCRIM_COLORS = [
   applyOpacity(COLORS.background, 0.72),
   applyOpacity(COLORS.background, 0.92),
 ] as const;
-const SCRIM_LOCATIONS = [0.25, 0.66, 1] as const;
+const SCRIM_LOCATIONS = [0.2, 0.58, 1] as const;
 
 type ArtworkCardProps = Omit<TouchableProps, 'children' | 'className'> & {
   path: string;
   placeholderColor?: string;
   /** Moves the centered glyph of a title's backdrop to the upper right, clear of `children`. */
   isTitleBackdrop?: boolean;
+  /** Drawn above `children` on its own background, since the scrim is faint there. */
+  overline?: ReactNode;
   children: ReactNode;
 };
 
@@ -28,6 +30,7 @@ export function ArtworkCard({
   path,
   placeholderColor,
   isTitleBackdrop = false,
+  overline,
   children,
   ...touchableProps
 }: ArtworkCardProps) {
@@ -47,6 +50,11 @@ export function ArtworkCard({
         style={StyleSheet.absoluteFill}
       />
       <View className="min-h-56 justify-end gap-1 rounded-card border border-divider p-4 pt-28">
+        {overline ? (
+          <View className="mb-1 self-start rounded-md bg-background/80 px-1.5 py-0.5">
+            {overline}
+          </View>
+        ) : null}
         {children}
       </View>
     </Touchable>

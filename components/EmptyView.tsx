@@ -15,9 +15,11 @@ type EmptyViewProps = {
   secondaryAction?: LabeledAction;
 };
 
+/** Sits a third of the way down the free space, where a keyboard leaves its text visible. */
 export function EmptyView({ icon, title, message, action, secondaryAction }: EmptyViewProps) {
   return (
-    <View className="grow items-center justify-center gap-4 py-6">
+    <View className="grow items-center gap-4 py-2">
+      <View className="grow" />
       {icon ? (
         <View className="h-20 w-20 items-center justify-center rounded-full border border-divider bg-surface-raised">
           <Icon name={icon} size={34} color="foreground-muted" />
@@ -37,7 +39,7 @@ export function EmptyView({ icon, title, message, action, secondaryAction }: Emp
         <Button
           label={action.label}
           onPress={() => action.onPress()}
-          className="min-w-56 max-w-full"
+          className="mt-1 min-w-64 max-w-full"
         />
       )}
       {secondaryAction && (
@@ -49,6 +51,7 @@ export function EmptyView({ icon, title, message, action, secondaryAction }: Emp
           className="-mt-2 max-w-full"
         />
       )}
+      <View className="grow-[2]" />
     </View>
   );
 }

@@ -7,11 +7,18 @@ import { Touchable, type TouchableProps } from './Touchable';
 type FilterChipProps = Omit<TouchableProps, 'children' | 'className'> & {
   label: string;
   icon?: IconName;
+  trailingIcon?: IconName;
   /** When set, the chip is announced as a checkbox; otherwise as a button. */
   isSelected?: boolean;
 };
 
-export function FilterChip({ label, icon, isSelected, ...touchableProps }: FilterChipProps) {
+export function FilterChip({
+  label,
+  icon,
+  trailingIcon,
+  isSelected,
+  ...touchableProps
+}: FilterChipProps) {
   const color = isSelected ? 'accent' : 'foreground';
   const colorClassName = isSelected ? 'border-accent/60 bg-accent/15' : 'border-outline';
 
@@ -29,6 +36,7 @@ export function FilterChip({ label, icon, isSelected, ...touchableProps }: Filte
         <Text variant="metadata" weight="semibold" color={color}>
           {label}
         </Text>
+        {trailingIcon && <Icon name={trailingIcon} size={13} color={color} />}
       </View>
     </Touchable>
   );

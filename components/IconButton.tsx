@@ -18,7 +18,6 @@ type IconButtonProps = Omit<TouchableProps, 'children'> & {
   label: string;
   variant?: keyof typeof VARIANTS;
   color?: ColorName;
-  hasBadge?: boolean;
 };
 
 export function IconButton({
@@ -26,7 +25,6 @@ export function IconButton({
   label,
   variant = 'surface',
   color = VARIANTS[variant].color,
-  hasBadge = false,
   disabled,
   className = '',
   ...touchableProps
@@ -43,9 +41,6 @@ export function IconButton({
       >
         <Icon name={icon} color={color} />
       </View>
-      {hasBadge && (
-        <View className="absolute right-0.5 top-0.5 h-3 w-3 rounded-full border-2 border-background bg-accent" />
-      )}
     </Touchable>
   );
 }

@@ -2,7 +2,8 @@ import { View } from 'react-native';
 
 import type { ColorName } from '@/lib/theme/tokens';
 
-import { Icon, type IconName } from './Icon';
+import type { IconName } from './Icon';
+import { IconCircle } from './IconCircle';
 import { Text } from './Text';
 
 type IconListProps = { items: readonly { icon: IconName; color?: ColorName; text: string }[] };
@@ -11,11 +12,9 @@ type IconListProps = { items: readonly { icon: IconName; color?: ColorName; text
 export function IconList({ items }: IconListProps) {
   return (
     <View className="gap-gap">
-      {items.map(({ icon, color = 'foreground-muted', text }) => (
+      {items.map(({ icon, color, text }) => (
         <View key={text} className="flex-row items-center gap-gap">
-          <View className="h-9 w-9 items-center justify-center rounded-full bg-control">
-            <Icon name={icon} size={18} color={color} />
-          </View>
+          <IconCircle icon={icon} diameter={36} color={color} />
           <Text className="flex-1">{text}</Text>
         </View>
       ))}

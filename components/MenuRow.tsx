@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable, type TouchableProps } from './Touchable';
+import { useIsLargeText } from './useIsLargeText';
 
 type MenuRowProps = Omit<TouchableProps, 'children' | 'className'> & {
   label: string;
@@ -24,6 +25,7 @@ export function MenuRow({
   accessory,
   ...touchableProps
 }: MenuRowProps) {
+  const isValueBelowLabel = useIsLargeText();
   const hasChevron = accessory === undefined && !isDestructive;
 
   return (
@@ -37,8 +39,9 @@ export function MenuRow({
           {label}
         </Text>
         {description ? <Text variant="metadata">{description}</Text> : null}
+        {value && isValueBelowLabel ? <Text variant="metadata">{value}</Text> : null}
       </View>
-      {value ? (
+      {value && !isValueBelowLabel ? (
         <Text variant="metadata" className="max-w-32 text-right">
           {value}
         </Text>

@@ -40,10 +40,17 @@ export function Notice({
       className={`flex-row items-center gap-2.5 rounded-input px-3.5 ${TONES[tone].className} ${className}`}
     >
       <Icon name={icon} size={20} color={TONES[tone].color} />
-      <Text variant="label" weight="regular" className="flex-1 py-3.5">
-        {message}
-      </Text>
-      {action && <TextButton {...action} />}
+      {/* A long action wraps below the message instead of narrowing it. */}
+      <View className="flex-1 flex-row flex-wrap items-center gap-x-2.5 gap-y-2 py-3.5">
+        <Text variant="label" weight="regular" className="min-w-40 flex-1">
+          {message}
+        </Text>
+        {action && (
+          <View className="-my-3.5">
+            <TextButton {...action} />
+          </View>
+        )}
+      </View>
     </View>
   );
 }

@@ -29,6 +29,7 @@ export function OptionChip<Value extends string | number>({
         role="button"
         aria-checked={undefined}
         label={selectedOption?.label ?? label}
+        trailingIcon="chevron-down"
         isSelected={value !== null}
         onPress={() => setIsOpen(true)}
       />

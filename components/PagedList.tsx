@@ -32,7 +32,7 @@ export function PagedList<Item>({
     <View className="-mx-gutter flex-1">
       <FlashList
         data={isUnavailableError(query.error) ? [] : items}
-        contentContainerStyle={scrollPadding}
+        contentContainerStyle={{ flexGrow: 1, ...scrollPadding }}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
         // Anchoring would leave the items that a refresh prepends above the viewport.

@@ -4,11 +4,19 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { SPACING } from '@/lib/theme/tokens';
 
-export function ScreenFooter({ children }: PropsWithChildren) {
+type ScreenFooterProps = PropsWithChildren<{
+  /** Separates the footer from rows that scroll beneath it. */
+  hasDivider?: boolean;
+}>;
+
+export function ScreenFooter({ children, hasDivider = false }: ScreenFooterProps) {
   const insets = useSafeAreaInsets();
 
   return (
-    <View className="gap-1 px-gutter pt-gap" style={{ paddingBottom: insets.bottom + SPACING.gap }}>
+    <View
+      className={`gap-1 px-gutter pt-gap ${hasDivider ? 'border-t border-divider bg-background' : ''}`}
+      style={{ paddingBottom: insets.bottom + SPACING.gap }}
+    >
       {children}
     </View>
   );

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import type { LabeledAction } from './LabeledAction';
 import { Text } from './Text';
 import { TextButton } from './TextButton';
+import { useIsLargeText } from './useIsLargeText';
 
 type SectionTitleProps = {
   title: string;
@@ -11,9 +12,11 @@ type SectionTitleProps = {
 };
 
 export function SectionTitle({ title, subtitle, action }: SectionTitleProps) {
+  const titleClassName = useIsLargeText() ? 'w-full' : 'flex-1';
+
   return (
-    <View className="min-h-touch flex-row items-center gap-gap">
-      <View className="flex-1 py-2.5">
+    <View className="min-h-touch flex-row flex-wrap items-center gap-x-gap">
+      <View className={`py-2.5 ${titleClassName}`}>
         <Text role="heading" variant="section">
           {title}
         </Text>

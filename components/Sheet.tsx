@@ -1,3 +1,6 @@
+import { useEffect } from 'react';
+import { AccessibilityInfo } from 'react-native';
+
 import { ModalLayer } from './ModalLayer';
 import { navigateBack } from './navigateBack';
 import { SheetPanel, type SheetPanelProps } from './SheetPanel';
@@ -19,11 +22,18 @@ function RouteSheet(panelProps: Omit<SheetPanelProps, 'onClose'>) {
 }
 
 export function Sheet({ label, onClose, ...panelProps }: SheetProps) {
+  const name = label ?? panelProps.title;
+
+  // A screen reader starts on the backdrop, which does not say what has opened.
+  useEffect(() => {
+    if (name) AccessibilityInfo.announceForAccessibility(name);
+  }, [name]);
+
   if (!onClose) {
     return <RouteSheet {...panelProps} />;
   }
   return (
-    <ModalLayer label={label ?? panelProps.title} onClose={onClose}>
+    <ModalLayer label={name} onClose={onClose}>
       <SheetPanel onClose={onClose} {...panelProps} />
     </ModalLayer>
   );

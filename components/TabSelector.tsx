@@ -20,8 +20,9 @@ export function TabSelector<Value extends string>({
         horizontal
         showsHorizontalScrollIndicator={false}
         keyboardShouldPersistTaps="handled"
+        className="-mx-2.5"
       >
-        <View role="tablist" className="flex-row gap-5">
+        <View role="tablist" className="flex-row">
           {tabs.map((tab) => {
             const isSelected = tab.value === value;
             return (
@@ -30,11 +31,15 @@ export function TabSelector<Value extends string>({
                 role="tab"
                 aria-selected={isSelected}
                 onPress={() => onChange(tab.value)}
-                className={`min-h-touch min-w-touch items-center justify-center border-b-2 ${isSelected ? 'border-accent' : 'border-transparent'}`}
+                className="min-w-touch items-center px-2.5"
               >
-                <Text weight="semibold" color={isSelected ? 'foreground' : 'foreground-subtle'}>
-                  {tab.label}
-                </Text>
+                <View
+                  className={`min-h-touch justify-center border-b-2 ${isSelected ? 'border-accent' : 'border-transparent'}`}
+                >
+                  <Text weight="semibold" color={isSelected ? 'foreground' : 'foreground-subtle'}>
+                    {tab.label}
+                  </Text>
+                </View>
               </Touchable>
             );
           })}

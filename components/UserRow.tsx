@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+import { useIsLargeText } from './useIsLargeText';
 import { UserAvatar } from './UserAvatar';
 
 type UserRowProps = {
@@ -23,13 +24,18 @@ export function UserRow({
   ...pressProps
 }: UserRowProps) {
   const Container = pressProps.onPress ? Touchable : View;
+  // Large text wraps a wide `trailing` below the name, which it would otherwise truncate.
+  const widthClassName = useIsLargeText() ? 'min-w-56' : '';
 
   return (
-    <View className="flex-row items-center gap-gap">
-      <Container className="min-h-touch flex-1 flex-row items-center gap-gap py-2" {...pressProps}>
+    <View className="flex-row flex-wrap items-center justify-end gap-x-gap">
+      <Container
+        className={`min-h-touch flex-1 flex-row items-center gap-gap py-2 ${widthClassName}`}
+        {...pressProps}
+      >
         <UserAvatar user={user} size={avatarSize} />
         <View className="flex-1">
-          <Text variant="rowTitle" numberOfLines={1}>
+          <Text variant="rowTitle" numberOfLines={2}>
             {user.displayName}
           </Text>
           {subtitle ? (

@@ -50,12 +50,14 @@ export function BlockSheet() {
   const { request } = useBlockRequestStore();
   if (!request) return <Redirect href="/settings/blocked" />;
 
+  const title = t('blocking.block.title', { name: request.user.displayName });
+
   return (
-    <Sheet footer={<BlockButtons {...request} />}>
+    <Sheet label={title} footer={<BlockButtons {...request} />}>
       <View className="flex-row items-center gap-gap pb-gutter">
         <UserAvatar user={request.user} size={48} />
         <Text role="heading" variant="section" className="flex-1">
-          {t('blocking.block.title', { name: request.user.displayName })}
+          {title}
         </Text>
       </View>
       <IconList

@@ -69,7 +69,7 @@ export function BlockedUsersScreen() {
   const user = useCurrentUser();
 
   return (
-    <ScreenLayout header={<ScreenHeader />}>
+    <ScreenLayout isScrollable={!user} header={<ScreenHeader />}>
       {user ? (
         <BlockedUserList />
       ) : (

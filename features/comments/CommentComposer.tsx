@@ -7,7 +7,6 @@ import { Notice } from '@/components/Notice';
 import { Text } from '@/components/Text';
 import { TextField } from '@/components/TextField';
 import { useOnlineMutation } from '@/features/mutations/useOnlineMutation';
-import { api, unwrapResponse } from '@/lib/api/client';
 import { LIMITS } from '@/lib/api/generated/limits';
 import { getErrorMessage } from '@/lib/api/getErrorMessage';
 import { playSuccessHaptic } from '@/lib/device/haptics';
@@ -15,6 +14,7 @@ import { useTranslation } from '@/lib/i18n/useTranslation';
 import { countCharacters } from '@/lib/text/countCharacters';
 import { COLORS, SPACING } from '@/lib/theme/tokens';
 
+import { sendComment } from './actions';
 import { addCachedComment } from './threadCache';
 import type { Comment } from './threads';
 import { clearSentDraft, updateDraft, useCommentDraft, type CommentDraft } from './commentDrafts';
@@ -30,15 +30,6 @@ type CommentComposerProps = {
   inputRef: Ref<TextInput>;
   onSent: (comment: Comment) => void;
 };
-
-function sendComment(parentId: string, { id, body, replyTarget }: CommentDraft): Promise<Comment> {
-  return unwrapResponse(
-    api.PUT('/comments/{id}', {
-      params: { path: { id } },
-      body: { parentId, body, replyToId: replyTarget?.id },
-    }),
-  );
-}
 
 function ReplyTargetBar({ target, onCancel }: { target: Comment; onCancel: () => void }) {
   const { t } = useTranslation();
@@ -123,7 +114,9 @@ export function CommentComposer({ contentId, inputRef, onSent }: CommentComposer
         )}
       </View>
       {characterCount >= COUNTER_THRESHOLD && (
-        <CharacterCounter count={characterCount} maxCount={maxLength} />
+        <View className="items-end">
+          <CharacterCounter count={characterCount} maxCount={maxLength} />
+        </View>
       )}
     </>
   );

@@ -3,24 +3,12 @@ import { ActivityIndicator, View } from 'react-native';
 
 import { showToast } from '@/components/showToast';
 import { TextButton } from '@/components/TextButton';
-import { api, unwrapResponse } from '@/lib/api/client';
 import { getErrorMessage } from '@/lib/api/getErrorMessage';
 import { useTranslation } from '@/lib/i18n/useTranslation';
 import { COLORS } from '@/lib/theme/tokens';
 
-import { addCachedReplyPage } from './threadCache';
+import { loadNextReplies } from './actions';
 import type { Thread } from './threads';
-
-async function loadNextReplies(contentId: string, thread: Thread): Promise<void> {
-  const params = {
-    path: { id: contentId, threadId: thread.id },
-    query: { cursor: thread.replies.nextCursor ?? undefined },
-  };
-  const page = await unwrapResponse(
-    api.GET('/contents/{id}/comments/{threadId}/replies', { params }),
-  );
-  await addCachedReplyPage(contentId, thread.id, page);
-}
 
 export function MoreRepliesButton({ contentId, thread }: { contentId: string; thread: Thread }) {
   const { t } = useTranslation();

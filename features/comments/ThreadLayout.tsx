@@ -1,6 +1,6 @@
 import type { FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef, useState, type ReactNode } from 'react';
-import { View, type TextInput } from 'react-native';
+import { type TextInput } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -10,16 +10,14 @@ import { PagedList } from '@/components/PagedList';
 import { ScreenFooter } from '@/components/ScreenFooter';
 import { ScreenLayout } from '@/components/ScreenLayout';
 import { SectionTitle } from '@/components/SectionTitle';
-import { ignoreUnavailableError } from '@/features/contents/ignoreUnavailableError';
 import { useOnlineMutation } from '@/features/mutations/useOnlineMutation';
 import { isUnavailableError } from '@/lib/api/ApiError';
-import { api, unwrapResponse } from '@/lib/api/client';
 import { useTranslation } from '@/lib/i18n/useTranslation';
 
+import { deleteComment } from './actions';
 import { CommentComposer } from './CommentComposer';
 import { updateDraft } from './commentDrafts';
 import { CommentsSkeleton } from './CommentsSkeleton';
-import { removeCachedComment } from './threadCache';
 import { ThreadListRow } from './ThreadListRow';
 import type { Comment, ThreadRow } from './threads';
 import { useThreads } from './useThreads';
@@ -33,12 +31,6 @@ type ThreadLayoutProps = {
   /** The content itself, which scrolls with its comments. */
   children?: ReactNode;
 };
-
-async function deleteComment(comment: Comment): Promise<void> {
-  const request = api.DELETE('/comments/{id}', { params: { path: { id: comment.id } } });
-  await unwrapResponse(request).catch(ignoreUnavailableError);
-  await removeCachedComment(comment);
-}
 
 /** Scrolls to the row with the requested key once `rows` contains it. */
 function useScrollToRow(rows: ThreadRow[] = []) {
@@ -117,15 +109,13 @@ export function ThreadLayout({ contentId, header, children }: ThreadLayoutProps)
         />
       </ScreenLayout>
       {canComment && (
-        <View className="border-t border-divider bg-background">
-          <ScreenFooter>
-            <CommentComposer
-              contentId={contentId}
-              inputRef={inputRef}
-              onSent={({ id }) => scrollToRow(id)}
-            />
-          </ScreenFooter>
-        </View>
+        <ScreenFooter hasDivider>
+          <CommentComposer
+            contentId={contentId}
+            inputRef={inputRef}
+            onSent={({ id }) => scrollToRow(id)}
+          />
+        </ScreenFooter>
       )}
       {commentToDelete && (
         <ConfirmSheet

@@ -1,7 +1,7 @@
 import type { ComponentProps } from 'react';
 import { View } from 'react-native';
 
-import { Icon } from '@/components/Icon';
+import { IconCircle } from '@/components/IconCircle';
 import { Text } from '@/components/Text';
 import { useTranslation } from '@/lib/i18n/useTranslation';
 
@@ -35,9 +35,7 @@ export function ThreadListRow({ row, contentId, parentAuthorId, ...handlers }: T
     case 'unavailable':
       return (
         <View className={`flex-row items-center gap-2.5 pb-3.5 ${THREAD_START_CLASS_NAME}`}>
-          <View className="h-7 w-7 items-center justify-center rounded-full bg-control">
-            <Icon name="remove" size={14} color="foreground-subtle" />
-          </View>
+          <IconCircle icon="remove" diameter={28} color="foreground-subtle" />
           <Text variant="metadata" className="flex-1">
             {t('comments.unavailable')}
           </Text>

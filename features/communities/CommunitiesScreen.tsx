@@ -1,6 +1,6 @@
 import { useInfiniteQuery } from '@tanstack/react-query';
 import { useState } from 'react';
-import { View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 
 import { IconButton } from '@/components/IconButton';
 import { ScreenLayout } from '@/components/ScreenLayout';
@@ -42,7 +42,11 @@ export function CommunitiesScreen() {
     if (isSearching) return <CommunityMatches searchText={searchText} />;
     if (tabName === 'discover') return <CommunityDirectory />;
     if (isSignedIn) return <JoinedFeed onDiscover={() => setTabName('discover')} />;
-    return <CommunitiesVisitorView />;
+    return (
+      <ScrollView contentContainerClassName="grow">
+        <CommunitiesVisitorView />
+      </ScrollView>
+    );
   }
 
   return (

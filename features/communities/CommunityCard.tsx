@@ -1,6 +1,5 @@
 import { View } from 'react-native';
 
-import { Skeleton } from '@/components/Skeleton';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 
@@ -26,18 +25,6 @@ export function CommunityCard({ community }: { community: Community }) {
       <View className="px-3.5 py-2">
         <MembershipBar community={community} />
       </View>
-    </View>
-  );
-}
-
-export function CommunitySkeleton() {
-  return (
-    <View className="gap-gap pt-4">
-      <Skeleton className="aspect-video rounded-card" />
-      <Skeleton className="h-6 w-3/5 rounded-lg" />
-      <Skeleton className="h-3.5 rounded-md" />
-      <Skeleton className="h-3.5 w-4/5 rounded-md" />
-      <Skeleton className="mt-2 h-7 w-2/5 rounded-full" />
     </View>
   );
 }

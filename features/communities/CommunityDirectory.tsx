@@ -7,9 +7,10 @@ import { useDebouncedValue } from '@/components/useDebouncedValue';
 import { SEARCH_DEBOUNCE_MS } from '@/features/titles/useTitleSearch';
 import { useTranslation } from '@/lib/i18n/useTranslation';
 
-import { CommunityCard, CommunitySkeleton } from './CommunityCard';
+import { CommunityCard } from './CommunityCard';
 import { openNewCommunity } from './communityNavigation';
 import { CommunityRow } from './CommunityRow';
+import { CommunityCardsSkeleton } from './CommunitySkeletons';
 import { allCommunitiesQueryOptions, getCommunitySearchQueryOptions } from './queries';
 
 function NoCommunitiesView({ listName }: { listName: 'discover' | 'search' }) {
@@ -33,7 +34,7 @@ export function CommunityDirectory() {
       query={query}
       keyExtractor={(community) => community.id}
       renderItem={({ item }) => <CommunityCard community={item} />}
-      skeleton={<CommunitySkeleton />}
+      skeleton={<CommunityCardsSkeleton />}
       emptyView={<NoCommunitiesView listName="discover" />}
     />
   );

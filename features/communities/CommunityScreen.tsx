@@ -16,8 +16,8 @@ import { isUnavailableError } from '@/lib/api/ApiError';
 import { useTranslation } from '@/lib/i18n/useTranslation';
 
 import { CommunityActions } from './CommunityActions';
-import { CommunitySkeleton } from './CommunityCard';
 import { CommunityHeader } from './CommunityHeader';
+import { CommunityScreenSkeleton } from './CommunitySkeletons';
 import { getCommunityQueryOptions } from './queries';
 
 /** The scroll offset at which the name has left the screen. */
@@ -40,7 +40,7 @@ export function CommunityScreen({ communityId }: { communityId: string }) {
     <ScreenLayout
       header={<ScreenHeader title={isCollapsed ? data?.name : undefined} actions={actions} />}
     >
-      <QueryView query={{ data, error, refetch }} skeleton={<CommunitySkeleton />}>
+      <QueryView query={{ data, error, refetch }} skeleton={<CommunityScreenSkeleton />}>
         {(community) => (
           <PagedList
             query={postsQuery}

@@ -11,7 +11,7 @@ export function EditCommunityScreen({ communityId }: { communityId: string }) {
     <CommunityLoader
       communityId={communityId}
       title={t('communities.form.editHeading')}
-      skeleton={<FormSkeleton fieldCount={3} />}
+      skeleton={<FormSkeleton fieldHeights={[50, 130, 196]} />}
       isOwnerOnly
     >
       {(community) => <CommunityForm community={community} />}

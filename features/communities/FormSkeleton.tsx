@@ -2,11 +2,12 @@ import { View } from 'react-native';
 
 import { Skeleton } from '@/components/Skeleton';
 
-export function FormSkeleton({ fieldCount }: { fieldCount: number }) {
-  return Array.from({ length: fieldCount }, (_, index) => (
-    <View key={index} className="gap-2.5 pt-4">
+/** `fieldHeights` are in points. */
+export function FormSkeleton({ fieldHeights }: { fieldHeights: number[] }) {
+  return fieldHeights.map((height, index) => (
+    <View key={index} className="gap-2.5 pb-8 pt-3.5">
       <Skeleton className="h-3.5 w-1/4 rounded-md" />
-      <Skeleton className="h-28 rounded-input" />
+      <Skeleton className="rounded-input" style={{ height }} />
     </View>
   ));
 }

@@ -11,7 +11,7 @@ import type { Schemas } from '@/lib/api/types';
 import { useTranslation } from '@/lib/i18n/useTranslation';
 
 import { saveBan } from './actions';
-import { OwnerBadge } from './MembershipButton';
+import { OwnerBadge } from './OwnerBadge';
 
 type MembershipProps = { membership: Schemas['Membership'] };
 

@@ -1,29 +1,14 @@
 import { useState } from 'react';
-import { View } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { ConfirmSheet } from '@/components/ConfirmSheet';
-import { Icon } from '@/components/Icon';
-import { Text } from '@/components/Text';
 import { useOnlineMutation } from '@/features/mutations/useOnlineMutation';
 import { playToggleHaptic } from '@/lib/device/haptics';
 import { useTranslation } from '@/lib/i18n/useTranslation';
 
 import { saveMembership } from './actions';
+import { OwnerBadge } from './OwnerBadge';
 import type { Community } from './queries';
-
-export function OwnerBadge() {
-  const { t } = useTranslation();
-
-  return (
-    <View className="flex-row items-center gap-1 rounded-full bg-accent/15 px-2.5 py-1">
-      <Icon name="shield-checkmark" size={14} color="accent" />
-      <Text variant="metadata" weight="semibold" color="accent">
-        {t('communities.owner')}
-      </Text>
-    </View>
-  );
-}
 
 /** Joins, or leaves after a confirmation. The owner gets a badge, and a banned user nothing. */
 export function MembershipButton({ community }: { community: Community }) {

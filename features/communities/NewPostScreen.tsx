@@ -31,7 +31,7 @@ export function NewPostScreen({ communityId }: { communityId: string }) {
     <CommunityLoader
       communityId={communityId}
       title={t('posts.composer.label')}
-      skeleton={<FormSkeleton fieldCount={1} />}
+      skeleton={<FormSkeleton fieldHeights={[170]} />}
     >
       {(community) => (
         <PostComposer community={community} notice={<JoinNotice community={community} />} />

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { Icon } from '@/components/Icon';
+import { IconCircle } from '@/components/IconCircle';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { UserAvatar } from '@/components/UserAvatar';
@@ -43,12 +43,7 @@ export function AuthorByline({ author, subtitle, size = 'large', trailing }: Aut
         {author ? (
           <UserAvatar user={author} size={avatarSize} />
         ) : (
-          <View
-            className="items-center justify-center rounded-full bg-control"
-            style={{ width: avatarSize, height: avatarSize }}
-          >
-            <Icon name="person" size={avatarSize / 2} color="foreground-subtle" />
-          </View>
+          <IconCircle icon="person" diameter={avatarSize} color="foreground-subtle" />
         )}
         <View className={`flex-1 ${textClassName}`}>
           <Text

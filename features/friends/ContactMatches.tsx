@@ -4,7 +4,7 @@ import { View } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
-import { Icon } from '@/components/Icon';
+import { IconCircle } from '@/components/IconCircle';
 import { Notice } from '@/components/Notice';
 import { RequestErrorNotice } from '@/components/RequestErrorNotice';
 import { SectionTitle } from '@/components/SectionTitle';
@@ -35,9 +35,7 @@ function ContactsCard({
     <Card tint="accent">
       <View aria-live="polite" className="gap-gap p-1">
         <View className="flex-row items-center gap-gap">
-          <View className="h-touch w-touch items-center justify-center rounded-full bg-accent/15">
-            <Icon name={CARD_ICONS[state]} color="accent" />
-          </View>
+          <IconCircle icon={CARD_ICONS[state]} diameter={44} color="accent" />
           <Text role="heading" variant="section" className="flex-1">
             {t(`friends.contacts.${state}.title`)}
           </Text>

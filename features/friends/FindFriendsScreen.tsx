@@ -1,3 +1,4 @@
+import { useQuery } from '@tanstack/react-query';
 import { View } from 'react-native';
 
 import { Divider } from '@/components/Divider';
@@ -11,13 +12,17 @@ import { VisitorView } from '@/components/VisitorView';
 import { SuggestedUsers } from '@/features/follows/SuggestedUsers';
 import type { CurrentUser } from '@/lib/auth/session';
 import { useCurrentUser } from '@/lib/auth/useCurrentUser';
+import { useDeviceAdapters } from '@/lib/device/DeviceAdaptersContext';
 import { useTranslation } from '@/lib/i18n/useTranslation';
 
 import { ContactMatches } from './ContactMatches';
 import { DiscoverySettings } from './DiscoverySettings';
+import { getContactMatchQueryOptions } from './queries';
 
 function FindFriendsSections({ user }: { user: CurrentUser }) {
   const { t } = useTranslation();
+  const { addressBook } = useDeviceAdapters();
+  const { data: matches } = useQuery(getContactMatchQueryOptions(addressBook));
   const shareLink = useShareLink();
   const shareInvite = () =>
     shareLink(`/users/${user.id}`, t('friends.invite.message', { handle: user.handle }));
@@ -37,7 +42,7 @@ function FindFriendsSections({ user }: { user: CurrentUser }) {
         />
         <Divider />
       </View>
-      <SuggestedUsers />
+      <SuggestedUsers excludedIds={matches?.users.map(({ id }) => id)} />
     </View>
   );
 }

@@ -19,15 +19,15 @@ export function FeaturedTitleCard({ title }: { title: Schemas['TitleSummary'] })
       path={title.backdropUrl}
       placeholderColor={title.dominantColor}
       onPress={() => openTitle(title)}
+      overline={<Text variant="overline">{t('home.featuredToday')}</Text>}
       {...ratingShortcut}
     >
-      <Text variant="overline">{t('home.featuredToday')}</Text>
-      <Text variant="articleTitle" numberOfLines={3} className="pt-1">
+      <Text variant="articleTitle" numberOfLines={3}>
         {title.name}
       </Text>
       <View className="flex-row items-center gap-gap">
         <Text variant="metadata" color="foreground-muted" numberOfLines={1} className="flex-1">
-          {joinMetadata([title.year, t(`common.titleKinds.${title.kind}`), title.directorName])}
+          {joinMetadata([title.year, title.directorName ?? t(`common.titleKinds.${title.kind}`)])}
         </Text>
         <AverageRating average={title.avgRating} />
       </View>

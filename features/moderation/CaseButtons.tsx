@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
-import { View } from 'react-native';
 
 import { Button } from '@/components/Button';
+import { ButtonRow } from '@/components/ButtonRow';
 import type { Schemas } from '@/lib/api/types';
 import { useTranslation } from '@/lib/i18n/useTranslation';
 
@@ -20,13 +20,12 @@ export function CaseButtons({
   const pendingAction = decision.isPending ? decision.variables : undefined;
 
   return (
-    <View className="flex-row gap-2.5">
+    <ButtonRow>
       <Button
         label={t('moderation.cases.dismiss')}
         icon="checkmark"
         variant="secondary"
         size={size}
-        className="flex-1"
         isLoading={pendingAction === 'dismiss'}
         disabled={pendingAction === 'hide'}
         onPress={() => decision.mutate('dismiss')}
@@ -37,7 +36,6 @@ export function CaseButtons({
           icon="person-remove-outline"
           variant="danger"
           size={size}
-          className="flex-1"
           disabled={decision.isPending}
           onPress={() => router.push(`/sheets/suspend/${targetId}`)}
         />
@@ -47,12 +45,11 @@ export function CaseButtons({
           icon="eye-off-outline"
           variant="danger"
           size={size}
-          className="flex-1"
           isLoading={pendingAction === 'hide'}
           disabled={pendingAction === 'dismiss'}
           onPress={() => decision.mutate('hide')}
         />
       )}
-    </View>
+    </ButtonRow>
   );
 }

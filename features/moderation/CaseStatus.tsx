@@ -1,38 +1,20 @@
 import { View } from 'react-native';
 
-import { Icon, type IconName } from '@/components/Icon';
+import { Badge } from '@/components/Badge';
 import { joinMetadata } from '@/components/joinMetadata';
 import { Text } from '@/components/Text';
 import { useFormatter } from '@/lib/i18n/useFormatter';
 import { useTranslation } from '@/lib/i18n/useTranslation';
-import type { ColorName } from '@/lib/theme/tokens';
 
 import type { CaseSummary } from './queries';
 
-const BADGE_ICON_SIZE = 14;
-
-type BadgeStyle = { icon: IconName; color: ColorName; className: string };
-
 const BADGE_STYLES = {
-  spam: { icon: 'megaphone-outline', color: 'info', className: 'bg-info/15' },
-  spoiler: { icon: 'film-outline', color: 'violet', className: 'bg-violet/15' },
-  abuse: { icon: 'warning-outline', color: 'danger', className: 'bg-danger/15' },
-  other: { icon: 'flag-outline', color: 'foreground-muted', className: 'bg-control' },
-  hidden: { icon: 'eye-off-outline', color: 'accent', className: 'bg-accent/15' },
-} satisfies Record<string, BadgeStyle>;
-
-function Badge({ label, icon, color, className }: BadgeStyle & { label: string }) {
-  return (
-    <View
-      className={`max-w-full flex-row items-center gap-1.5 rounded-full px-2.5 py-1 ${className}`}
-    >
-      <Icon name={icon} size={BADGE_ICON_SIZE} color={color} />
-      <Text variant="metadata" weight="semibold" color={color} className="shrink">
-        {label}
-      </Text>
-    </View>
-  );
-}
+  spam: { icon: 'megaphone-outline', color: 'info' },
+  spoiler: { icon: 'film-outline', color: 'violet' },
+  abuse: { icon: 'warning-outline', color: 'danger' },
+  other: { icon: 'flag-outline', color: 'foreground-muted' },
+  hidden: { icon: 'eye-off-outline', color: 'accent' },
+} as const;
 
 /** The target's type, the case's age and the reasons of its reports. */
 export function CaseStatus({ moderationCase }: { moderationCase: CaseSummary }) {

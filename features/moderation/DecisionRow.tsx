@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import { View } from 'react-native';
 
 import { Button } from '@/components/Button';
-import { Icon } from '@/components/Icon';
+import { IconCircle } from '@/components/IconCircle';
 import { joinMetadata } from '@/components/joinMetadata';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
@@ -13,15 +13,13 @@ import { openTitle } from '@/lib/titles/titleNavigation';
 import type { Decision } from './queries';
 import { useUndo } from './useDecision';
 
-const ICON_SIZE = 18;
-
 const ACTION_STYLES = {
-  autoHide: { icon: 'flash-outline', color: 'accent', className: 'bg-accent/15' },
-  hide: { icon: 'eye-off-outline', color: 'danger', className: 'bg-danger/15' },
-  dismiss: { icon: 'checkmark', color: 'foreground-muted', className: 'bg-control' },
-  suspend: { icon: 'person-remove-outline', color: 'danger', className: 'bg-danger/15' },
-  approveTitle: { icon: 'film-outline', color: 'success', className: 'bg-success/15' },
-  mergeTitle: { icon: 'git-merge-outline', color: 'info', className: 'bg-info/15' },
+  autoHide: { icon: 'flash-outline', color: 'accent' },
+  hide: { icon: 'eye-off-outline', color: 'danger' },
+  dismiss: { icon: 'checkmark', color: 'foreground-muted' },
+  suspend: { icon: 'person-remove-outline', color: 'danger' },
+  approveTitle: { icon: 'film-outline', color: 'success' },
+  mergeTitle: { icon: 'git-merge-outline', color: 'info' },
 } as const;
 
 function openSubject({ caseId, title }: Decision): void {
@@ -49,13 +47,10 @@ export function DecisionRow({ decision }: { decision: Decision }) {
   const undo = useUndo();
   const subjectLabel = useSubjectLabel(decision);
   const { id, action, excerpt, moderator, createdAt, undoneAt, undoneBy } = decision;
-  const { icon, color, className } = ACTION_STYLES[action];
 
   return (
     <View className="flex-row gap-gap py-3.5">
-      <View className={`h-10 w-10 items-center justify-center rounded-full ${className}`}>
-        <Icon name={icon} size={ICON_SIZE} color={color} />
-      </View>
+      <IconCircle diameter={40} {...ACTION_STYLES[action]} />
       <View className="flex-1 gap-0.5">
         <Touchable
           disabled={!decision.caseId && !decision.title}
@@ -74,8 +69,8 @@ export function DecisionRow({ decision }: { decision: Decision }) {
             </Text>
           ) : null}
         </Touchable>
-        <View className="flex-row items-center gap-gap">
-          <Text variant="metadata" className="flex-1">
+        <View className="flex-row flex-wrap items-center justify-between gap-x-gap">
+          <Text variant="metadata" className="shrink">
             {joinMetadata([moderator?.displayName, format.formatRelativeTime(createdAt)])}
           </Text>
           {decision.isUndoable && (

@@ -21,7 +21,7 @@ export function StaffGuard({ children }: { children: ReactNode }) {
   } as const;
 
   return (
-    <ScreenLayout header={<ScreenHeader />}>
+    <ScreenLayout isScrollable header={<ScreenHeader />}>
       {user ? (
         <EmptyView {...viewProps} action={{ label: t('common.goBack'), onPress: navigateBack }} />
       ) : (

@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { View } from 'react-native';
 
 import { Button } from '@/components/Button';
+import { ButtonRow } from '@/components/ButtonRow';
 import { ConfirmSheet } from '@/components/ConfirmSheet';
 import { Divider } from '@/components/Divider';
 import { EmptyView } from '@/components/EmptyView';
@@ -32,27 +33,27 @@ function TitleButtons({ title }: { title: Schemas['TitleSummary'] }) {
   const merge = useDecision((targetId: string) => mergeTitle(title.id, targetId));
 
   return (
-    <View className="flex-row gap-2.5">
-      <Button
-        label={t('moderation.merge.action')}
-        icon="git-merge-outline"
-        variant="secondary"
-        size="small"
-        className="flex-1"
-        isLoading={merge.isPending}
-        disabled={approval.isPending}
-        onPress={() => setIsChoosingTarget(true)}
-      />
-      <Button
-        label={t('moderation.titles.approve')}
-        icon="checkmark"
-        variant="success"
-        size="small"
-        className="flex-1"
-        isLoading={approval.isPending}
-        disabled={merge.isPending}
-        onPress={() => approval.mutate(title.id)}
-      />
+    <>
+      <ButtonRow>
+        <Button
+          label={t('moderation.merge.action')}
+          icon="git-merge-outline"
+          variant="secondary"
+          size="small"
+          isLoading={merge.isPending}
+          disabled={approval.isPending}
+          onPress={() => setIsChoosingTarget(true)}
+        />
+        <Button
+          label={t('moderation.titles.approve')}
+          icon="checkmark"
+          variant="success"
+          size="small"
+          isLoading={approval.isPending}
+          disabled={merge.isPending}
+          onPress={() => approval.mutate(title.id)}
+        />
+      </ButtonRow>
       {isChoosingTarget && (
         <MergeTargetSheet
           source={title}
@@ -70,7 +71,7 @@ function TitleButtons({ title }: { title: Schemas['TitleSummary'] }) {
           onClose={() => setMergeTarget(null)}
         />
       )}
-    </View>
+    </>
   );
 }
 

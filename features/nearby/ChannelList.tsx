@@ -6,7 +6,7 @@ import { View } from 'react-native';
 import { PagedList } from '@/components/PagedList';
 
 import { BroadcastRow } from './BroadcastRow';
-import { ListingsSkeleton } from './ListingsSkeleton';
+import { ChannelSkeleton } from './ListingSkeletons';
 import type { NearbyLocation } from './locationStore';
 import { NoListingsView } from './NoListingsView';
 import { getBroadcastsQueryOptions, getCoverageQueryOptions } from './queries';
@@ -44,7 +44,7 @@ export function ChannelList({ header, location }: { header: ReactNode; location:
         </View>
       )}
       ListHeaderComponent={<View className="pb-2.5">{header}</View>}
-      skeleton={<ListingsSkeleton />}
+      skeleton={<ChannelSkeleton />}
       emptyView={<NoListingsView tab="tv" nearestCity={coverage?.nearestCityWithBroadcasts} />}
     />
   );

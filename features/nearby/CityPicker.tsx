@@ -90,7 +90,7 @@ export function CityPicker({ position, onSelect }: CityPickerProps) {
           {searchText === '' ? (
             <PositionOptions {...position} />
           ) : (
-            <QueryView query={query} skeleton={<RowListSkeleton image="avatar" />}>
+            <QueryView query={query} skeleton={<RowListSkeleton image={null} />}>
               {({ items }) =>
                 items.length === 0 ? (
                   <EmptyView

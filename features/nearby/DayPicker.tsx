@@ -1,6 +1,6 @@
 import { ChipRow } from '@/components/ChipRow';
+import { ChipRowSkeleton } from '@/components/ChipRowSkeleton';
 import { FilterChip } from '@/components/FilterChip';
-import { Skeleton } from '@/components/Skeleton';
 
 import { useLocalTimeFormatter } from './localTimes';
 import type { DaySchedule } from './useDaySchedule';
@@ -11,7 +11,7 @@ export function DayPicker({ schedule, onSelect }: DayPickerProps) {
   const { formatDay } = useLocalTimeFormatter();
   const { dates, today, selectedDate, isLoadingDates } = schedule;
 
-  if (isLoadingDates) return <Skeleton className="my-1 h-9 rounded-full" />;
+  if (isLoadingDates) return <ChipRowSkeleton />;
 
   return (
     <ChipRow>

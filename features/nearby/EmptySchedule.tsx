@@ -1,17 +1,20 @@
+import type { ReactNode } from 'react';
+
 import { EmptyView } from '@/components/EmptyView';
 import { QueryView } from '@/components/QueryView';
 import { useTranslation } from '@/lib/i18n/useTranslation';
 
-import { ListingsSkeleton } from './ListingsSkeleton';
 import { NoListingsView } from './NoListingsView';
 import type { DaySchedule } from './useDaySchedule';
 
+type EmptyScheduleProps = { schedule: DaySchedule; skeleton: ReactNode };
+
 /** Every state of a schedule that has no theater to show. */
-export function EmptySchedule({ schedule }: { schedule: DaySchedule }) {
+export function EmptySchedule({ schedule, skeleton }: EmptyScheduleProps) {
   const { t } = useTranslation();
 
   return (
-    <QueryView query={schedule.query} skeleton={<ListingsSkeleton />}>
+    <QueryView query={schedule.query} skeleton={skeleton}>
       {({ date }) =>
         date === null ? (
           <NoListingsView tab="theaters" nearestCity={schedule.nearestCity} />

@@ -7,6 +7,7 @@ import { Icon } from '@/components/Icon';
 import { IconButton } from '@/components/IconButton';
 import { ScreenHeader } from '@/components/ScreenHeader';
 import { ScreenLayout } from '@/components/ScreenLayout';
+import { Skeleton } from '@/components/Skeleton';
 import { TabSelector } from '@/components/TabSelector';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
@@ -27,18 +28,25 @@ function CityButton({ location }: { location: NearbyLocation }) {
   const { getCountryLabel } = useCatalogLabels();
   const { data: coverage, isLoading } = useQuery(getCoverageQueryOptions(location));
   const city = coverage?.city;
-  const fallbackLabel = t(isLoading ? 'common.loading' : 'nearby.chooseCity');
+  const label = city
+    ? `${city.name}, ${getCountryLabel(city.countryCode)}`
+    : t('nearby.chooseCity');
 
   return (
     <Touchable
+      aria-label={label}
       accessibilityHint={t('nearby.chooseCity')}
       className="-mt-1.5 min-h-touch max-w-full flex-row items-center gap-1 self-start"
       onPress={() => router.push('/nearby/location')}
     >
       <Icon name={'city' in location ? 'location' : 'navigate'} size={16} color="accent" />
-      <Text variant="label" color="accent" className="shrink">
-        {city ? `${city.name}, ${getCountryLabel(city.countryCode)}` : fallbackLabel}
-      </Text>
+      {isLoading ? (
+        <Skeleton className="h-3.5 w-28 rounded-md" />
+      ) : (
+        <Text variant="label" color="accent" className="shrink">
+          {label}
+        </Text>
+      )}
       <Icon name="chevron-down" size={15} color="accent" />
     </Touchable>
   );

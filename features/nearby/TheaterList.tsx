@@ -7,6 +7,7 @@ import { useScrollPadding } from '@/components/useScrollPadding';
 
 import { DayPicker } from './DayPicker';
 import { EmptySchedule } from './EmptySchedule';
+import { TheaterSkeleton } from './ListingSkeletons';
 import { TheaterSection } from './TheaterSection';
 import type { DaySchedule } from './useDaySchedule';
 
@@ -26,7 +27,7 @@ export function TheaterList({ header, schedule, onSelectDate }: TheaterListProps
         data={schedule.theaters}
         keyExtractor={(theater) => theater.id}
         renderItem={({ item }) => <TheaterSection theater={item} />}
-        contentContainerStyle={scrollPadding}
+        contentContainerStyle={{ flexGrow: 1, ...scrollPadding }}
         maintainVisibleContentPosition={{ disabled: true }}
         refreshControl={refreshControl}
         ListHeaderComponent={
@@ -35,7 +36,7 @@ export function TheaterList({ header, schedule, onSelectDate }: TheaterListProps
             <DayPicker schedule={schedule} onSelect={onSelectDate} />
           </View>
         }
-        ListEmptyComponent={<EmptySchedule schedule={schedule} />}
+        ListEmptyComponent={<EmptySchedule schedule={schedule} skeleton={<TheaterSkeleton />} />}
       />
     </View>
   );

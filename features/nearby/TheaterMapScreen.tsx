@@ -1,9 +1,10 @@
 import { Redirect } from 'expo-router';
-import { useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 
 import { ScreenHeader } from '@/components/ScreenHeader';
 import { ScreenLayout } from '@/components/ScreenLayout';
+import { Skeleton } from '@/components/Skeleton';
 import { useScrollPadding } from '@/components/useScrollPadding';
 import { useDeviceAdapters } from '@/lib/device/DeviceAdaptersContext';
 import type { Coordinates } from '@/lib/device/geolocation';
@@ -12,6 +13,7 @@ import { SPACING } from '@/lib/theme/tokens';
 
 import { DayPicker } from './DayPicker';
 import { EmptySchedule } from './EmptySchedule';
+import { TheaterSkeleton } from './ListingSkeletons';
 import type { NearbyLocation } from './locationStore';
 import { TheaterSection } from './TheaterSection';
 import { useDaySchedule } from './useDaySchedule';
@@ -29,6 +31,25 @@ function getEnclosingRegion(points: Coordinates[]) {
   const [latitude, latitudeDelta] = getRegionAxis(points.map(({ lat }) => lat));
   const [longitude, longitudeDelta] = getRegionAxis(points.map(({ lng }) => lng));
   return { latitude, longitude, latitudeDelta, longitudeDelta };
+}
+
+function MapLayout({ map, children }: { map: ReactNode; children: ReactNode }) {
+  return (
+    <View className="-mx-gutter mt-2 flex-1">
+      <View className="flex-1 overflow-hidden border-y border-divider">{map}</View>
+      <View className="flex-[0.72] overflow-hidden">{children}</View>
+    </View>
+  );
+}
+
+function MapSkeleton() {
+  return (
+    <MapLayout map={<Skeleton className="flex-1" />}>
+      <View className="absolute inset-0 p-gutter">
+        <TheaterSkeleton />
+      </View>
+    </MapLayout>
+  );
 }
 
 type TheaterMapScreenProps = { location: NearbyLocation; initialDate?: string };
@@ -50,26 +71,25 @@ export function TheaterMapScreen({ location, initialDate }: TheaterMapScreenProp
     <ScreenLayout header={<ScreenHeader title={t('nearby.mapTitle')} />}>
       <DayPicker schedule={schedule} onSelect={setDate} />
       {selectedTheater ? (
-        <View className="-mx-gutter mt-2 flex-1">
-          <View className="flex-1 overflow-hidden border-y border-divider">
+        <MapLayout
+          map={
             <MarkerMap
               initialRegion={getEnclosingRegion(theaters)}
               markers={theaters}
               selectedId={selectedTheater.id}
               onSelect={setTheaterId}
             />
-          </View>
-          <View className="h-[42%]">
-            <ScrollView
-              key={selectedTheater.id}
-              contentContainerStyle={{ ...scrollPadding, paddingTop: SPACING.gutter }}
-            >
-              <TheaterSection theater={selectedTheater} />
-            </ScrollView>
-          </View>
-        </View>
+          }
+        >
+          <ScrollView
+            key={selectedTheater.id}
+            contentContainerStyle={{ ...scrollPadding, paddingTop: SPACING.gutter }}
+          >
+            <TheaterSection theater={selectedTheater} />
+          </ScrollView>
+        </MapLayout>
       ) : (
-        <EmptySchedule schedule={schedule} />
+        <EmptySchedule schedule={schedule} skeleton={<MapSkeleton />} />
       )}
     </ScreenLayout>
   );

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import { Divider } from '@/components/Divider';
 import type { IconName } from '@/components/Icon';
+import { PageHeading } from '@/components/PageHeading';
 import { QueryView } from '@/components/QueryView';
 import { ScreenHeader } from '@/components/ScreenHeader';
 import { ScreenLayout } from '@/components/ScreenLayout';
@@ -96,7 +97,8 @@ export function NotificationSettingsScreen() {
   const user = useCurrentUser();
 
   return (
-    <ScreenLayout isScrollable header={<ScreenHeader title={t('notifications.heading')} />}>
+    <ScreenLayout isScrollable header={<ScreenHeader />}>
+      <PageHeading title={t('notifications.heading')} />
       {user ? <NotificationSettings /> : <NotificationsVisitorView />}
     </ScreenLayout>
   );

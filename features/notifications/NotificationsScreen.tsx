@@ -9,6 +9,7 @@ import { RowListSkeleton } from '@/components/RowListSkeleton';
 import { ScreenHeader } from '@/components/ScreenHeader';
 import { ScreenLayout } from '@/components/ScreenLayout';
 import { SectionTitle } from '@/components/SectionTitle';
+import { Skeleton } from '@/components/Skeleton';
 import { useCurrentUser } from '@/lib/auth/useCurrentUser';
 import { useTranslation } from '@/lib/i18n/useTranslation';
 
@@ -45,7 +46,12 @@ function NotificationList() {
           <NotificationRow notification={item} isNew={newIds.has(item.id)} />
         </>
       )}
-      skeleton={<RowListSkeleton image="avatar" />}
+      skeleton={
+        <>
+          <Skeleton className="mb-5 mt-3.5 h-5 w-24 rounded-md" />
+          <RowListSkeleton image="avatar" />
+        </>
+      }
       emptyView={
         <EmptyView
           icon="notifications-outline"
@@ -74,6 +80,7 @@ export function NotificationsScreen() {
 
   return (
     <ScreenLayout
+      isScrollable={!user}
       header={<ScreenHeader title={t('notifications.heading')} actions={settingsButton} />}
     >
       {user ? <NotificationList /> : <NotificationsVisitorView />}

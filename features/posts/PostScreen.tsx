@@ -9,6 +9,7 @@ import { ScreenHeader } from '@/components/ScreenHeader';
 import { ScreenLayout } from '@/components/ScreenLayout';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
+import { CommentsSkeleton } from '@/features/comments/CommentsSkeleton';
 import { LikeButton } from '@/features/comments/LikeButton';
 import { ThreadLayout } from '@/features/comments/ThreadLayout';
 import { HiddenNotice } from '@/features/contents/HiddenNotice';
@@ -46,14 +47,24 @@ function PostHeader({ post }: { post: Post }) {
   );
 }
 
+function PostScreenSkeleton() {
+  return (
+    <>
+      <PostsSkeleton postCount={1} />
+      <Divider />
+      <CommentsSkeleton />
+    </>
+  );
+}
+
 export function PostScreen({ postId }: { postId: string }) {
   const postQuery = useQuery(getPostQueryOptions(postId));
   const post = postQuery.data;
 
   if (!post || isUnavailableError(postQuery.error)) {
     return (
-      <ScreenLayout header={<ScreenHeader />}>
-        <QueryView query={postQuery} skeleton={<PostsSkeleton postCount={1} />}>
+      <ScreenLayout isScrollable header={<ScreenHeader />}>
+        <QueryView query={postQuery} skeleton={<PostScreenSkeleton />}>
           {() => null}
         </QueryView>
       </ScreenLayout>

@@ -1,7 +1,9 @@
 import { router } from 'expo-router';
 import { View } from 'react-native';
 
+import { Badge } from '@/components/Badge';
 import { Button } from '@/components/Button';
+import { ButtonRow } from '@/components/ButtonRow';
 import { joinMetadata } from '@/components/joinMetadata';
 import { Notice } from '@/components/Notice';
 import type { QueryState } from '@/components/QueryView';
@@ -42,22 +44,15 @@ function OwnerActions({ user }: { user: CurrentUser }) {
     );
   }
   return (
-    <View className="flex-row flex-wrap gap-x-2">
+    <ButtonRow>
       <Button
         size="small"
         variant="secondary"
         label={t('profile.edit.heading')}
         onPress={() => router.push('/settings/profile')}
-        className="grow basis-32"
       />
-      <Button
-        size="small"
-        variant="secondary"
-        label={t('common.share')}
-        onPress={shareProfile}
-        className="grow basis-32"
-      />
-    </View>
+      <Button size="small" variant="secondary" label={t('common.share')} onPress={shareProfile} />
+    </ButtonRow>
   );
 }
 
@@ -66,7 +61,7 @@ export function ProfileHeader({ user, query }: ProfileHeaderProps) {
   const currentUser = useCurrentUser();
 
   return (
-    <View className="gap-gap">
+    <View className="gap-gap pb-1">
       <View className="flex-row items-center gap-4">
         <UserAvatar user={user} size={AVATAR_SIZE} />
         <View className="flex-1 gap-0.5">
@@ -77,10 +72,8 @@ export function ProfileHeader({ user, query }: ProfileHeaderProps) {
             {joinMetadata([`@${user.handle}`, user.city])}
           </Text>
           {query.data?.followsViewer && (
-            <View className="mt-1 self-start rounded-full bg-control px-2 py-0.5">
-              <Text variant="metadata" color="foreground" weight="medium">
-                {t('follows.followsYou')}
-              </Text>
+            <View className="mt-1 self-start">
+              <Badge label={t('follows.followsYou')} />
             </View>
           )}
         </View>

@@ -66,7 +66,7 @@ const VIDEOS_TAB: ProfileTab<Schemas['Video']> = {
   icon: 'videocam-outline',
   queryKeyPrefix: videoKeys.lists,
   fetchPage: (request) => unwrapResponse(api.GET('/videos', request)),
-  renderCard: (video) => <VideoCard video={video} />,
+  renderCard: (video) => <VideoCard video={video} variant="profile" />,
   skeleton: <VideoCardSkeleton />,
   createContent: openNewVideo,
 };

@@ -2,6 +2,7 @@ import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { ScreenFooter } from '@/components/ScreenFooter';
 import { ScreenHeader } from '@/components/ScreenHeader';
 import { ScreenLayout } from '@/components/ScreenLayout';
 import { LIMITS } from '@/lib/api/generated/limits';
@@ -58,8 +59,11 @@ export function AttemptLayout({ children, footer, ...segmentsProps }: AttemptLay
   );
 
   return (
-    <ScreenLayout isScrollable header={header} footer={footer}>
-      {children}
-    </ScreenLayout>
+    <>
+      <ScreenLayout isScrollable header={header}>
+        {children}
+      </ScreenLayout>
+      {footer ? <ScreenFooter hasDivider>{footer}</ScreenFooter> : null}
+    </>
   );
 }

@@ -44,16 +44,18 @@ function LeaderboardRow({ entry, subtitle }: LeaderboardRowProps) {
           user={entry.user}
           subtitle={subtitle}
           avatarSize={AVATAR_SIZE}
+          trailing={
+            <View accessible className="items-end">
+              <Text hasTabularDigits variant="rowTitle" weight="bold">
+                {t('quizzes.points', { score: entry.score })}
+              </Text>
+              <Text hasTabularDigits variant="metadata">
+                {durationLabel}
+              </Text>
+            </View>
+          }
           onPress={() => openProfile(entry.user)}
         />
-      </View>
-      <View accessible className="items-end">
-        <Text hasTabularDigits variant="rowTitle" weight="bold">
-          {t('quizzes.points', { score: entry.score })}
-        </Text>
-        <Text hasTabularDigits variant="metadata">
-          {durationLabel}
-        </Text>
       </View>
     </View>
   );

@@ -10,6 +10,7 @@ import { ScreenFooter } from '@/components/ScreenFooter';
 import { SectionTitle } from '@/components/SectionTitle';
 import { Skeleton } from '@/components/Skeleton';
 import { Text } from '@/components/Text';
+import { isUnavailableError } from '@/lib/api/ApiError';
 import { LIMITS } from '@/lib/api/generated/limits';
 import type { Schemas } from '@/lib/api/types';
 import { useTranslation } from '@/lib/i18n/useTranslation';
@@ -24,7 +25,10 @@ function QuizSkeleton() {
   return (
     <View className="gap-3 pt-36">
       <Skeleton className="h-8 w-3/5 rounded-md" />
-      <Skeleton className="mb-20 h-14 rounded-md" />
+      <Skeleton className="h-3.5 rounded-md" />
+      <Skeleton className="h-3.5 w-1/3 rounded-md" />
+      <Skeleton className="h-3.5 w-3/5 rounded-md" />
+      <Skeleton className="my-gutter h-5 w-2/5 rounded-md" />
       <RowListSkeleton image="avatar" />
     </View>
   );
@@ -57,7 +61,7 @@ function QuizContent({ quiz }: { quiz: Schemas['Quiz'] }) {
 export function QuizScreen({ quizId }: { quizId: string }) {
   const { t } = useTranslation();
   const quizQuery = useQuery(getQuizQueryOptions(quizId));
-  const quiz = quizQuery.data;
+  const quiz = isUnavailableError(quizQuery.error) ? undefined : quizQuery.data;
 
   return (
     <View className="flex-1 bg-background">
@@ -76,7 +80,7 @@ export function QuizScreen({ quizId }: { quizId: string }) {
         </QueryView>
       </ArtworkLayout>
       {quiz && (
-        <ScreenFooter>
+        <ScreenFooter hasDivider>
           <OwnRank quizId={quizId} />
           <PlayButton
             quizId={quizId}

@@ -1,4 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
+import { Children, type PropsWithChildren } from 'react';
 import { View } from 'react-native';
 
 import { EmptyView } from '@/components/EmptyView';
@@ -7,6 +8,7 @@ import { QueryView } from '@/components/QueryView';
 import { ScreenHeader } from '@/components/ScreenHeader';
 import { ScreenLayout } from '@/components/ScreenLayout';
 import { Skeleton } from '@/components/Skeleton';
+import { useIsLargeText } from '@/components/useIsLargeText';
 import { LIMITS } from '@/lib/api/generated/limits';
 import type { Schemas } from '@/lib/api/types';
 import { useTranslation } from '@/lib/i18n/useTranslation';
@@ -15,18 +17,26 @@ import { quizzesQueryOptions } from './queries';
 import { QuizCard } from './QuizCard';
 
 const SKELETON_CARD_COUNT = 6;
-const GRID_CLASS_NAME = '-mx-1.5 flex-row flex-wrap';
-const CELL_CLASS_NAME = 'w-1/2 p-1.5';
+
+function CardGrid({ children }: PropsWithChildren) {
+  const widthClassName = useIsLargeText() ? 'w-full' : 'w-1/2';
+
+  return (
+    <View className="-mx-1.5 flex-row flex-wrap">
+      {Children.map(children, (card) => (
+        <View className={`p-1.5 ${widthClassName}`}>{card}</View>
+      ))}
+    </View>
+  );
+}
 
 function QuizGridSkeleton() {
   return (
-    <View className={GRID_CLASS_NAME}>
+    <CardGrid>
       {Array.from({ length: SKELETON_CARD_COUNT }, (_, index) => (
-        <View key={index} className={CELL_CLASS_NAME}>
-          <Skeleton className="h-[197px] rounded-card" />
-        </View>
+        <Skeleton key={index} className="h-[197px] rounded-card" />
       ))}
-    </View>
+    </CardGrid>
   );
 }
 
@@ -43,13 +53,11 @@ function QuizGrid({ quizzes }: { quizzes: Schemas['Quiz'][] }) {
     );
   }
   return (
-    <View className={GRID_CLASS_NAME}>
+    <CardGrid>
       {quizzes.map((quiz) => (
-        <View key={quiz.id} className={CELL_CLASS_NAME}>
-          <QuizCard quiz={quiz} />
-        </View>
+        <QuizCard key={quiz.id} quiz={quiz} />
       ))}
-    </View>
+    </CardGrid>
   );
 }
 
@@ -58,7 +66,11 @@ export function QuizzesScreen() {
   const quizzesQuery = useQuery(quizzesQueryOptions);
 
   return (
-    <ScreenLayout isScrollable header={<ScreenHeader />} onRefresh={quizzesQuery.refetch}>
+    <ScreenLayout
+      isScrollable
+      header={<ScreenHeader />}
+      onRefresh={() => quizzesQuery.refetch({ throwOnError: true })}
+    >
       <PageHeading title={t('quizzes.heading')} subtitle={t('quizzes.rules', LIMITS.quiz)} />
       <QueryView query={quizzesQuery} skeleton={<QuizGridSkeleton />}>
         {(quizzes) => <QuizGrid quizzes={quizzes} />}

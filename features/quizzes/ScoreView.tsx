@@ -7,6 +7,7 @@ import { useSharedValue, withTiming } from 'react-native-reanimated';
 import { joinMetadata } from '@/components/joinMetadata';
 import { TabSelector } from '@/components/TabSelector';
 import { Text } from '@/components/Text';
+import { useIsLargeText } from '@/components/useIsLargeText';
 import { LIMITS } from '@/lib/api/generated/limits';
 import type { Schemas } from '@/lib/api/types';
 import { useTranslation } from '@/lib/i18n/useTranslation';
@@ -40,13 +41,14 @@ function ScoreSummary({ attempt }: { attempt: Schemas['QuizAttempt'] }) {
     ({ outcome }) => outcome === 'correct',
   ).length;
   const progress = useSharedValue(0);
+  const textClassName = useIsLargeText() ? 'w-full' : 'flex-1';
 
   useEffect(() => {
     progress.set(withTiming(correctCount / questionCount, RING_TIMING));
   }, [correctCount, progress]);
 
   return (
-    <View className="flex-row items-center gap-5 py-4">
+    <View className="flex-row flex-wrap items-center gap-5 py-4">
       <ProgressRing
         progress={progress}
         size={RING_SIZE}
@@ -57,7 +59,7 @@ function ScoreSummary({ attempt }: { attempt: Schemas['QuizAttempt'] }) {
           {attempt.score}
         </Text>
       </ProgressRing>
-      <View className="flex-1 gap-1">
+      <View className={`gap-1 ${textClassName}`}>
         <Text variant="overline">{quiz?.title}</Text>
         <Text role="heading" variant="subheading">
           {t(`quizzes.scoreTiers.${getScoreTier(correctCount)}`)}

@@ -3,8 +3,9 @@ import { millisecondsInSecond } from 'date-fns/constants';
 import { useFormatter } from '@/lib/i18n/useFormatter';
 import { useTranslation } from '@/lib/i18n/useTranslation';
 
+/** Always shows tenths of a second, so that a column of durations aligns. */
 export function useDurationLabel(durationMs: number): string {
   const { t } = useTranslation();
-  const { formatNumber } = useFormatter();
-  return t('quizzes.duration', { seconds: formatNumber(durationMs / millisecondsInSecond) });
+  const { formatScore } = useFormatter();
+  return t('quizzes.duration', { seconds: formatScore(durationMs / millisecondsInSecond) });
 }

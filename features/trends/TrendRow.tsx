@@ -40,15 +40,15 @@ export function TrendRow({ entry }: { entry: Schemas['TrendEntry'] }) {
       </Text>
       <PosterImage title={title} width={POSTER_STYLE.width} />
       <View className="flex-1 gap-0.5">
-        <View className="flex-row items-center gap-2">
-          <Text variant="rowTitle" numberOfLines={3} className="shrink">
-            {title.name}
+        <Text variant="rowTitle" numberOfLines={3}>
+          {title.name}
+        </Text>
+        <View className="flex-row flex-wrap items-center gap-x-2">
+          <Text variant="metadata">
+            {joinMetadata([t(`common.titleKinds.${title.kind}`), detail])}
           </Text>
           <RankMovement entry={entry} />
         </View>
-        <Text variant="metadata">
-          {joinMetadata([t(`common.titleKinds.${title.kind}`), detail])}
-        </Text>
         <Text variant="label" weight="regular" color="foreground-muted" className="pt-1">
           {entry.blurb}
         </Text>

@@ -2,7 +2,7 @@ import { View } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
-import { Icon } from '@/components/Icon';
+import { IconCircle } from '@/components/IconCircle';
 import { Notice } from '@/components/Notice';
 import { Text } from '@/components/Text';
 import { useTranslation } from '@/lib/i18n/useTranslation';
@@ -18,9 +18,7 @@ export function ClipPicker({ onPicked }: { onPicked: (clip: Clip) => void }) {
   return (
     <Card tint="accent" className="gap-2.5">
       <View className="flex-row items-center gap-gap pb-1.5">
-        <View className="h-14 w-14 items-center justify-center rounded-full bg-accent/15">
-          <Icon name="videocam" size={26} color="accent" />
-        </View>
+        <IconCircle icon="videocam" diameter={44} color="accent" />
         <View className="flex-1">
           <Text variant="section">{t('videos.clip.prompt')}</Text>
           <Text variant="metadata" color="foreground-muted">

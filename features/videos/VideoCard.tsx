@@ -16,8 +16,14 @@ function ProcessingObserver({ video }: { video: Video }) {
   return null;
 }
 
+type VideoCardProps = {
+  video: Video;
+  /** `profile` omits the byline. */
+  variant?: 'feed' | 'profile';
+};
+
 /** Draws no rule of its own; lists separate cards with `Divider`. */
-export function VideoCard({ video }: { video: Video }) {
+export function VideoCard({ video, variant = 'feed' }: VideoCardProps) {
   const { formatRelativeTime } = useFormatter();
   const { width } = useWindowDimensions();
 
@@ -25,11 +31,13 @@ export function VideoCard({ video }: { video: Video }) {
     <View className={`pt-4 ${video.mediaUrl ? 'pb-1' : 'pb-4'}`}>
       <View className="gap-2.5">
         <HiddenNotice content={video} />
-        <AuthorByline
-          author={video.author}
-          size="small"
-          subtitle={formatRelativeTime(video.publishedAt ?? video.createdAt)}
-        />
+        {variant === 'feed' && (
+          <AuthorByline
+            author={video.author}
+            size="small"
+            subtitle={formatRelativeTime(video.publishedAt ?? video.createdAt)}
+          />
+        )}
         <VideoLink video={video} displayWidth={width}>
           <LinkedTitleNames titles={video.titles} />
         </VideoLink>

@@ -1,20 +1,12 @@
 import { View } from 'react-native';
 
+import { RowListSkeleton } from '@/components/RowListSkeleton';
 import { Skeleton } from '@/components/Skeleton';
-
-function BylineSkeleton() {
-  return (
-    <View className="flex-row items-center gap-2.5">
-      <Skeleton className="h-7 w-7 rounded-full" />
-      <Skeleton className="h-3.5 w-32 rounded" />
-    </View>
-  );
-}
+import { CommentsSkeleton } from '@/features/comments/CommentsSkeleton';
 
 export function VideoCardSkeleton() {
   return (
     <View className="gap-2.5 py-4">
-      <BylineSkeleton />
       <Skeleton className="aspect-video rounded-panel" />
       <Skeleton className="h-3.5 w-3/4 rounded" />
     </View>
@@ -23,11 +15,16 @@ export function VideoCardSkeleton() {
 
 export function VideoScreenSkeleton() {
   return (
-    <View className="gap-4">
-      <Skeleton className="-mx-gutter aspect-video" />
-      <BylineSkeleton />
+    <View className="gap-2.5">
+      <View className="-mx-gutter">
+        <Skeleton className="aspect-video" />
+      </View>
+      <RowListSkeleton image="avatar" rowCount={1} />
       <Skeleton className="h-3.5 rounded" />
-      <Skeleton className="h-3.5 w-2/3 rounded" />
+      <Skeleton className="mb-section h-3.5 w-2/3 rounded" />
+      <View>
+        <CommentsSkeleton />
+      </View>
     </View>
   );
 }

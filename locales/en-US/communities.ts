@@ -55,9 +55,9 @@ export const communities = {
     manage: 'Manage members',
     banned: 'Removed',
     emptyTitle: 'No members to show',
-    emptyMessage: 'People who join will show here.',
+    emptyMessage: 'People who join will show up here.',
     noBansTitle: 'Nobody has been removed',
-    noBansMessage: 'Members you remove show here, in case you want to allow them back.',
+    noBansMessage: 'Members you remove show up here, in case you want to allow them back.',
   },
   form: {
     newHeading: 'New community',
@@ -91,7 +91,7 @@ export const communities = {
     },
     joined: {
       title: 'Pull up a seat',
-      message: 'Join a community and its posts will show here.',
+      message: 'Join a community and its posts will show up here.',
       action: 'Discover communities',
     },
   },

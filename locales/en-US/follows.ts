@@ -18,7 +18,7 @@ export const follows = {
   empty: {
     followers: {
       title: 'No followers yet',
-      message: 'People who follow this profile will show here.',
+      message: 'People who follow this profile will show up here.',
       ownMessage: 'Let your friends know you’re here.',
     },
     following: {

@@ -19,7 +19,7 @@ export const friends = {
     },
     complete: {
       title: 'No matches yet',
-      message: 'Only people who chose to be found show here. Send your friends an invite.',
+      message: 'Only people who chose to be found show up here. Send your friends an invite.',
     },
     limited: {
       title: 'That’s all for today',

@@ -12,7 +12,7 @@ export const posts = {
   empty: {
     title: 'No posts yet',
     memberMessage: 'Get things going with a question or a recommendation.',
-    nonMemberMessage: 'Posts from members will show here.',
+    nonMemberMessage: 'Posts from members will show up here.',
     joinedMessage: 'Open one of your communities and write the first.',
   },
   deletion: {

@@ -38,11 +38,11 @@ export const profile = {
     lists: {
       label: 'Lists',
       emptyTitle: 'No public lists yet',
-      ownEmptyMessage: 'Make a list public and it will show here.',
+      ownEmptyMessage: 'Make a list public and it will show up here.',
       create: 'Go to my lists',
     },
   },
-  emptyMessage: 'What this person publishes will show here.',
+  emptyMessage: 'What this person publishes will show up here.',
   share: 'Share profile',
   shareMessage: '%{name} (@%{handle}) on Platea',
   edit: {

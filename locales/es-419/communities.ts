@@ -71,7 +71,7 @@ export const communities: Translation<typeof source> = {
     namePlaceholder: 'Cine negro de domingo',
     nameRequired: 'Ponle un nombre a tu comunidad.',
     description: 'Descripción',
-    descriptionPlaceholder: '¿Qué ven aquí y para quién es?',
+    descriptionPlaceholder: '¿De qué trata y para quién es?',
     tooLong: 'Usa %{maxLength} caracteres como máximo.',
     cover: 'Portada',
     coverHint: 'Si no subes una, la creamos con los títulos de las primeras publicaciones.',

@@ -9,7 +9,7 @@ export const friends: Translation<typeof source> = {
     recheck: 'Actualizar',
     openSettings: 'Abrir configuración',
     matches: 'Quizá conozcas',
-    matchesHint: 'Sugerencias según tus contactos',
+    matchesHint: 'Según tus contactos',
     idle: {
       title: 'Mira quién ya está aquí',
       message:

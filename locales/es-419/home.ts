@@ -31,7 +31,7 @@ export const home: Translation<typeof source> = {
     pickTitle: '¿Qué viste?',
     review: {
       label: 'Reseña',
-      description: 'Califica una película o serie y cuenta por qué',
+      description: 'Califica un título y cuenta por qué',
     },
     article: {
       label: 'Artículo',

@@ -21,6 +21,6 @@ export const trends: Translation<typeof source> = {
     title: 'Aún no hay tendencias',
     message:
       'El ranking semanal sale de las calificaciones, reseñas y listas de la comunidad. Las tuyas también cuentan.',
-    action: 'Buscar qué calificar',
+    action: 'Buscar algo para calificar',
   },
 };

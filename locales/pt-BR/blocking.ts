@@ -11,7 +11,7 @@ export const blocking: Translation<typeof source> = {
       notification: 'Não vamos avisar. Você pode desbloquear nas Configurações.',
     },
     exceptions:
-      'O que é público continua visível para quem não entrou, para a moderação e, dentro de uma comunidade, para quem a administra.',
+      'O que é público segue visível para visitantes, para a moderação e, em uma comunidade, para quem a administra.',
     confirm: 'Bloquear',
     done: 'Você bloqueou %{name}',
   },

@@ -71,7 +71,7 @@ export const communities: Translation<typeof source> = {
     namePlaceholder: 'Noir de domingo',
     nameRequired: 'Dê um nome à sua comunidade.',
     description: 'Descrição',
-    descriptionPlaceholder: 'O que vocês assistem e para quem ela é?',
+    descriptionPlaceholder: 'Sobre o que é a comunidade e para quem?',
     tooLong: 'Use no máximo %{maxLength} caracteres.',
     cover: 'Capa',
     coverHint: 'Sem uma capa, criamos uma com os títulos das primeiras publicações.',

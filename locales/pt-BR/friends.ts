@@ -9,7 +9,7 @@ export const friends: Translation<typeof source> = {
     recheck: 'Atualizar',
     openSettings: 'Abrir configurações',
     matches: 'Talvez você conheça',
-    matchesHint: 'Sugestões com base nos seus contatos',
+    matchesHint: 'Com base nos seus contatos',
     idle: {
       title: 'Veja quem já está aqui',
       message:

@@ -31,7 +31,7 @@ export const home: Translation<typeof source> = {
     pickTitle: 'O que você viu?',
     review: {
       label: 'Resenha',
-      description: 'Avalie um filme ou série e conte o porquê',
+      description: 'Avalie um título e conte o porquê',
     },
     article: {
       label: 'Artigo',

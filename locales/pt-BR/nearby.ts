@@ -4,7 +4,7 @@ import type { Translation } from '../Translation';
 export const nearby: Translation<typeof source> = {
   heading: 'Perto de você',
   tileHint: 'Cinemas e TV',
-  introTitle: 'Veja o que está passando por perto',
+  introTitle: 'Veja o que está em cartaz',
   introMessage:
     'O Platea usa sua localização aproximada para encontrar cinemas e a programação da TV. Ela nunca fica salva nos nossos servidores.',
   useLocation: 'Usar minha localização',

@@ -14,7 +14,7 @@ export const profile: Translation<typeof source> = {
   },
   setup: { message: 'Escolha seu nome e conte do que você gosta.', action: 'Começar' },
   counts: {
-    watched: 'Já vi',
+    watched: 'Vistos',
     reviews: { zero: 'Resenhas', one: 'Resenha', other: 'Resenhas' },
     followers: { zero: 'Seguidores', one: 'Seguidor', other: 'Seguidores' },
     following: 'Seguindo',

@@ -18,7 +18,7 @@ export const reports: Translation<typeof source> = {
     other: 'Viola outra regra da comunidade',
   },
   submit: 'Enviar denúncia',
-  offline: 'Você está offline. Conecte-se para enviar a denúncia.',
+  offline: 'Você está sem conexão. Conecte-se para enviar a denúncia.',
   done: 'Denúncia enviada. Agradecemos o aviso.',
   errors: {
     own_target_reported: 'Você não pode denunciar algo seu.',

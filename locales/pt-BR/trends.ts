@@ -2,8 +2,8 @@ import type { trends as source } from '../en-US/trends';
 import type { Translation } from '../Translation';
 
 export const trends: Translation<typeof source> = {
-  heading: 'O que todo mundo está vendo',
-  pastHeading: 'O que todo mundo viu',
+  heading: 'O que todos estão vendo',
+  pastHeading: 'O que todos viram',
   weekOf: 'Semana de %{date}',
   chooseWeek: 'Escolha uma semana',
   previousWeek: 'Semana anterior',

@@ -1,6 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { useState } from 'react';
+import { AccessibilityInfo } from 'react-native';
 
 import { ConfirmSheet } from '@/components/ConfirmSheet';
 import { OptionSheet } from '@/components/OptionSheet';
@@ -82,3 +83,14 @@ it('keeps a toast that is shown as the sheet closes', async () => {
 
   expect(screen.getByText('List deleted')).toBeOnTheScreen();
 });
+
+it.each([{ title: 'Sort by' }, { label: 'Sort by' }])(
+  'announces a sheet that opens with %j',
+  async (nameProps) => {
+    const announce = jest.spyOn(AccessibilityInfo, 'announceForAccessibility');
+
+    await renderScreen(<Sheet {...nameProps}>{null}</Sheet>);
+
+    expect(announce).toHaveBeenCalledWith('Sort by');
+  },
+);

@@ -89,6 +89,24 @@ describe('FindFriendsScreen', () => {
     expect(adapters.addressBook.requestPermission).not.toHaveBeenCalled();
   });
 
+  it('leaves a matched contact out of the suggestions', async () => {
+    const otherProfile = createProfile({ displayName: 'Iris Patel' });
+    mockApiRoute('GET /suggested-users', {
+      items: [...MATCH_PAGE.items, otherProfile],
+      nextCursor: null,
+    });
+    await renderScreen(<FindFriendsScreen />, {
+      user: createCurrentUser(),
+      adapters: { addressBook: createLargeAddressBook(1) },
+    });
+    await screen.findByText('Iris Patel');
+
+    fireEvent.press(screen.getByText('Check my contacts'));
+    await screen.findByText('You may know');
+
+    expect(screen.getAllByText(/^@/)).toHaveLength(2);
+  });
+
   it('offers an invite after the permission is denied', async () => {
     const user = createCurrentUser();
     const { adapters } = await renderScreen(<FindFriendsScreen />, {
