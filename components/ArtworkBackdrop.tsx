@@ -18,7 +18,7 @@ export function ArtworkBackdrop({ height, ...imageProps }: ArtworkBackdropProps)
 
   return (
     <View className="absolute inset-x-0 top-0" style={{ height: insets.top + height }}>
-      <RemoteImage displayWidth={width} className="flex-1" {...imageProps} />
+      <RemoteImage displayWidth={width} className="absolute inset-0" {...imageProps} />
       <ArtworkFade />
     </View>
   );

@@ -1,1 +1,10 @@
-export { ImportStartScreen as default } from '@/features/imports/ImportStartScreen';
+import { ImportSignInGuard } from '@/features/imports/ImportSignInGuard';
+import { ImportStartScreen } from '@/features/imports/ImportStartScreen';
+
+export default function ImportStartRoute() {
+  return (
+    <ImportSignInGuard>
+      <ImportStartScreen />
+    </ImportSignInGuard>
+  );
+}

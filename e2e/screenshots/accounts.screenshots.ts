@@ -24,6 +24,13 @@ test('sign-in', async ({ page, messages }) => {
   await page.getByRole('button', { name: messages.auth.email.submit }).click();
   await page.getByRole('textbox', { name: messages.auth.code.label }).fill('482');
   await saveScreenshot(page, 'sign-in-code');
+
+  await page.route('**/auth/verify', (route) =>
+    route.fulfill({ status: 400, json: { code: 'invalid_code' } }),
+  );
+  await page.getByRole('textbox', { name: messages.auth.code.label }).fill('482913');
+  await expect(page.getByText(messages.auth.errors.invalid_code)).toBeVisible();
+  await saveScreenshot(page, 'sign-in-code-invalid');
 });
 
 test('onboarding', async ({ page, messages, user }) => {

@@ -1,18 +1,15 @@
 import { randomUUID } from 'node:crypto';
 
-import type { Locator, Route } from '@playwright/test';
+import type { Route } from '@playwright/test';
 
 import { findDemoArticle } from '../support/articles';
 import { createDraft, pickImage, pressButton } from '../support/editor';
 import { test } from '../support/fixtures';
 import { saveScreenshot } from '../support/saveScreenshot';
+import { scrollToCenter } from '../support/scrollToCenter';
 import { getServerUrl } from '../support/servers';
 
 const HEADLINE_PREFIXES = { 'en-US': 'Parasite', 'es-419': 'Roma', 'pt-BR': 'Central do Brasil' };
-
-function scrollToCenter(locator: Locator): Promise<void> {
-  return locator.evaluate((element) => element.scrollIntoView({ block: 'center' }));
-}
 
 test('article reader', async ({ page, appLocale, messages }) => {
   const article = await findDemoArticle(HEADLINE_PREFIXES[appLocale]);

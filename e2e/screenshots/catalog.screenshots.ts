@@ -1,16 +1,21 @@
-import { test } from '../support/fixtures';
+import { expect, test } from '../support/fixtures';
 import { saveScreenshot } from '../support/saveScreenshot';
+import { scrollToCenter } from '../support/scrollToCenter';
 import { findTitle } from '../support/titles';
 import { readBody } from '../support/users';
 
 test('browse', async ({ page, messages }) => {
   await page.goto('/explore');
-  await page.getByText(messages.explore.countries).waitFor();
+  await scrollToCenter(page.getByText(messages.explore.countries));
   await saveScreenshot(page, 'explore-sections');
 
   await page.getByRole('button', { name: messages.common.seeAll }).nth(1).click();
   await page.getByText('2002').first().waitFor();
   await saveScreenshot(page, 'browse');
+
+  await page.getByRole('button', { name: messages.lists.filters.genre, exact: true }).click();
+  await expect(page.getByText(messages.lists.filters.anyGenre)).toBeInViewport();
+  await saveScreenshot(page, 'browse-genres');
 
   await page.goto('/browse?genre=telenovela&decade=1920&country=JP');
   await page.getByText(messages.explore.emptyTitle).waitFor();
@@ -21,9 +26,7 @@ test('people', async ({ page, signInAsDemoUser, messages }) => {
   await signInAsDemoUser('member');
   const title = await findTitle('Pulp Fiction');
   await page.goto(`/titles/${title.id}`);
-  await page
-    .getByRole('heading', { name: messages.titles.crew })
-    .evaluate((heading) => heading.scrollIntoView({ block: 'center' }));
+  await scrollToCenter(page.getByRole('heading', { name: messages.titles.crew }));
   await saveScreenshot(page, 'title-people');
 
   await page.goto(`/titles/${title.id}/credits`);

@@ -1,6 +1,7 @@
 import { createList, holdRowOver } from '../support/customLists';
 import { expect, test } from '../support/fixtures';
 import { saveScreenshot } from '../support/saveScreenshot';
+import { saveSharedImage } from '../support/saveSharedImage';
 import { findTitle } from '../support/titles';
 import { readBody } from '../support/users';
 
@@ -13,15 +14,30 @@ test('list editor', async ({ page, signInAsDemoUser, messages }) => {
   await saveScreenshot(page, 'custom-lists-hub');
 
   await tile.click();
-  await page.getByText('Bring tissues.').click();
+  const note = page.getByText('Bring tissues.');
+  await expect(note).toBeVisible();
+  await saveScreenshot(page, 'custom-lists-editor');
+
+  await note.click();
   await expect(page.getByText(customLists.item.moveToBottom)).toBeInViewport();
   await saveScreenshot(page, 'custom-lists-item');
 
   await page.getByRole('button', { name: common.done }).click();
   await page.getByRole('button', { name: common.moreOptions }).click();
-  await page.getByRole('button', { name: imageSharing.heading }).click();
+  const imageRow = page.getByRole('button', { name: imageSharing.heading });
+  await expect(imageRow).toBeInViewport();
+  await saveScreenshot(page, 'custom-lists-menu');
+
+  await imageRow.click();
   await expect(page.getByRole('heading', { name: imageSharing.heading })).toBeInViewport();
   await saveScreenshot(page, 'custom-lists-image');
+
+  await saveSharedImage(page, imageSharing.share, 'custom-lists-shared-file');
+
+  await page.getByRole('button', { name: common.moreOptions }).click();
+  await page.getByRole('button', { name: messages.lists.edits.delete }).click();
+  await expect(page.getByText(customLists.deletion.title)).toBeInViewport();
+  await saveScreenshot(page, 'custom-lists-deletion');
 });
 
 test('offline drag', async ({ page, context, user, messages: { common, customLists } }) => {
@@ -60,6 +76,11 @@ test('new list', async ({ page, user: _user, messages: { customLists, catalog } 
   await page.getByRole('button', { name: form.create }).click();
   await page.getByText(customLists.suggestions.heading).scrollIntoViewIfNeeded();
   await saveScreenshot(page, 'custom-lists-suggestions');
+
+  await page.getByRole('button', { name: customLists.addTitles }).click();
+  await page.getByTestId('sheet').getByRole('checkbox').first().click();
+  await expect(page.getByRole('checkbox', { checked: true })).toBeVisible();
+  await saveScreenshot(page, 'custom-lists-title-picker');
 });
 
 test('public list', async ({ page, signInAsDemoUser }) => {

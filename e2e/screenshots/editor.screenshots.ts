@@ -8,7 +8,7 @@ import {
   pressButton,
   publishDraft,
 } from '../support/editor';
-import { test } from '../support/fixtures';
+import { expect, test } from '../support/fixtures';
 import { saveScreenshot } from '../support/saveScreenshot';
 import { findTitle } from '../support/titles';
 
@@ -31,10 +31,17 @@ test('new article', async ({ page, user, messages }) => {
   await getTitleField(page).waitFor();
   await saveScreenshot(page, 'editor-empty');
 
+  await pressButton(page, messages.articleEditor.continue);
+  await page.getByText(messages.articleEditor.publish.language).waitFor();
+  await saveScreenshot(page, 'editor-publish-incomplete');
+
   const { id: titleId } = await findTitle('Roma');
   await openDraft(page, user, {
     bodyHtml: `<h3>Listen first</h3><figure data-title-id="${titleId}"></figure><p>Then look.</p>`,
   });
+  await getBodyField(page).locator('cite').waitFor();
+  await saveScreenshot(page, 'editor-title-card');
+
   await pickImage(page, getTool(page, messages.articleEditor.tools.image));
   await getBodyField(page).locator('figcaption').waitFor();
   await getTool(page, messages.articleEditor.tools.more).click();
@@ -85,4 +92,8 @@ test('my articles', async ({ page, context, user, messages }) => {
   await pressButton(page, messages.myWriting.options.replace('%{title}', 'The sound of a house'));
   await page.getByText(messages.myWriting.unpublish).waitFor();
   await saveScreenshot(page, 'my-articles-options');
+
+  await pressButton(page, messages.myWriting.unpublish);
+  await expect(page.getByText(messages.myWriting.unpublishTitle)).toBeInViewport();
+  await saveScreenshot(page, 'my-articles-unpublish');
 });

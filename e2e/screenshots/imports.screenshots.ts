@@ -6,6 +6,7 @@ import type { Page } from '@playwright/test';
 import { expect, test } from '../support/fixtures';
 import { createCsvFile, pickFile } from '../support/imports';
 import { saveScreenshot } from '../support/saveScreenshot';
+import { scrollToCenter } from '../support/scrollToCenter';
 import { REPOSITORY_DIRECTORY } from '../support/servers';
 
 const ARCHIVE_NAME = 'letterboxd-export.zip';
@@ -48,7 +49,7 @@ test('import steps', async ({ page, context, user: _user, messages: { imports, c
   }
 });
 
-test('import failures', async ({ page, user: _user, messages: { imports } }) => {
+test('import failures', async ({ page, user: _user, messages: { imports, common } }) => {
   await page.goto('/lists/watched');
   await expect(page.getByText(imports.action)).toBeVisible();
   await saveScreenshot(page, 'import-from-watched');
@@ -63,6 +64,11 @@ test('import failures', async ({ page, user: _user, messages: { imports } }) => 
   await pickFile(page, imports.start.chooseFile, createCsvFile('profile.csv', ['Username']));
   await expect(page.getByText(imports.failureHeading)).toBeVisible();
   await saveScreenshot(page, 'import-failure');
+
+  await pressButton(page, common.back);
+  await page.getByRole('tab', { name: 'IMDb' }).click();
+  await scrollToCenter(page.getByText(imports.start.recent));
+  await saveScreenshot(page, 'import-recent');
 });
 
 test('import in the taste picker', async ({ page, user: _user, messages: { imports } }) => {

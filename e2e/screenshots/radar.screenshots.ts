@@ -1,5 +1,6 @@
 import { expect, test } from '../support/fixtures';
 import { saveScreenshot } from '../support/saveScreenshot';
+import { saveSharedImage } from '../support/saveSharedImage';
 
 const SCROLL_DISTANCE = 1000;
 
@@ -24,6 +25,8 @@ test('radar image', async ({ page, signInAsDemoUser, messages: { common, imageSh
   await page.getByRole('button', { name: common.share }).click();
   await expect(page.getByText(imageSharing.heading)).toBeInViewport();
   await saveScreenshot(page, 'radar-share');
+
+  await saveSharedImage(page, imageSharing.share, 'radar-shared-file');
 });
 
 test('radar below the minimum', async ({ page, signInAsDemoUser, messages: { radar, common } }) => {

@@ -1,7 +1,8 @@
-import { test } from '../support/fixtures';
+import { expect, test } from '../support/fixtures';
 import { tapScore } from '../support/lists';
 import { publishReview } from '../support/reviews';
 import { saveScreenshot } from '../support/saveScreenshot';
+import { scrollToCenter } from '../support/scrollToCenter';
 import { findTitle } from '../support/titles';
 
 test('reading reviews', async ({ page, signInAsDemoUser }) => {
@@ -10,7 +11,7 @@ test('reading reviews', async ({ page, signInAsDemoUser }) => {
   const ownExcerpt = page.getByText('It opens on a chicken');
 
   await page.goto(`/titles/${title.id}`);
-  await ownExcerpt.evaluate((excerpt) => excerpt.scrollIntoView({ block: 'center' }));
+  await scrollToCenter(ownExcerpt);
   await saveScreenshot(page, 'reviews-section');
 
   await page.goto(`/titles/${title.id}/reviews`);
@@ -38,6 +39,10 @@ test('writing a review', async ({ page, context, user, messages }) => {
   await bodyField.fill('Hand jive!');
   await page.getByText(messages.drafts.savedOnDevice).waitFor();
   await saveScreenshot(page, 'review-editor-offline');
+
+  await page.getByRole('button', { name: messages.reviews.draft.discard }).click();
+  await expect(page.getByText(messages.reviews.draft.discardTitle)).toBeInViewport();
+  await saveScreenshot(page, 'review-discard');
 });
 
 test('a published review', async ({ page, user, messages }) => {

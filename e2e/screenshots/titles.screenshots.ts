@@ -1,6 +1,7 @@
 import { seedNearbyLocation } from '../support/appStorage';
 import { test } from '../support/fixtures';
 import { saveScreenshot } from '../support/saveScreenshot';
+import { scrollToCenter } from '../support/scrollToCenter';
 import { findTitle } from '../support/titles';
 
 const WHOLE_PAGE_HEIGHT = 3600;
@@ -9,6 +10,10 @@ test('explore', async ({ page, context, messages }) => {
   await page.goto('/explore');
   await page.locator('img').first().waitFor();
   await saveScreenshot(page, 'explore');
+
+  await page.getByRole('searchbox').focus();
+  await page.getByText(messages.search.recent.emptyTitle).waitFor();
+  await saveScreenshot(page, 'search-start');
 
   await page.getByRole('searchbox').fill('the');
   await page.getByText(messages.common.titleKinds.movie).first().waitFor();
@@ -30,9 +35,7 @@ test('title', async ({ page, user, messages }) => {
   await page.getByText(messages.titles.similarTitles).waitFor();
   await saveScreenshot(page, 'title');
 
-  await page
-    .getByRole('heading', { name: messages.titles.awards })
-    .evaluate((heading) => heading.scrollIntoView({ block: 'center' }));
+  await scrollToCenter(page.getByRole('heading', { name: messages.titles.awards }));
   await saveScreenshot(page, 'title-credits');
 
   await page.getByRole('button', { name: messages.titles.trailer }).click();
@@ -47,4 +50,10 @@ test('whole title page', async ({ page, context, viewport, signInAsDemoUser, mes
   await page.goto(`/titles/${(await findTitle('Cidade de Deus')).id}`);
   await page.getByText(messages.titles.similarTitles).waitFor();
   await saveScreenshot(page, 'title-whole');
+});
+
+test('show for a visitor', async ({ page, messages }) => {
+  await page.goto(`/titles/${(await findTitle('Breaking Bad')).id}`);
+  await page.getByText(messages.titles.similarTitles).waitFor();
+  await saveScreenshot(page, 'title-show');
 });

@@ -30,7 +30,7 @@ function DraftSkeleton() {
   );
 }
 
-function MemberDraftView({
+function AuthorDraftView({
   articleId,
   author,
   children,
@@ -51,7 +51,7 @@ function MemberDraftView({
 /** Shows the visitor, loading, offline, error and unavailable states of a draft's screens. */
 export function DraftView(props: DraftViewProps) {
   const user = useCurrentUser();
-  if (user) return <MemberDraftView key={props.articleId} author={user} {...props} />;
+  if (user) return <AuthorDraftView key={props.articleId} author={user} {...props} />;
   return (
     <ScreenLayout header={<ScreenHeader backIcon="close" />}>
       <WritingVisitorView />

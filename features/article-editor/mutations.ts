@@ -1,3 +1,4 @@
+import { listLines } from '@/features/articles/bodyText';
 import { articleKeys } from '@/features/articles/queries';
 import { removeOwnFeedItem } from '@/features/feed/queries';
 import { api, unwrapResponse } from '@/lib/api/client';
@@ -12,7 +13,6 @@ import {
 import { removeMutations } from '@/lib/offline/mutationQueue';
 
 import { toRequestBody, type DraftFields } from './draft';
-import { getPlainText } from './plainText';
 import { cacheDraft, draftKeys, updateCachedLists } from './queries';
 
 interface ArticlePayload {
@@ -59,7 +59,7 @@ export const saveDraftMutation: MutationDefinition<SaveDraftPayload, Schemas['Sa
       `${articleId}:${Object.keys(changes).sort().join()}`,
     isSuperseded: (savedDraft) => savedDraft.isBodySuperseded,
     getTypedText: ({ changes }) =>
-      changes.bodyHtml ? getPlainText(changes.bodyHtml) : changes.title,
+      changes.bodyHtml ? listLines(changes.bodyHtml).join('\n') : changes.title,
   };
 
 export const deleteArticleMutation: MutationDefinition<ArticlePayload> = {

@@ -68,7 +68,7 @@ function NoArticlesView({ filters, onChange }: FilterProps) {
         icon="funnel-outline"
         title={t('articles.noMatchTitle')}
         message={t('articles.noMatchMessage')}
-        action={{ label: t('articles.filters.clear'), onPress: () => onChange({}) }}
+        action={{ label: t('lists.filters.clear'), onPress: () => onChange({}) }}
       />
     );
   }

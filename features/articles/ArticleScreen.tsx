@@ -3,13 +3,13 @@ import { View } from 'react-native';
 
 import { ArtworkLayout } from '@/components/ArtworkLayout';
 import { Notice } from '@/components/Notice';
-import { PosterCarousel } from '@/components/PosterCarousel';
 import { QueryView } from '@/components/QueryView';
 import { SectionTitle } from '@/components/SectionTitle';
 import { openEditor } from '@/features/article-editor/editorNavigation';
 import { ReaderBar } from '@/features/comments/ReaderBar';
 import { ContentMenu } from '@/features/contents/ContentMenu';
 import { HiddenNotice } from '@/features/contents/HiddenNotice';
+import { LinkedTitles } from '@/features/contents/LinkedTitles';
 import { isUnavailableError } from '@/lib/api/ApiError';
 import type { Schemas } from '@/lib/api/types';
 import { useCurrentUser } from '@/lib/auth/useCurrentUser';
@@ -61,7 +61,7 @@ function LinkedTitlesSection({ article }: ArticleProps) {
     <View className="gap-4 border-t border-divider pt-gap">
       <View>
         <SectionTitle title={t('articles.linkedTitles')} />
-        <PosterCarousel titles={article.titles} />
+        <LinkedTitles titles={article.titles} />
       </View>
       <RelatedArticlesSection articleId={article.id} />
     </View>

@@ -1,10 +1,8 @@
-import { openURL } from 'expo-linking';
 import { useState, type PropsWithChildren, type ReactNode } from 'react';
 import { Text as NestedText, type TextStyle } from 'react-native';
 
-import { showToast } from '@/components/showToast';
+import { openExternalUrl } from '@/components/openExternalUrl';
 import { playToggleHaptic } from '@/lib/device/haptics';
-import { translate } from '@/lib/i18n/translate';
 import { useTranslation } from '@/lib/i18n/useTranslation';
 import { COLORS, FONT_FAMILIES, TYPE_SCALE } from '@/lib/theme/tokens';
 
@@ -40,10 +38,6 @@ function getDecoration(styles: readonly TextStyleName[]): TextStyle | null {
     return { textDecorationLine: isUnderlined ? 'underline line-through' : 'line-through' };
   }
   return isUnderlined ? { textDecorationLine: 'underline' } : null;
-}
-
-function openLink(url: string): void {
-  openURL(url).catch(() => showToast({ message: translate('articles.linkFailed') }));
 }
 
 /** Does not render `children` until pressed, so neither selection nor a screen reader exposes them. */
@@ -82,7 +76,12 @@ export function InlineContent({ nodes, styles = [] }: InlineContentProps): React
         );
       case 'link':
         return (
-          <NestedText key={index} role="link" style={LINK_STYLE} onPress={() => openLink(node.url)}>
+          <NestedText
+            key={index}
+            role="link"
+            style={LINK_STYLE}
+            onPress={() => openExternalUrl(node.url)}
+          >
             <InlineContent nodes={node.children} styles={styles} />
           </NestedText>
         );

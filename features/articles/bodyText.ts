@@ -4,6 +4,7 @@ import { parseBody, type Block, type InlineNode } from './parseBody';
 
 /** The server's `readingMinutes` uses the same speed. */
 const WORDS_PER_MINUTE = 200;
+const MAX_EXCERPT_LENGTH = 200;
 
 /** With `spoilerPlaceholder`, that text replaces each spoiler's. */
 export function getPlainText(nodes: InlineNode[], spoilerPlaceholder?: string): string {
@@ -16,16 +17,16 @@ export function getPlainText(nodes: InlineNode[], spoilerPlaceholder?: string): 
     .join('');
 }
 
-function listBlockTexts(block: Block): string[] {
-  if ('items' in block) return block.items.map((item) => getPlainText(item));
-  return 'content' in block ? [getPlainText(block.content)] : [];
+function listBlockContents(block: Block): InlineNode[][] {
+  if ('items' in block) return block.items;
+  return 'content' in block ? [block.content] : [];
 }
 
 /** Returns the body's lines with their whitespace collapsed and trimmed, as the server stores them. */
-function listLines(bodyHtml: string): string[] {
+export function listLines(bodyHtml: string, spoilerPlaceholder?: string): string[] {
   return parseBody(bodyHtml)
-    .flatMap(listBlockTexts)
-    .flatMap((text) => text.split('\n'))
+    .flatMap(listBlockContents)
+    .flatMap((content) => getPlainText(content, spoilerPlaceholder).split('\n'))
     .map((line) => line.replace(/ +/g, ' ').trim());
 }
 
@@ -37,4 +38,9 @@ export function countBodyCharacters(bodyHtml: string): number {
 export function estimateReadingMinutes(bodyHtml: string): number {
   const words = listLines(bodyHtml).join(' ').trim().split(/ +/);
   return Math.ceil(words.length / WORDS_PER_MINUTE);
+}
+
+/** Replaces the server's excerpt while a body is still queued. */
+export function createLocalExcerpt(bodyHtml: string): string {
+  return listLines(bodyHtml, '…').join(' ').trim().slice(0, MAX_EXCERPT_LENGTH);
 }

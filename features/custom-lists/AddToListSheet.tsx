@@ -54,11 +54,12 @@ function ListOptions({ title }: { title: Schemas['TitleSummary'] }) {
 }
 
 export function AddToListSheet({ titleId }: { titleId: string }) {
+  const { t } = useTranslation();
   const user = useCurrentUser();
   const titleQuery = useTitleSummary(titleId);
 
   return (
-    <Sheet>
+    <Sheet label={t('customLists.membership.action')}>
       {user ? (
         <QueryView query={titleQuery} skeleton={<RowListSkeleton />}>
           {(title) => <ListOptions title={title} />}

@@ -84,7 +84,7 @@ export function ItemSheet({ item, onClose, ...actions }: ItemSheetProps) {
   const [note, setNote] = useState(item.note);
 
   return (
-    <Sheet onClose={() => onClose(note.trim())}>
+    <Sheet label={item.title.name} onClose={() => onClose(note.trim())}>
       <ItemForm name={item.title.name} note={note} onChangeNote={setNote} {...actions} />
     </Sheet>
   );

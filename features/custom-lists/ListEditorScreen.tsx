@@ -6,28 +6,20 @@ import { ScreenHeader } from '@/components/ScreenHeader';
 import { ScreenLayout } from '@/components/ScreenLayout';
 import { LikeButton } from '@/features/comments/LikeButton';
 import { useOwnListItems } from '@/features/lists/useOwnLists';
+import { useWatchedCount } from '@/features/lists/useWatchedCount';
 import type { Schemas } from '@/lib/api/types';
 import { useIsOnline } from '@/lib/api/useIsOnline';
-import { useCurrentUser } from '@/lib/auth/useCurrentUser';
 
 import { AddTitlesButton } from './AddTitlesButton';
 import { EditableItems } from './EditableItems';
 import { ListHeading } from './ListHeading';
 import { ListMenu } from './ListMenu';
 
-function useWatchedCount(items: Schemas['ListItem'][] | undefined): number | null {
-  const { data: watchedItems } = useOwnListItems(useCurrentUser()?.watchedListId);
-  if (!items || !watchedItems) return null;
-
-  const titleIds = new Set(items.map((item) => item.titleId));
-  return watchedItems.filter((item) => titleIds.has(item.titleId)).length;
-}
-
 /** The owner's view of a custom list. */
 export function ListEditorScreen({ list }: { list: Schemas['List'] }) {
   const itemsQuery = useOwnListItems(list.id);
   const items = itemsQuery.data;
-  const watchedCount = useWatchedCount(items);
+  const watchedCount = useWatchedCount(items?.map((item) => item.titleId));
   // Liking needs a connection, and the offline pill needs the header's width.
   const isLikeable = useIsOnline() && list.isPublic && !list.isHidden;
 

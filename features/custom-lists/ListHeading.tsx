@@ -2,13 +2,12 @@ import { View } from 'react-native';
 
 import { joinMetadata } from '@/components/joinMetadata';
 import { PageHeading } from '@/components/PageHeading';
-import { ProgressBar } from '@/components/ProgressBar';
+import { ProgressRow } from '@/components/ProgressRow';
 import { Text } from '@/components/Text';
 import { HiddenNotice } from '@/features/contents/HiddenNotice';
 import { getListName } from '@/features/lists/systemLists';
 import type { Schemas } from '@/lib/api/types';
 import { useTranslation } from '@/lib/i18n/useTranslation';
-import type { ColorName } from '@/lib/theme/tokens';
 
 import { getTargetCount } from './templates';
 import { useTemplateLabel } from './useTemplateLabel';
@@ -17,17 +16,6 @@ interface ListHeadingProps {
   list: Schemas['List'];
   /** Null when it is unknown, as for a visitor. */
   watchedCount: number | null;
-}
-
-function ProgressRow(progressProps: { progress: number; label: string; color: ColorName }) {
-  return (
-    <View className="flex-row items-center gap-2.5">
-      <ProgressBar className="flex-1" {...progressProps} />
-      <Text aria-hidden variant="metadata" className="min-w-28 shrink text-right">
-        {progressProps.label}
-      </Text>
-    </View>
-  );
 }
 
 export function ListHeading({ list, watchedCount }: ListHeadingProps) {

@@ -6,6 +6,7 @@ import { FilterChip } from '@/components/FilterChip';
 import { FormField } from '@/components/FormField';
 import { MenuRow } from '@/components/MenuRow';
 import { OptionSheet } from '@/components/OptionSheet';
+import { useIsLargeText } from '@/components/useIsLargeText';
 import type { Schemas } from '@/lib/api/types';
 import { MESSAGES } from '@/lib/i18n/messages';
 import { useFormatter } from '@/lib/i18n/useFormatter';
@@ -24,6 +25,16 @@ interface TemplateFieldsProps {
 
 function TargetCountField({ values, errors, onChange }: TemplateFieldsProps) {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
+  const presetChips = TARGET_COUNT_PRESETS.map((targetCount) => (
+    <FilterChip
+      key={targetCount}
+      label={targetCount}
+      aria-label={t('customLists.topCount', { target: targetCount })}
+      isSelected={targetCount === values.targetCount}
+      onPress={() => onChange({ targetCount })}
+    />
+  ));
 
   return (
     <FormField
@@ -33,15 +44,7 @@ function TargetCountField({ values, errors, onChange }: TemplateFieldsProps) {
       inputMode="numeric"
       selectTextOnFocus
       onChangeText={(targetCount) => onChange({ targetCount })}
-      accessory={TARGET_COUNT_PRESETS.map((targetCount) => (
-        <FilterChip
-          key={targetCount}
-          label={targetCount}
-          aria-label={t('customLists.topCount', { target: targetCount })}
-          isSelected={targetCount === values.targetCount}
-          onPress={() => onChange({ targetCount })}
-        />
-      ))}
+      accessory={!isLargeText && presetChips}
     />
   );
 }

@@ -5,6 +5,7 @@ import { Card } from '@/components/Card';
 import { Sheet } from '@/components/Sheet';
 import { useSheet } from '@/components/SheetContext';
 import { Text } from '@/components/Text';
+import { useIsLargeText } from '@/components/useIsLargeText';
 import { useTranslation } from '@/lib/i18n/useTranslation';
 
 import { TemplatePreview } from './TemplatePreview';
@@ -41,12 +42,13 @@ function TemplateCard({ template }: { template: CustomTemplate }) {
 
 export function TemplatePickerSheet({ onClose }: { onClose: () => void }) {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
 
   return (
     <Sheet title={t('customLists.chooseTemplate')} onClose={onClose}>
       <View className="-mx-1.5 flex-row flex-wrap">
         {CUSTOM_TEMPLATES.map((template) => (
-          <View key={template} className="w-1/2 p-1.5">
+          <View key={template} className={`p-1.5 ${isLargeText ? 'w-full' : 'w-1/2'}`}>
             <TemplateCard template={template} />
           </View>
         ))}

@@ -43,7 +43,7 @@ function BrowseGrid({ filters, onClearFilters }: BrowseGridProps) {
       <EmptyView
         title={t('explore.emptyTitle')}
         message={t('explore.emptyMessage')}
-        action={{ label: t('explore.clearFilters'), onPress: onClearFilters }}
+        action={{ label: t('lists.filters.clear'), onPress: onClearFilters }}
       />
     ),
   });
@@ -85,7 +85,7 @@ export function BrowseScreen({ initialFilters }: { initialFilters: BrowseFilters
         // Resets the scroll offset when a filter changes.
         key={JSON.stringify(filters)}
         filters={{ ...filters, sort }}
-        onClearFilters={() => setFilters({})}
+        onClearFilters={() => setFilters({ collection: filters.collection, sort })}
       />
       {isSortSheetOpen && (
         <OptionSheet

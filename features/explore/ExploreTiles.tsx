@@ -5,6 +5,7 @@ import { Card } from '@/components/Card';
 import { Icon, type IconName } from '@/components/Icon';
 import type { LabeledAction } from '@/components/LabeledAction';
 import { Text } from '@/components/Text';
+import { useIsLargeText } from '@/components/useIsLargeText';
 import { openNearbyScreen } from '@/features/nearby/nearbyNavigation';
 import { LIMITS } from '@/lib/api/generated/limits';
 import { useTranslation } from '@/lib/i18n/useTranslation';
@@ -12,8 +13,10 @@ import { useTranslation } from '@/lib/i18n/useTranslation';
 type ExploreTileProps = LabeledAction & { icon: IconName; tint: 'coral' | 'violet'; hint: string };
 
 function ExploreTile({ icon, tint, label, hint, onPress }: ExploreTileProps) {
+  const isLargeText = useIsLargeText();
+
   return (
-    <Card tint={tint} className="flex-1" onPress={onPress}>
+    <Card tint={tint} className={isLargeText ? 'w-full' : 'flex-1'} onPress={onPress}>
       <Icon name={icon} color={tint} />
       <Text variant="rowTitle" className="pt-2">
         {label}
@@ -27,7 +30,7 @@ export function ExploreTiles() {
   const { t } = useTranslation();
 
   return (
-    <View className="flex-row gap-gap pb-gap pt-1">
+    <View className="flex-row flex-wrap gap-gap pb-gap pt-1">
       <ExploreTile
         icon="location"
         tint="coral"

@@ -44,7 +44,12 @@ function EntryCard({ importId, entry: { position, name, year, candidates } }: En
         {joinMetadata([name, year])}
       </Text>
       {candidates.map((title) => (
-        <TitleRow key={title.id} title={title} onPress={() => chooseTitle(title.id)} />
+        <TitleRow
+          key={title.id}
+          title={title}
+          isSelected={isSaving && choice.variables?.titleId === title.id}
+          onPress={() => chooseTitle(title.id)}
+        />
       ))}
       <View className="mt-1.5 items-start border-t border-divider">
         <TextButton label={t('imports.ambiguous.addNew')} onPress={() => chooseTitle(null)} />

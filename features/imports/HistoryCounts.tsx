@@ -14,6 +14,8 @@ const TILES = [
   { field: 'listCount', icon: 'albums', color: 'violet' },
   { field: 'reviewCount', icon: 'create', color: 'coral' },
 ] as const;
+/** These share the first row. The others take only the width of their text. */
+const WIDE_TILE_COUNT = 2;
 
 /** One tile for each kind of record that the upload contains. */
 export function HistoryCounts({ preview }: { preview: Schemas['ImportPreview'] }) {
@@ -22,8 +24,12 @@ export function HistoryCounts({ preview }: { preview: Schemas['ImportPreview'] }
 
   return (
     <View className="flex-row flex-wrap gap-2">
-      {TILES.filter(({ field }) => preview[field] > 0).map(({ field, icon, color }) => (
-        <Card key={field} tint={color} className="grow basis-2/5">
+      {TILES.filter(({ field }) => preview[field] > 0).map(({ field, icon, color }, index) => (
+        <Card
+          key={field}
+          tint={color}
+          className={`max-w-full grow ${index < WIDE_TILE_COUNT ? 'min-w-[45%]' : ''}`}
+        >
           <View accessible>
             <View className="flex-row flex-wrap items-center gap-2">
               <Icon name={icon} size={18} color={color} />

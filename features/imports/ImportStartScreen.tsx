@@ -10,9 +10,7 @@ import { ProgressBar } from '@/components/ProgressBar';
 import { ScreenHeader } from '@/components/ScreenHeader';
 import { ScreenLayout } from '@/components/ScreenLayout';
 import { Text } from '@/components/Text';
-import { VisitorView } from '@/components/VisitorView';
 import { starterTitlesQueryOptions } from '@/features/titles/queries';
-import { useCurrentUser } from '@/lib/auth/useCurrentUser';
 import { useTranslation } from '@/lib/i18n/useTranslation';
 
 import { MAX_FILE_MEGABYTES } from './fileLimits';
@@ -45,20 +43,8 @@ function UploadFooter() {
 
 export function ImportStartScreen() {
   const { t } = useTranslation();
-  const user = useCurrentUser();
   const starterTitles = useQuery(starterTitlesQueryOptions).data ?? [];
 
-  if (!user) {
-    return (
-      <ScreenLayout isScrollable header={<ScreenHeader />}>
-        <VisitorView
-          icon="cloud-upload-outline"
-          title={t('imports.heading')}
-          message={t('imports.visitorMessage')}
-        />
-      </ScreenLayout>
-    );
-  }
   return (
     <ScreenLayout isScrollable header={<ScreenHeader />} footer={<UploadFooter />}>
       <View className="gap-gap">

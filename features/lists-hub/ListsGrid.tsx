@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import { EmptyView } from '@/components/EmptyView';
 import { SectionTitle } from '@/components/SectionTitle';
+import { useIsLargeText } from '@/components/useIsLargeText';
 import { useRefreshControl } from '@/components/useRefreshControl';
 import { useScrollPadding } from '@/components/useScrollPadding';
 import { listKeys } from '@/features/lists/queries';
@@ -27,7 +28,15 @@ function refreshLists(): Promise<void> {
   return queryClient.invalidateQueries({ queryKey: listKeys.all });
 }
 
-function renderTile({ item, index }: ListRenderItemInfo<Schemas['List']>) {
+function renderFullWidthTile({ item }: ListRenderItemInfo<Schemas['List']>) {
+  return (
+    <View className="pb-gap">
+      <CustomListTile list={item} />
+    </View>
+  );
+}
+
+function renderColumnTile({ item, index }: ListRenderItemInfo<Schemas['List']>) {
   return (
     <View className={`grow pb-gap ${index % COLUMN_COUNT === 0 ? 'pr-1.5' : 'pl-1.5'}`}>
       <CustomListTile list={item} />
@@ -37,6 +46,7 @@ function renderTile({ item, index }: ListRenderItemInfo<Schemas['List']>) {
 
 export function ListsGrid({ lists, onCreateList }: ListsGridProps) {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   const scrollPadding = useScrollPadding();
   const refreshControl = useRefreshControl(refreshLists);
   const customLists = lists.filter((list) => !list.isSystem);
@@ -44,7 +54,7 @@ export function ListsGrid({ lists, onCreateList }: ListsGridProps) {
   const header = (
     <View className="gap-gap">
       <FailedEditsNotice />
-      <View className="flex-row gap-gap">
+      <View className="flex-row flex-wrap gap-gap">
         {lists.map(
           (list) =>
             isSystemTemplate(list.template) && (
@@ -61,8 +71,8 @@ export function ListsGrid({ lists, onCreateList }: ListsGridProps) {
     <View className="-mx-gutter flex-1">
       <FlashList
         data={customLists}
-        numColumns={COLUMN_COUNT}
-        renderItem={renderTile}
+        numColumns={isLargeText ? 1 : COLUMN_COUNT}
+        renderItem={isLargeText ? renderFullWidthTile : renderColumnTile}
         keyExtractor={(list) => list.id}
         maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={scrollPadding}

@@ -6,6 +6,7 @@ import { Icon } from '@/components/Icon';
 import { joinMetadata } from '@/components/joinMetadata';
 import { PosterStack } from '@/components/PosterStack';
 import { Text } from '@/components/Text';
+import { useIsLargeText } from '@/components/useIsLargeText';
 import { SYSTEM_LISTS, type SystemTemplate } from '@/features/lists/systemLists';
 import type { Schemas } from '@/lib/api/types';
 import { useTranslation } from '@/lib/i18n/useTranslation';
@@ -19,6 +20,7 @@ interface SystemListTileProps {
 
 export function SystemListTile({ list, template }: SystemListTileProps) {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   const { href, icon, color } = SYSTEM_LISTS[template];
   const { itemCount, previewTitles } = useListPreview(list);
   const name = t(`lists.${template}.name`);
@@ -31,7 +33,7 @@ export function SystemListTile({ list, template }: SystemListTileProps) {
     <Card
       tint={color}
       aria-label={`${name}, ${metadata}`}
-      className="flex-1"
+      className={isLargeText ? 'w-full' : 'flex-1'}
       onPress={() => router.push(href)}
     >
       <PosterStack titles={previewTitles} />

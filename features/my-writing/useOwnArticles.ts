@@ -2,7 +2,6 @@ import { useInfiniteQuery } from '@tanstack/react-query';
 
 import { createEmptyDraft, type Draft } from '@/features/article-editor/draft';
 import { deleteArticleMutation, type QueuedDraftSave } from '@/features/article-editor/mutations';
-import { createLocalExcerpt } from '@/features/article-editor/plainText';
 import {
   getCachedDraft,
   getListStatus,
@@ -10,6 +9,7 @@ import {
   type ListStatus,
 } from '@/features/article-editor/queries';
 import { applySaves, useQueuedSaves } from '@/features/article-editor/queuedSaves';
+import { createLocalExcerpt } from '@/features/articles/bodyText';
 import type { Schemas } from '@/lib/api/types';
 import { isMutationOfKind } from '@/lib/offline/mutationDefinition';
 import { usePendingMutations } from '@/lib/offline/useMutationQueue';

@@ -37,6 +37,23 @@ function ScoreCaption({ titleId }: { titleId: string }) {
   );
 }
 
+function StarterGridHeader() {
+  const { t } = useTranslation();
+
+  return (
+    <View className="gap-2 pb-gap">
+      <Button
+        variant="secondary"
+        size="small"
+        icon="cloud-upload-outline"
+        label={t('imports.action')}
+        onPress={() => router.push('/import')}
+      />
+      <Text color="foreground-muted">{t('onboarding.taste.subtitle')}</Text>
+    </View>
+  );
+}
+
 function RatingProgress() {
   const { t } = useTranslation();
   const ratingCount = useRatingCount();
@@ -91,12 +108,11 @@ export function TastePickerScreen() {
       }
       footer={<RatingProgress />}
     >
-      <View className="gap-gap pb-gap">
-        <Text color="foreground-subtle">{t('onboarding.taste.subtitle')}</Text>
+      <View className="pb-2">
         <SearchField
           value={searchText}
           onChangeText={setSearchText}
-          placeholder={t('onboarding.taste.searchPlaceholder')}
+          placeholder={t('search.titlePlaceholder')}
         />
       </View>
       <QueryView
@@ -111,18 +127,7 @@ export function TastePickerScreen() {
             getTitle={(title) => title}
             onPressItem={selectTitle}
             renderCaption={(title) => <ScoreCaption titleId={title.id} />}
-            ListHeaderComponent={
-              isSearching ? null : (
-                <Button
-                  variant="secondary"
-                  size="small"
-                  icon="cloud-upload-outline"
-                  label={t('imports.action')}
-                  onPress={() => router.push('/import')}
-                  className="mb-2"
-                />
-              )
-            }
+            ListHeaderComponent={isSearching ? null : <StarterGridHeader />}
             ListFooterComponent={
               isSearching ? (
                 <AddTitlePrompt

@@ -1,14 +1,14 @@
 import { View } from 'react-native';
 
 import { joinMetadata } from '@/components/joinMetadata';
-import { ProgressBar } from '@/components/ProgressBar';
+import { ProgressRow } from '@/components/ProgressRow';
 import { Skeleton } from '@/components/Skeleton';
 import { Text } from '@/components/Text';
+import { useIsLargeText } from '@/components/useIsLargeText';
 import { UserAvatar } from '@/components/UserAvatar';
-import { useOwnListItems } from '@/features/lists/useOwnLists';
+import { useWatchedCount } from '@/features/lists/useWatchedCount';
 import { useCatalogLabels } from '@/features/titles/useCatalogLabels';
 import type { Schemas } from '@/lib/api/types';
-import { useCurrentUser } from '@/lib/auth/useCurrentUser';
 import { useTranslation } from '@/lib/i18n/useTranslation';
 
 const AVATAR_SIZE = 84;
@@ -18,32 +18,29 @@ const MAX_ROLE_COUNT = 3;
 /** Renders nothing for a visitor. */
 function WatchedProgress({ filmography }: Pick<Schemas['Person'], 'filmography'>) {
   const { t } = useTranslation();
-  const { data: watchedItems } = useOwnListItems(useCurrentUser()?.watchedListId);
+  const watchedCount = useWatchedCount(filmography.map((entry) => entry.title.id));
 
-  if (!watchedItems) {
+  if (watchedCount === null) {
     return null;
   }
-  const titleIds = new Set(filmography.map((entry) => entry.title.id));
-  const watchedCount = watchedItems.filter((item) => titleIds.has(item.titleId)).length;
-  const label = t('people.watchedProgress', { watchedCount, titleCount: titleIds.size });
   return (
-    <View className="gap-2">
-      <Text variant="label" color="foreground-muted" hasTabularDigits>
-        {label}
-      </Text>
-      <ProgressBar progress={watchedCount / titleIds.size} label={label} color="success" />
-    </View>
+    <ProgressRow
+      color="success"
+      progress={watchedCount / filmography.length}
+      label={t('customLists.watchedProgress', { value: watchedCount, total: filmography.length })}
+    />
   );
 }
 
 export function PersonHeader({ person }: { person: Schemas['Person'] }) {
   const { getCrewRoleLabel } = useCatalogLabels();
+  const isLargeText = useIsLargeText();
 
   return (
     <View className="gap-4 py-gap">
-      <View className="flex-row items-center gap-4">
+      <View className={`gap-4 ${isLargeText ? '' : 'flex-row items-center'}`}>
         <UserAvatar user={{ displayName: person.name }} size={AVATAR_SIZE} />
-        <View className="flex-1 gap-0.5">
+        <View className="shrink gap-0.5">
           <Text role="heading" variant="heading">
             {person.name}
           </Text>

@@ -48,7 +48,7 @@ function Filmography({ person }: { person: Schemas['Person'] }) {
           <PersonHeader person={person} />
           <SectionTitle
             title={t('people.filmography')}
-            subtitle={t('people.titleCount', { count: entries.length })}
+            subtitle={t('lists.titleCount', { count: entries.length })}
           />
           {person.roles.length > 1 && <ChipRow>{roleChips}</ChipRow>}
         </View>

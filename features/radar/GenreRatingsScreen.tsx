@@ -40,7 +40,7 @@ function GenreRatingsGrid({ radar, genre }: { radar: OwnRadar; genre: string }) 
       <EmptyView
         title={t('radar.emptyGenreTitle')}
         message={t('radar.emptyGenreMessage')}
-        action={{ label: t('radar.findTitles'), onPress: () => router.navigate('/explore') }}
+        action={{ label: t('lists.findTitles'), onPress: () => router.navigate('/explore') }}
       />
     );
   }

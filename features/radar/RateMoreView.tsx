@@ -6,7 +6,7 @@ import { Card } from '@/components/Card';
 import { PageHeading } from '@/components/PageHeading';
 import { PosterGrid } from '@/components/PosterGrid';
 import { PosterGridSkeleton } from '@/components/PosterGridSkeleton';
-import { ProgressBar } from '@/components/ProgressBar';
+import { ProgressRow } from '@/components/ProgressRow';
 import { QueryView } from '@/components/QueryView';
 import { SectionTitle } from '@/components/SectionTitle';
 import { Text } from '@/components/Text';
@@ -27,7 +27,6 @@ function ProgressCard({ radar }: { radar: OwnRadar }) {
   const { summarizeRadar } = useRadarLabels();
   const { ratingCount } = radar;
   const isBelowMinimum = ratingCount < minRatingCount;
-  const progressLabel = t('radar.progress', { ratingCount, minRatingCount });
 
   return (
     <Card tint="accent" className="my-2 gap-1">
@@ -38,15 +37,11 @@ function ProgressCard({ radar }: { radar: OwnRadar }) {
         {t(isBelowMinimum ? 'radar.rateMoreMessage' : 'radar.noGenreMessage')}
       </Text>
       {isBelowMinimum && (
-        <View className="flex-row items-center gap-gap pt-2">
-          <ProgressBar
+        <View className="pt-2">
+          <ProgressRow
             progress={ratingCount / minRatingCount}
-            label={progressLabel}
-            className="flex-1"
+            label={t('radar.progress', { ratingCount, minRatingCount })}
           />
-          <Text aria-hidden hasTabularDigits variant="metadata" color="foreground-muted">
-            {progressLabel}
-          </Text>
         </View>
       )}
     </Card>
@@ -84,7 +79,7 @@ export function RateMoreView({ radar, onSelectTitle }: RateMoreViewProps) {
         </View>
       }
       ListFooterComponent={
-        <QueryView query={starterTitlesQuery} skeleton={<PosterGridSkeleton />}>
+        <QueryView isInline query={starterTitlesQuery} skeleton={<PosterGridSkeleton />}>
           {() => null}
         </QueryView>
       }

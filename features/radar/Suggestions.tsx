@@ -66,7 +66,7 @@ export function Suggestions({ radar }: { radar: OwnRadar }) {
         <EmptyView
           title={t('radar.noSuggestionsTitle')}
           message={t('radar.noSuggestionsMessage')}
-          action={{ label: t('radar.findTitles'), onPress: () => router.navigate('/explore') }}
+          action={{ label: t('lists.findTitles'), onPress: () => router.navigate('/explore') }}
         />
       );
     }
@@ -79,7 +79,7 @@ export function Suggestions({ radar }: { radar: OwnRadar }) {
   }
 
   return (
-    <QueryView query={suggestionsQuery} skeleton={<PosterCarouselSkeleton />}>
+    <QueryView isInline query={suggestionsQuery} skeleton={<PosterCarouselSkeleton />}>
       {renderSuggestions}
     </QueryView>
   );

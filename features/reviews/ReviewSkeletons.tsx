@@ -12,14 +12,26 @@ export function ReviewTextSkeleton() {
   );
 }
 
-export function ReviewListSkeleton({ rowCount = 5 }: { rowCount?: number }) {
+interface ReviewListSkeletonProps {
+  rowCount?: number;
+  /** The variant of `ReviewCard` that replaces each row. */
+  variant?: 'feed' | 'profile' | 'title';
+}
+
+export function ReviewListSkeleton({ rowCount = 5, variant = 'title' }: ReviewListSkeletonProps) {
+  const poster = <Skeleton className="h-24 w-16 rounded-poster-small" />;
+
   return Array.from({ length: rowCount }, (_, rowIndex) => (
-    <View key={rowIndex} className="gap-2 pb-11 pt-4">
-      <View className="flex-row items-center gap-2.5">
-        <Skeleton className="h-7 w-7 rounded-full" />
-        <Skeleton className="h-3.5 w-2/5 rounded-md" />
+    <View key={rowIndex} className="flex-row gap-3.5 pb-11 pt-4">
+      {variant === 'profile' && poster}
+      <View className="flex-1 gap-2">
+        <View className="flex-row items-center gap-2.5">
+          {variant !== 'profile' && <Skeleton className="h-7 w-7 rounded-full" />}
+          <Skeleton className="h-3.5 w-2/5 rounded-md" />
+        </View>
+        <ReviewTextSkeleton />
       </View>
-      <ReviewTextSkeleton />
+      {variant === 'feed' && poster}
     </View>
   ));
 }

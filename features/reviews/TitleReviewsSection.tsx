@@ -46,7 +46,11 @@ export function TitleReviewsSection({ title }: { title: Schemas['TitleSummary'] 
         }}
       />
       <ReviewSortTabs />
-      <QueryView query={reviewsQuery} skeleton={<ReviewListSkeleton rowCount={PREVIEW_COUNT} />}>
+      <QueryView
+        isInline
+        query={reviewsQuery}
+        skeleton={<ReviewListSkeleton rowCount={PREVIEW_COUNT} />}
+      >
         {() =>
           reviews.slice(0, PREVIEW_COUNT).map((review) => (
             <Fragment key={review.id}>

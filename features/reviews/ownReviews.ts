@@ -1,6 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
 
-import { useOwnListItem } from '@/features/lists/useOwnLists';
 import { queryClient } from '@/lib/api/queryClient';
 import type { Schemas } from '@/lib/api/types';
 import { useCurrentUser } from '@/lib/auth/useCurrentUser';
@@ -23,11 +22,6 @@ export function useOwnReviewId(titleId: string) {
     enabled: useCurrentUser() !== null,
     select: (reviews) => findReviewId(reviews, titleId),
   });
-}
-
-/** Returns the user's rating of `titleId`, including one that is still pending. */
-export function useOwnScore(titleId: string): number | null {
-  return useOwnListItem(useCurrentUser()?.watchedListId, titleId).item?.score ?? null;
 }
 
 /** Loads the user's drafts and reviewed titles at sign-in, so that they are there offline. */

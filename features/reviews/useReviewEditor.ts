@@ -6,6 +6,7 @@ import { showToast } from '@/components/showToast';
 import { useAutosave } from '@/features/drafts/useAutosave';
 import { toTitleSummary } from '@/features/lists/toTitleSummary';
 import { useOnlineMutation } from '@/features/mutations/useOnlineMutation';
+import { useTitleScore } from '@/features/ratings/useTitleState';
 import type { Schemas } from '@/lib/api/types';
 import { playSuccessHaptic } from '@/lib/device/haptics';
 import { useTranslation } from '@/lib/i18n/useTranslation';
@@ -13,14 +14,13 @@ import { enqueueMutation } from '@/lib/offline/mutationQueue';
 
 import { publishReview } from './actions';
 import { saveReviewDraftMutation } from './mutations';
-import { useOwnScore } from './ownReviews';
 import type { ReviewFields } from './reviewFields';
 import type { EditorSource } from './useEditorSource';
 
 export function useReviewEditor({ title, publishedReview, draft }: EditorSource) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const currentScore = useOwnScore(title.id);
+  const currentScore = useTitleScore(title.id);
   const [isNewReview] = useState(publishedReview === null);
   // Only changed fields are state, so the others follow a draft that arrives from another device.
   const [changedFields, setChangedFields] = useState<Partial<ReviewFields>>({});

@@ -33,7 +33,11 @@ function ResultGroups({
         <View key={type} role="group" aria-label={t(`search.filters.${type}`)}>
           <SectionTitle
             title={t(`search.filters.${type}`)}
-            action={{ label: t('common.seeAll'), onPress: () => onSeeAll(type) }}
+            action={
+              results[type].nextCursor === null
+                ? undefined
+                : { label: t('common.seeAll'), onPress: () => onSeeAll(type) }
+            }
           />
           {results[type].items.map((result) => (
             <ResultRow key={result.id} type={type} result={result} />

@@ -1,4 +1,4 @@
-import { ScrollView, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 
 import { SectionTitle } from '@/components/SectionTitle';
 import { Text } from '@/components/Text';
@@ -9,10 +9,13 @@ import type { Schemas } from '@/lib/api/types';
 import { useTranslation } from '@/lib/i18n/useTranslation';
 
 const AVATAR_SIZE = 68;
+/** At the default text size. */
+const COLUMN_WIDTH = 80;
 const MAX_CAST_COUNT = 10;
 
 export function CastSection({ title }: { title: Schemas['Title'] }) {
   const { t } = useTranslation();
+  const columnWidth = COLUMN_WIDTH * Math.max(useWindowDimensions().fontScale, 1);
 
   if (title.cast.length === 0) {
     return null;
@@ -27,13 +30,14 @@ export function CastSection({ title }: { title: Schemas['Title'] }) {
         horizontal
         showsHorizontalScrollIndicator={false}
         className="-mx-gutter"
-        contentContainerClassName="px-2"
+        contentContainerClassName="gap-1.5 px-3.5"
       >
         {title.cast.slice(0, MAX_CAST_COUNT).map((credit, index) => (
           <Touchable
             key={index}
             onPress={() => openPerson(credit)}
-            className="w-24 items-center gap-2"
+            className="items-center gap-2"
+            style={{ width: columnWidth }}
           >
             <UserAvatar user={{ displayName: credit.personName }} size={AVATAR_SIZE} />
             <View className="w-full">

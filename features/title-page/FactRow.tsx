@@ -3,18 +3,21 @@ import { View } from 'react-native';
 import type { LabeledAction } from '@/components/LabeledAction';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
+import { useIsLargeText } from '@/components/useIsLargeText';
 
 /** Each value is a link. Renders nothing when `values` is empty. */
 export function FactRow({ label, values }: { label: string; values: LabeledAction[] }) {
+  const isLargeText = useIsLargeText();
+
   if (values.length === 0) {
     return null;
   }
   return (
-    <View className="flex-row gap-gutter border-t border-divider">
-      <Text color="foreground-subtle" className="max-w-[50%] py-3">
+    <View className={`gap-x-gutter border-t border-divider ${isLargeText ? '' : 'flex-row'}`}>
+      <Text color="foreground-subtle" className={isLargeText ? 'pt-3' : 'max-w-[50%] py-3'}>
         {label}
       </Text>
-      <View className="flex-1 flex-row flex-wrap justify-end gap-x-1">
+      <View className={`flex-row flex-wrap gap-x-1 ${isLargeText ? '' : 'flex-1 justify-end'}`}>
         {values.map((value, index) => (
           <Touchable
             key={index}

@@ -13,7 +13,7 @@ export function TitleActions({ title, hasTrailer }: TitleActionsProps) {
   const { t } = useTranslation();
 
   return (
-    <View className="flex-row gap-2">
+    <View className="flex-row flex-wrap gap-2">
       <WriteReviewAction title={title} />
       <AddToListAction title={title} />
       {hasTrailer && (

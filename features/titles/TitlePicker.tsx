@@ -137,7 +137,12 @@ export function TitlePicker(pickerProps: TitlePickerProps) {
   const partProps = { ...pickerProps, searchText, onChangeSearchText: setSearchText };
 
   return (
-    <Sheet isTall header={<PickerHeader {...partProps} />} onClose={pickerProps.onClose}>
+    <Sheet
+      isTall
+      label={pickerProps.heading}
+      header={<PickerHeader {...partProps} />}
+      onClose={pickerProps.onClose}
+    >
       <PickerOptions {...partProps} />
     </Sheet>
   );

@@ -12,5 +12,6 @@ export const addTitle = {
   submitAnyway: 'No, add my title',
   explanation:
     'You can rate, list and review it right away. Everyone can find it once our team approves it.',
-  awaitingReview: 'Added by a member and awaiting review. You can already rate it and list it.',
+  awaitingReview:
+    'Added by a member and awaiting approval. You can already rate, list and review it.',
 } as const;

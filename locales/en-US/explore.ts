@@ -11,5 +11,4 @@ export const explore = {
   },
   emptyTitle: 'Nothing matches',
   emptyMessage: 'No title fits all of these filters yet.',
-  clearFilters: 'Clear filters',
 } as const;

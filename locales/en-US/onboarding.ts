@@ -12,7 +12,6 @@ export const onboarding = {
   taste: {
     title: 'Your taste',
     subtitle: 'Tap what you’ve seen and give it stars.',
-    searchPlaceholder: 'Search movies and shows',
     skip: 'Skip',
     progress: 'Rating progress',
     remaining: {

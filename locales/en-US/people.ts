@@ -4,10 +4,4 @@ export const people = {
   noCreditsMessage: 'The cast and crew appear here once they join the catalog.',
   filmography: 'Filmography',
   allRoles: 'All',
-  titleCount: {
-    zero: 'No titles',
-    one: '%{count} title',
-    other: '%{count} titles',
-  },
-  watchedProgress: 'You’ve watched %{watchedCount} of %{titleCount}',
 } as const;

@@ -27,7 +27,6 @@ export const radar = {
   noSuggestionsTitle: 'You’ve seen it all',
   noSuggestionsMessage:
     'There’s nothing left to suggest in your top genres. Try something different.',
-  findTitles: 'Find titles',
   search: 'Search',
   rateMore: {
     zero: 'Rate a few more titles',

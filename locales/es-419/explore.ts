@@ -14,5 +14,4 @@ export const explore: Translation<typeof source> = {
   },
   emptyTitle: 'Sin coincidencias',
   emptyMessage: 'Todavía ningún título cumple con todos estos filtros.',
-  clearFilters: 'Quitar filtros',
 };

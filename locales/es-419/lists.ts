@@ -77,7 +77,7 @@ export const lists: Translation<typeof source> = {
       other: '%{count} estrellas',
     },
     minAverage: 'Promedio de %{score} o más',
-    clear: 'Borrar filtros',
+    clear: 'Quitar filtros',
   },
   pick: {
     action: 'Elige uno por mí',

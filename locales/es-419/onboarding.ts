@@ -15,7 +15,6 @@ export const onboarding: Translation<typeof source> = {
   taste: {
     title: 'Tus gustos',
     subtitle: 'Toca lo que ya viste y dale estrellas.',
-    searchPlaceholder: 'Buscar películas y series',
     skip: 'Omitir',
     progress: 'Progreso de calificaciones',
     remaining: {

@@ -7,10 +7,4 @@ export const people: Translation<typeof source> = {
   noCreditsMessage: 'El elenco y el equipo aparecerán aquí cuando lleguen al catálogo.',
   filmography: 'Filmografía',
   allRoles: 'Todo',
-  titleCount: {
-    zero: 'Sin títulos',
-    one: '%{count} título',
-    other: '%{count} títulos',
-  },
-  watchedProgress: 'Viste %{watchedCount} de %{titleCount}',
 };

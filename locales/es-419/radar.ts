@@ -29,7 +29,6 @@ export const radar: Translation<typeof source> = {
   reason: 'Le das %{score} a\u00A0%{genre}',
   noSuggestionsTitle: 'Ya lo viste todo',
   noSuggestionsMessage: 'No queda nada por sugerir en tus géneros favoritos. Prueba algo distinto.',
-  findTitles: 'Buscar títulos',
   search: 'Buscar',
   rateMore: {
     zero: 'Califica algunos títulos más',

@@ -9,7 +9,7 @@ export const reviews: Translation<typeof source> = {
   reviewed: 'reseñó',
   edited: 'Editada',
   shareMessage: 'Reseña de %{name}, por %{author}',
-  revealSpoiler: 'Spoilers · Toca para leer',
+  revealSpoiler: 'Spoilers · Ver reseña',
   sort: { helpful: 'Más útiles', new: 'Recientes' },
   emptyTitle: 'Aún no hay reseñas',
   emptyMessage: '¿Ya la viste? Cuenta qué te pareció antes que nadie.',

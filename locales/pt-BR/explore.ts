@@ -14,5 +14,4 @@ export const explore: Translation<typeof source> = {
   },
   emptyTitle: 'Nenhum resultado',
   emptyMessage: 'Nenhum título combina com todos esses filtros por enquanto.',
-  clearFilters: 'Limpar filtros',
 };

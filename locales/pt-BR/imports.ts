@@ -156,7 +156,7 @@ export const imports: Translation<typeof source> = {
       namesake_assumed:
         'Mais de um filme seu tem este nome e ano. Confira se este registro ficou no filme certo.',
       name_shortened: 'Este nome era longo demais e foi encurtado.',
-      note_shortened: 'A nota foi encurtada para %{limit} caracteres.',
+      note_shortened: 'A anotação foi encurtada para %{limit} caracteres.',
       description_shortened: 'A descrição foi encurtada para %{limit} caracteres.',
       review_too_long:
         'A resenha inteira está no rascunho. Reduza para %{limit} caracteres para publicar.',

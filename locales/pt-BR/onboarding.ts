@@ -15,7 +15,6 @@ export const onboarding: Translation<typeof source> = {
   taste: {
     title: 'Seu gosto',
     subtitle: 'Toque no que você já viu e dê estrelas.',
-    searchPlaceholder: 'Buscar filmes e séries',
     skip: 'Pular',
     progress: 'Progresso das avaliações',
     remaining: {

@@ -7,10 +7,4 @@ export const people: Translation<typeof source> = {
   noCreditsMessage: 'O elenco e a equipe aparecem aqui quando entrarem no catálogo.',
   filmography: 'Filmografia',
   allRoles: 'Tudo',
-  titleCount: {
-    zero: 'Nenhum título',
-    one: '%{count} título',
-    other: '%{count} títulos',
-  },
-  watchedProgress: 'Você já viu %{watchedCount} de %{titleCount}',
 };

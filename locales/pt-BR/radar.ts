@@ -30,7 +30,6 @@ export const radar: Translation<typeof source> = {
   noSuggestionsTitle: 'Você já viu tudo',
   noSuggestionsMessage:
     'Não sobrou nada para sugerir nos seus gêneros favoritos. Que tal algo diferente?',
-  findTitles: 'Buscar títulos',
   search: 'Buscar',
   rateMore: {
     zero: 'Avalie mais alguns títulos',

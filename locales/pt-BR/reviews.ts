@@ -9,7 +9,7 @@ export const reviews: Translation<typeof source> = {
   reviewed: 'resenhou',
   edited: 'Editada',
   shareMessage: 'Resenha de %{name}, por %{author}',
-  revealSpoiler: 'Spoilers · Toque para ler',
+  revealSpoiler: 'Spoilers · Ver resenha',
   sort: { helpful: 'Mais úteis', new: 'Recentes' },
   emptyTitle: 'Nenhuma resenha ainda',
   emptyMessage: 'Já viu? Conte o que achou antes de todo mundo.',

@@ -1,8 +1,13 @@
 import { useLocalSearchParams } from 'expo-router';
 
 import { DiaryEntriesScreen } from '@/features/imports/DiaryEntriesScreen';
+import { ImportSignInGuard } from '@/features/imports/ImportSignInGuard';
 
 export default function DiaryEntriesRoute() {
   const { id } = useLocalSearchParams<{ id: string }>();
-  return <DiaryEntriesScreen importId={id} />;
+  return (
+    <ImportSignInGuard>
+      <DiaryEntriesScreen importId={id} />
+    </ImportSignInGuard>
+  );
 }

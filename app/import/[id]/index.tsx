@@ -1,8 +1,13 @@
 import { useLocalSearchParams } from 'expo-router';
 
 import { ImportScreen } from '@/features/imports/ImportScreen';
+import { ImportSignInGuard } from '@/features/imports/ImportSignInGuard';
 
 export default function ImportRoute() {
   const { id } = useLocalSearchParams<{ id: string }>();
-  return <ImportScreen importId={id} />;
+  return (
+    <ImportSignInGuard>
+      <ImportScreen importId={id} />
+    </ImportSignInGuard>
+  );
 }

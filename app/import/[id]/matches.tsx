@@ -1,8 +1,13 @@
 import { useLocalSearchParams } from 'expo-router';
 
 import { AmbiguousEntriesScreen } from '@/features/imports/AmbiguousEntriesScreen';
+import { ImportSignInGuard } from '@/features/imports/ImportSignInGuard';
 
 export default function AmbiguousEntriesRoute() {
   const { id } = useLocalSearchParams<{ id: string }>();
-  return <AmbiguousEntriesScreen importId={id} />;
+  return (
+    <ImportSignInGuard>
+      <AmbiguousEntriesScreen importId={id} />
+    </ImportSignInGuard>
+  );
 }

@@ -1,8 +1,13 @@
 import { useLocalSearchParams } from 'expo-router';
 
+import { ImportSignInGuard } from '@/features/imports/ImportSignInGuard';
 import { NoticesScreen } from '@/features/imports/NoticesScreen';
 
 export default function NoticesRoute() {
   const { id } = useLocalSearchParams<{ id: string }>();
-  return <NoticesScreen importId={id} />;
+  return (
+    <ImportSignInGuard>
+      <NoticesScreen importId={id} />
+    </ImportSignInGuard>
+  );
 }

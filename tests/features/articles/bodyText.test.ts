@@ -1,4 +1,8 @@
-import { countBodyCharacters, estimateReadingMinutes } from '@/features/articles/bodyText';
+import {
+  countBodyCharacters,
+  createLocalExcerpt,
+  estimateReadingMinutes,
+} from '@/features/articles/bodyText';
 
 // The server's publishing test sends the same bodies.
 it.each([99, 100, 20_000, 20_001])(
@@ -32,4 +36,10 @@ it.each([
   [201, 2],
 ])('estimates %i words at %i minutes', (wordCount, expectedMinutes) => {
   expect(estimateReadingMinutes(`<p>${'word '.repeat(wordCount)}</p>`)).toBe(expectedMinutes);
+});
+
+it('leaves spoilers out of a local excerpt', () => {
+  const bodyHtml = '<h2>The end</h2><p>He was <span data-spoiler="">a <em>ghost</em></span></p>';
+
+  expect(createLocalExcerpt(bodyHtml)).toBe('The end He was …');
 });

@@ -1,6 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import BrowseRoute from '@/app/browse';
+import { BrowseScreen } from '@/features/explore/BrowseScreen';
 import { ExploreScreen } from '@/features/explore/ExploreScreen';
 import { RESULT_TYPES } from '@/features/search/queries';
 import { createTitleSummary } from '@/tests/support/factories';
@@ -91,6 +92,16 @@ it("shows a group's other matches after See all", async () => {
   expect(await screen.findByText('Alice Braga')).toBeOnTheScreen();
 });
 
+it('omits See all from a group that shows every match', async () => {
+  mockSearchResults({ titles: { items: [bacurau], nextCursor: null } });
+  await renderExplore();
+
+  typeSearchText('bacurau');
+  await screen.findByText('Bacurau');
+
+  expect(screen.queryByText('See all')).toBeNull();
+});
+
 it('shows the next page of titles on request', async () => {
   mockApiRoute('GET /titles', ({ query }) =>
     query.cursor
@@ -145,4 +156,19 @@ it.each([
     ...expectedFilters,
     sort: 'popular',
   });
+});
+
+it('stays in the collection when its filters are cleared', async () => {
+  mockApiRoute('GET /catalog/titles', ({ query }) => ({
+    items: query.genre ? [] : [bacurau],
+    nextCursor: null,
+  }));
+  await renderScreen(
+    <BrowseScreen initialFilters={{ collection: 'latin-america', genre: 'western' }} />,
+  );
+
+  fireEvent.press(await screen.findByRole('button', { name: 'Clear filters' }));
+  await screen.findByRole('button', { name: 'Bacurau' });
+
+  expect(screen.getByRole('heading', { name: 'From Latin America' })).toBeOnTheScreen();
 });

@@ -1,6 +1,11 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { getDocumentAsync } from 'expo-document-picker';
 
+import DiaryEntriesRoute from '@/app/import/[id]/diary';
+import ImportRoute from '@/app/import/[id]/index';
+import AmbiguousEntriesRoute from '@/app/import/[id]/matches';
+import NoticesRoute from '@/app/import/[id]/notices';
+import ImportStartRoute from '@/app/import/index';
 import { ImportScreen } from '@/features/imports/ImportScreen';
 import { ImportStartScreen } from '@/features/imports/ImportStartScreen';
 import { LIMITS } from '@/lib/api/generated/limits';
@@ -83,4 +88,16 @@ it('warns about spoilers before it publishes reviews', async () => {
 
   expect(await screen.findByText(/doesn’t export spoiler warnings/)).toBeOnTheScreen();
   expect(getApiRequests('POST /imports/{id}/reviews/publish')).toEqual([]);
+});
+
+it.each([
+  ['/import', ImportStartRoute],
+  ['/import/[id]', ImportRoute],
+  ['/import/[id]/diary', DiaryEntriesRoute],
+  ['/import/[id]/matches', AmbiguousEntriesRoute],
+  ['/import/[id]/notices', NoticesRoute],
+])('invites a visitor of %s to sign in', async (_path, Route) => {
+  await renderScreen(<Route />);
+
+  expect(screen.getByText(/Sign in to bring your ratings/)).toBeOnTheScreen();
 });

@@ -73,3 +73,9 @@ it('translates award codes', async () => {
   expect(screen.getByText('Urso de Ouro')).toBeOnTheScreen();
   expect(screen.getByText('Festival de Berlim · 1998 · Venceu')).toBeOnTheScreen();
 });
+
+it('says that a title has no ratings', async () => {
+  await renderTitle({ avgRating: null, ratingCount: 0, ratingDistribution: Array(10).fill(0) });
+
+  expect(screen.getByText('No ratings yet')).toBeOnTheScreen();
+});

@@ -1,0 +1,17 @@
+import type { ComponentProps } from 'react';
+import { View } from 'react-native';
+
+import { ProgressBar } from './ProgressBar';
+import { Text } from './Text';
+
+/** A `ProgressBar` that also draws its label, below the bar if both do not fit on one line. */
+export function ProgressRow(barProps: Omit<ComponentProps<typeof ProgressBar>, 'className'>) {
+  return (
+    <View className="flex-row flex-wrap items-center justify-end gap-x-2.5 gap-y-1">
+      <ProgressBar className="w-24 grow" {...barProps} />
+      <Text aria-hidden hasTabularDigits variant="metadata" className="min-w-28 shrink text-right">
+        {barProps.label}
+      </Text>
+    </View>
+  );
+}
