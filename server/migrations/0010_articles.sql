@@ -16,6 +16,7 @@ CREATE TABLE articles (
   edited_at timestamptz
 );
 CREATE INDEX ON articles (cover_image_id) WHERE cover_image_id IS NOT NULL;
+CREATE INDEX ON articles USING gin (body_title_ids);
 
 -- The author's working copy, which every article has. Publishing stamps all of its fields, so a
 -- save that was made before the publication loses to it.
@@ -43,6 +44,7 @@ CREATE TABLE article_drafts (
   )) STORED
 );
 CREATE INDEX ON article_drafts (cover_image_id) WHERE cover_image_id IS NOT NULL;
+CREATE INDEX ON article_drafts USING gin ((title_ids || body_title_ids));
 
 -- The uploads that each version's body_html shows.
 CREATE TABLE article_images (

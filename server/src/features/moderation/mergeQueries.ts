@@ -38,12 +38,21 @@ export function listJoinedTexts(
 ): Promise<JoinedText[]> {
   return queryRows(
     db,
-    `WITH texts AS (
+    `WITH long_notes AS (
+       SELECT lists.user_id, source.title_id, source.note
+         FROM list_items AS source JOIN list_items AS target USING (list_id) JOIN lists ON id = list_id
+        WHERE source.title_id = $1 AND target.title_id = $2 AND source.is_present AND target.is_present
+          AND char_length(${JOINED_NOTES}) > $3
+     ), source_authors AS (
+       SELECT user_id FROM long_notes
+        UNION SELECT user_id FROM review_drafts WHERE title_id = $1 AND body <> ''
+        UNION SELECT user_id FROM reviews WHERE title_id = $1
+     ), texts AS (
        SELECT user_id, title_id, body, spoiler FROM review_drafts WHERE title_id IN ($1, $2) AND body <> ''
         UNION ALL
        -- A user's only review stays published, so its own draft need not repeat it.
        SELECT user_id, title_id, body, spoiler
-         FROM reviews AS published
+         FROM reviews AS published JOIN source_authors USING (user_id)
         WHERE title_id IN ($1, $2) AND (
           (SELECT count(*) FROM reviews WHERE user_id = published.user_id AND title_id IN ($1, $2)) = 2
           OR NOT EXISTS (
@@ -51,10 +60,7 @@ export function listJoinedTexts(
              WHERE user_id = published.user_id AND title_id = published.title_id AND body <> ''
           ))
         UNION ALL
-       SELECT lists.user_id, source.title_id, source.note, NULL
-         FROM list_items AS source JOIN list_items AS target USING (list_id) JOIN lists ON id = list_id
-        WHERE source.title_id = $1 AND target.title_id = $2 AND source.is_present AND target.is_present
-          AND char_length(${JOINED_NOTES}) > $3
+       SELECT user_id, title_id, note, NULL FROM long_notes
      ), distinct_texts AS (
        SELECT user_id, body, bool_or(spoiler) AS spoiler, bool_or(title_id = $1) AS is_from_source
          FROM texts
@@ -99,6 +105,7 @@ export async function replaceTitle(
   { sourceId, targetId }: TitleMerge,
 ): Promise<void> {
   for (const statement of MERGE_STATEMENTS) {
-    await executeStatement(db, statement, [sourceId, targetId]);
+    // Not prepared: the best plan depends on how many rows each title has.
+    await db.query(statement, [sourceId, targetId]);
   }
 }

@@ -11,7 +11,7 @@ const REVIEW_PAIRS = `
     FROM (SELECT array_agg(id ORDER BY hidden_at IS NULL DESC,
                                        coalesce(edited_at, reviews.published_at) DESC, id) AS ids
             FROM reviews JOIN contents USING (id)
-           WHERE title_id IN ($1, $2)
+           WHERE title_id IN ($1, $2) AND reviews.user_id IN (SELECT user_id FROM reviews WHERE title_id = $1)
            GROUP BY reviews.user_id
           HAVING count(*) = 2) AS ranked`;
 
@@ -89,12 +89,12 @@ const CONTENT_STATEMENTS = [
   `UPDATE articles
       SET body_title_ids = resolve_title_ids(body_title_ids),
           body_html = replace(body_html, $1::text, $2)
-    WHERE $1::uuid = ANY (body_title_ids)`,
+    WHERE body_title_ids @> ARRAY[$1::uuid]`,
   `UPDATE article_drafts
       SET title_ids = resolve_title_ids(title_ids),
           body_title_ids = resolve_title_ids(body_title_ids),
           body_html = replace(body_html, $1::text, $2)
-    WHERE $1::uuid = ANY (title_ids || body_title_ids)`,
+    WHERE title_ids || body_title_ids @> ARRAY[$1::uuid]`,
 ];
 
 const CATALOG_STATEMENTS = [
