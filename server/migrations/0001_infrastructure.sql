@@ -12,6 +12,16 @@ RETURN trim(regexp_replace(
   '[[:punct:][:space:]·]+', ' ', 'g'
 ));
 
+CREATE FUNCTION get_word_prefixes(words text[]) RETURNS tsvector
+LANGUAGE sql IMMUTABLE PARALLEL SAFE
+RETURN array_to_tsvector(ARRAY(
+  SELECT left(word, generate_series(1, char_length(word))) FROM unnest(words) AS word
+));
+
+CREATE FUNCTION get_name_prefixes(name text) RETURNS tsvector
+LANGUAGE sql IMMUTABLE PARALLEL SAFE
+RETURN get_word_prefixes(string_to_array(normalize_search_text(name), ' '));
+
 -- rate-limiter-flexible defines these columns. UNLOGGED saves a disk flush on every write request;
 -- a database crash only resets the counters.
 CREATE UNLOGGED TABLE rate_limits (

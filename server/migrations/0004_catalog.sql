@@ -77,9 +77,11 @@ CREATE TABLE title_translations (
 CREATE TABLE people (
   id uuid PRIMARY KEY,
   name text NOT NULL,
-  -- Maintained by the catalog import.
-  title_count integer NOT NULL DEFAULT 0
+  -- Maintained by the catalog import: how many titles credit the person, and the most popular one.
+  title_count integer NOT NULL DEFAULT 0,
+  known_for_title_id uuid REFERENCES titles ON DELETE SET NULL
 );
+CREATE INDEX ON people (known_for_title_id);
 
 CREATE TABLE credits (
   title_id uuid NOT NULL REFERENCES titles ON DELETE CASCADE,

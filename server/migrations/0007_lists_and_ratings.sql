@@ -5,6 +5,7 @@ CREATE TABLE lists (
   id uuid PRIMARY KEY REFERENCES contents ON DELETE CASCADE,
   user_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
   name text NOT NULL CHECK (char_length(name) BETWEEN 1 AND 80),
+  name_prefixes tsvector NOT NULL GENERATED ALWAYS AS (get_name_prefixes(name)) STORED,
   template text NOT NULL
     CHECK (template IN ('ranked', 'themed', 'year', 'blank', 'watched', 'want')),
   is_system boolean GENERATED ALWAYS AS (template IN ('watched', 'want')) STORED,
@@ -31,11 +32,7 @@ CREATE TABLE lists (
 );
 CREATE INDEX ON lists (user_id);
 CREATE UNIQUE INDEX ON lists (user_id, template) WHERE template IN ('watched', 'want');
-
-CREATE FUNCTION get_list_name_words(name text) RETURNS tsvector
-LANGUAGE sql IMMUTABLE PARALLEL SAFE
-RETURN array_to_tsvector(string_to_array(normalize_search_text(name), ' '));
-CREATE INDEX ON lists USING gin (get_list_name_words(name)) WHERE NOT is_system;
+CREATE INDEX ON lists USING gin (name_prefixes) WHERE NOT is_system;
 
 CREATE TABLE list_items (
   list_id uuid NOT NULL REFERENCES lists ON DELETE CASCADE,

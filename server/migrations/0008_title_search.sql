@@ -3,12 +3,6 @@ CREATE FUNCTION get_name_key(name text) RETURNS text
 LANGUAGE sql IMMUTABLE PARALLEL SAFE
 RETURN coalesce(nullif(normalize_search_text(name), ''), name);
 
-CREATE FUNCTION get_word_prefixes(words text[]) RETURNS tsvector
-LANGUAGE sql IMMUTABLE PARALLEL SAFE
-RETURN array_to_tsvector(ARRAY(
-  SELECT left(word, generate_series(1, char_length(word))) FROM unnest(words) AS word
-));
-
 -- Holds its own copy of popularity and is_approved so that a search reads one narrow table.
 CREATE TABLE title_search (
   title_id uuid PRIMARY KEY REFERENCES titles ON DELETE CASCADE,
@@ -39,9 +33,10 @@ CREATE TABLE title_facets (
   PRIMARY KEY (facet, value)
 );
 
--- PL/pgSQL keeps these subqueries out of each search's plan. Few rows reach them, hence the cost.
+-- PL/pgSQL keeps these subqueries out of each search's plan. The planner prices `@@` like one
+-- comparison; this cost stands for a search's whole filter, so that a rare word uses the GIN index.
 CREATE FUNCTION is_added_or_listed(checked_title_id uuid, viewer_id uuid) RETURNS boolean
-LANGUAGE plpgsql STABLE STRICT COST 1 AS $$
+LANGUAGE plpgsql STABLE STRICT COST 300 AS $$
 BEGIN
   RETURN EXISTS (
     SELECT FROM title_submissions WHERE title_id = checked_title_id AND user_id = viewer_id

@@ -27,9 +27,8 @@ END
 $$;
 
 -- Indexed like title_search.
-ALTER TABLE people ADD COLUMN prefixes tsvector NOT NULL GENERATED ALWAYS AS (
-  get_word_prefixes(string_to_array(normalize_search_text(name), ' '))
-) STORED;
+ALTER TABLE people
+  ADD COLUMN prefixes tsvector NOT NULL GENERATED ALWAYS AS (get_name_prefixes(name)) STORED;
 ALTER TABLE people ALTER COLUMN prefixes SET STATISTICS 1000;
 CREATE INDEX ON people USING gin (prefixes) WHERE title_count > 0;
 CREATE INDEX ON people (title_count, id) WHERE title_count > 0;

@@ -6,9 +6,7 @@ CREATE INDEX ON contents (user_id, published_at, id) INCLUDE (is_public, hidden_
 
 -- Indexed like title_search. The second spelling of the handle lets "lurewinds" match "lu_rewinds".
 ALTER TABLE users ADD COLUMN prefixes tsvector NOT NULL GENERATED ALWAYS AS (
-  get_word_prefixes(string_to_array(
-    normalize_search_text(display_name || ' ' || handle || ' ' || replace(handle, '_', '')), ' '
-  ))
+  get_name_prefixes(display_name || ' ' || handle || ' ' || replace(handle, '_', ''))
 ) STORED;
 CREATE INDEX ON users USING gin (prefixes);
 

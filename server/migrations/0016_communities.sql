@@ -2,11 +2,13 @@
 CREATE UNIQUE INDEX communities_name_key ON communities (lower(name COLLATE "und-x-icu"));
 CREATE INDEX ON communities (member_count, id);
 
--- Every prefix of each word of the name, and each whole word of the description.
-ALTER TABLE communities ADD COLUMN search_terms tsvector NOT NULL GENERATED ALWAYS AS (
-  get_word_prefixes(string_to_array(normalize_search_text(name), ' '))
-  || to_tsvector('simple', normalize_search_text(description))
-) STORED;
+ALTER TABLE communities
+  ADD COLUMN normalized_name text NOT NULL GENERATED ALWAYS AS (normalize_search_text(name)) STORED,
+  ADD COLUMN name_prefixes tsvector NOT NULL GENERATED ALWAYS AS (get_name_prefixes(name)) STORED,
+  -- Every prefix of each word of the name, and each whole word of the description.
+  ADD COLUMN search_terms tsvector NOT NULL GENERATED ALWAYS AS (
+    get_name_prefixes(name) || to_tsvector('simple', normalize_search_text(description))
+  ) STORED;
 CREATE INDEX ON communities USING gin (search_terms);
 
 -- A member's role follows from communities.owner_id.

@@ -262,7 +262,7 @@ describe('merging', () => {
       'trend_entries',
       'trend_on_air_shows',
     ];
-    const catalogDataTables = ['awards', 'credits', 'title_search', 'title_translations'];
+    const catalogDataTables = ['awards', 'credits', 'people', 'title_search', 'title_translations'];
 
     const { rows } = await db.query(
       `SELECT DISTINCT conrelid::regclass::text AS name FROM pg_constraint WHERE confrelid = 'titles'::regclass`,

@@ -1,7 +1,7 @@
 import { executeStatement, queryOptionalRow, queryRows, type Queryable } from '../../db/query.ts';
 import type { Viewer } from '../../http/access.ts';
 import { createPage, type Page } from '../../http/pagination.ts';
-import { LINKED_TITLES_COLUMN } from '../contents/queries.ts';
+import { LINKED_TITLES_COLUMN, REQUESTED_CONTENTS } from '../contents/queries.ts';
 import { PUBLISHED_TITLE_IDS, VERSION_BODY_COLUMNS, VERSION_SUMMARY_COLUMNS } from './columns.ts';
 import type { Article, ArticleQuery, ArticleSummary } from './schemas.ts';
 
@@ -40,9 +40,8 @@ function listArticleSummaries(
   return queryRows(
     db,
     `SELECT ${ARTICLE_SUMMARY_COLUMNS}
-       FROM published_contents($1) AS contents JOIN articles AS version USING (id)
-      WHERE contents.id = ANY ($3)
-      ORDER BY array_position($3::uuid[], contents.id)`,
+       FROM ${REQUESTED_CONTENTS} JOIN articles AS version USING (id)
+      ORDER BY requested.rank`,
     [viewer.id, viewer.locale, articleIds],
   );
 }

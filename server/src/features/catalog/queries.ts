@@ -99,7 +99,11 @@ export async function replaceCredits(db: Queryable, records: CatalogRecord[]): P
   );
   await db.query(
     `UPDATE people
-        SET title_count = (SELECT count(DISTINCT title_id) FROM credits WHERE person_id = people.id)
+        SET (title_count, known_for_title_id) = (
+              SELECT count(*), (array_agg(id ORDER BY popularity DESC, id))[1]
+                FROM titles
+               WHERE id = ANY (ARRAY(SELECT title_id FROM credits WHERE person_id = people.id))
+            )
       WHERE id = ANY ($1)`,
     [[...removedCredits, ...credits].map((credit) => credit.personId)],
   );

@@ -8,7 +8,7 @@ import {
   type TimeCursor,
 } from '../../http/pagination.ts';
 import type { Locale } from '../../locales.ts';
-import { formatTsQuery, splitIntoSearchWords } from '../title-search/queries.ts';
+import { createNameTsQuery } from '../title-search/queries.ts';
 import type {
   Community,
   CommunityChanges,
@@ -100,42 +100,49 @@ export async function listCommunities(
   return createPage(rows, limit, getCommunityCursor);
 }
 
+/** Returns the communities in the order of `communityIds`. */
+function listCommunitiesByIds(
+  db: Queryable,
+  viewer: Viewer,
+  communityIds: string[],
+): Promise<Community[]> {
+  return queryRows(
+    db,
+    `SELECT ${COMMUNITY_COLUMNS}
+       FROM unnest((SELECT $3::uuid[])) WITH ORDINALITY AS requested (id, rank)
+       JOIN visible_communities($1) AS communities USING (id)
+      ORDER BY requested.rank`,
+    [viewer.id, viewer.locale, communityIds],
+  );
+}
+
 /** Returns an exact name, then matching names, then matching descriptions, each by member count. */
 export async function searchCommunities(
   db: Queryable,
   viewer: Viewer,
   { query, cursor, limit }: CommunitySearch,
 ): Promise<Page<Community>> {
-  const words = await splitIntoSearchWords(db, query);
-  if (words.length === 0) return createLastPage([]);
+  const tsQuery = await createNameTsQuery(db, query);
+  if (!tsQuery) return createLastPage([]);
 
-  const tsQuery = formatTsQuery(words.map((word) => [word]));
   // Not prepared: the best plan depends on how common the words are.
-  const { rows } = await db.query<Community & CommunityCursor>(
-    `SELECT ${COMMUNITY_COLUMNS}, relevance
-       FROM visible_communities($1) AS communities,
-            normalize_search_text(name) AS name_key,
+  const { rows: matches } = await db.query<CommunityCursor>(
+    `SELECT relevance, member_count AS "memberCount", id
+       FROM visible_communities($1),
             LATERAL (SELECT CASE
-              WHEN name_key = $3 THEN 2
-              WHEN get_word_prefixes(string_to_array(name_key, ' ')) @@ $4::tsquery THEN 1
+              WHEN normalized_name = normalize_search_text($2) THEN 2
+              WHEN name_prefixes @@ $3::tsquery THEN 1
               ELSE 0
             END) AS matches (relevance)
-      WHERE search_terms @@ $4::tsquery
-        AND ($5::int IS NULL OR (relevance, member_count, id) < ($5, $6, $7))
+      WHERE search_terms @@ $3::tsquery
+        AND ($4::int IS NULL OR (relevance, member_count, id) < ($4, $5, $6))
       ORDER BY relevance DESC, member_count DESC, id DESC
-      LIMIT $8`,
-    [
-      viewer.id,
-      viewer.locale,
-      words.join(' '),
-      tsQuery,
-      cursor?.relevance,
-      cursor?.memberCount,
-      cursor?.id,
-      limit + 1,
-    ],
+      LIMIT $7`,
+    [viewer.id, query, tsQuery, cursor?.relevance, cursor?.memberCount, cursor?.id, limit + 1],
   );
-  return createPage(rows, limit, getCommunityCursor);
+  const { items, nextCursor } = createPage(matches, limit, getCommunityCursor);
+  const communityIds = items.map(({ id }) => id);
+  return { items: await listCommunitiesByIds(db, viewer, communityIds), nextCursor };
 }
 
 export async function listJoinedCommunities(

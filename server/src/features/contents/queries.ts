@@ -45,6 +45,11 @@ export const LINKED_TITLES_COLUMN = `
      ORDER BY position
   )) AS titles`;
 
+/** The `contents` with the ids in $3 that feeds may list for viewer $1; `requested.rank` is their order. */
+export const REQUESTED_CONTENTS = `
+  unnest((SELECT $3::uuid[])) WITH ORDINALITY AS requested (id, rank)
+  JOIN published_contents($1) AS contents USING (id)`;
+
 /** Inserts private content. Returns false, changing nothing, if `content.id` is taken. */
 export async function insertContent(db: Queryable, content: NewContent): Promise<boolean> {
   const rowCount = await executeStatement(

@@ -3,6 +3,7 @@ import type { Viewer } from '../../http/access.ts';
 import { createPage, type Page, type PageRequest, type TimeCursor } from '../../http/pagination.ts';
 import type { Locale } from '../../locales.ts';
 import { ARTICLE_SUMMARY_COLUMNS } from '../articles/queries.ts';
+import { REQUESTED_CONTENTS } from '../contents/queries.ts';
 import { CARD_PREVIEW_TITLE_COUNT, LIST_CARD_COLUMNS } from '../lists/queries.ts';
 import { REVIEW_SUMMARY_COLUMNS } from '../reviews/queries.ts';
 import { VIDEO_COLUMNS } from '../videos/queries.ts';
@@ -133,9 +134,8 @@ export function listFeedItems(
               WHEN 'list' THEN (SELECT to_json(card) FROM (
                 SELECT ${LIST_CARD_COLUMNS} FROM lists WHERE id = contents.id) AS card)
             END AS content
-       FROM unnest((SELECT $3::uuid[])) WITH ORDINALITY AS requested (id, rank)
-       JOIN published_contents($1) AS contents USING (id)
-      ORDER BY rank`,
+       FROM ${REQUESTED_CONTENTS}
+      ORDER BY requested.rank`,
     [viewer.id, viewer.locale, contentIds],
   );
 }

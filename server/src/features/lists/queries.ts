@@ -7,7 +7,7 @@ import {
 } from '../../db/query.ts';
 import type { Viewer } from '../../http/access.ts';
 import type { Locale } from '../../locales.ts';
-import { CONTENT_COLUMNS } from '../contents/queries.ts';
+import { CONTENT_COLUMNS, REQUESTED_CONTENTS } from '../contents/queries.ts';
 import type { List, ListDetail, ListTemplate } from './schemas.ts';
 
 export interface ListRecord {
@@ -133,9 +133,8 @@ export function listListSummaries(
   return queryRows(
     db,
     `SELECT ${LIST_CARD_COLUMNS}
-       FROM lists JOIN published_contents($1) AS contents USING (id)
-      WHERE id = ANY ($3)
-      ORDER BY array_position($3::uuid[], id)`,
+       FROM ${REQUESTED_CONTENTS} JOIN lists USING (id)
+      ORDER BY requested.rank`,
     [viewer.id, viewer.locale, listIds],
   );
 }

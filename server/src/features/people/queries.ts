@@ -1,18 +1,8 @@
 import { queryOptionalRow, type Queryable } from '../../db/query.ts';
 import { createLastPage, createPage, type Page } from '../../http/pagination.ts';
 import type { Locale } from '../../locales.ts';
-import { formatTsQuery, splitIntoSearchWords } from '../title-search/queries.ts';
+import { createNameTsQuery } from '../title-search/queries.ts';
 import type { Person, PersonSearch, PersonSummary } from './schemas.ts';
-
-/** Joins the most popular title of each row of `people` as `known_for`. */
-const KNOWN_FOR_JOIN = `
-  CROSS JOIN LATERAL (
-    SELECT id, artwork_version
-      FROM titles
-     WHERE id = ANY (ARRAY(SELECT title_id FROM credits WHERE person_id = people.id))
-     ORDER BY popularity DESC, id
-     LIMIT 1
-  ) AS known_for`;
 
 /** Selects the fields of `personSummarySchema`, for the locale in $1. */
 const PERSON_COLUMNS = `
@@ -22,7 +12,7 @@ const PERSON_COLUMNS = `
   ARRAY(
     SELECT role FROM credits WHERE person_id = people.id GROUP BY role ORDER BY count(*) DESC, role
   ) AS roles,
-  (SELECT summary FROM localized_titles($1) WHERE id = known_for.id) AS "knownFor"`;
+  (SELECT summary FROM localized_titles($1) WHERE id = people.known_for_title_id) AS "knownFor"`;
 
 /** Returns null for a person whom no title credits. */
 export function findPerson(
@@ -44,7 +34,7 @@ export function findPerson(
                GROUP BY titles.id
                ORDER BY titles.year DESC NULLS LAST, titles.popularity DESC, titles.id
             )) AS filmography
-       FROM people ${KNOWN_FOR_JOIN}
+       FROM people JOIN titles AS known_for ON known_for.id = people.known_for_title_id
       WHERE people.id = $2`,
     [locale, personId],
   );
@@ -56,21 +46,18 @@ export async function searchPeople(
   locale: Locale,
   { query, cursor, limit }: PersonSearch,
 ): Promise<Page<PersonSummary>> {
-  const words = await splitIntoSearchWords(db, query);
-  if (words.length === 0) return createLastPage([]);
+  const tsQuery = await createNameTsQuery(db, query);
+  if (!tsQuery) return createLastPage([]);
 
   // Not prepared: the best index depends on how common the words are.
   const result = await db.query<PersonSummary>(
     `SELECT ${PERSON_COLUMNS}
-       FROM (SELECT id, name, title_count
-               FROM people
-              WHERE title_count > 0 AND prefixes @@ $2::tsquery
-                AND ($4::uuid IS NULL OR (title_count, id) < ($3, $4))
-              ORDER BY title_count DESC, id DESC
-              LIMIT $5) AS people
-            ${KNOWN_FOR_JOIN}
-      ORDER BY people.title_count DESC, people.id DESC`,
-    [locale, formatTsQuery(words.map((word) => [word])), cursor?.titleCount, cursor?.id, limit + 1],
+       FROM people
+      WHERE title_count > 0 AND prefixes @@ $2::tsquery
+        AND ($4::uuid IS NULL OR (title_count, id) < ($3, $4))
+      ORDER BY title_count DESC, id DESC
+      LIMIT $5`,
+    [locale, tsQuery, cursor?.titleCount, cursor?.id, limit + 1],
   );
   return createPage(result.rows, limit, ({ titleCount, id }) => ({ titleCount, id }));
 }

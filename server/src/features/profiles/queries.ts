@@ -1,7 +1,7 @@
 import { queryOptionalRow, type Queryable } from '../../db/query.ts';
 import type { Viewer } from '../../http/access.ts';
 import { createLastPage, createPage, type Page } from '../../http/pagination.ts';
-import { formatTsQuery, splitIntoSearchWords } from '../title-search/queries.ts';
+import { createNameTsQuery } from '../title-search/queries.ts';
 import type { Profile, ProfileSearch, ProfileSummary } from './schemas.ts';
 
 /** Selects `profileSummarySchema` from a relation named `users`, for the viewer in $1. */
@@ -57,10 +57,9 @@ export async function searchProfiles(
   viewerId: string | null,
   { query, cursor, limit }: ProfileSearch,
 ): Promise<Page<ProfileSummary>> {
-  const words = await splitIntoSearchWords(db, query);
-  if (words.length === 0) return createLastPage([]);
+  const tsQuery = await createNameTsQuery(db, query);
+  if (!tsQuery) return createLastPage([]);
 
-  const tsQuery = formatTsQuery(words.map((word) => [word]));
   // Not prepared: the best plan depends on how common the words are.
   const { rows } = await db.query<ProfileSummary & { rank: number }>(
     `SELECT ${PROFILE_SUMMARY_COLUMNS}, rank

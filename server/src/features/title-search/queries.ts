@@ -30,8 +30,14 @@ export async function filterKnownWords(db: Queryable, candidates: string[]): Pro
 }
 
 /** Normalized words hold no quote or backslash, so quoting makes each a literal lexeme. */
-export function formatTsQuery(spellingsByWord: string[][]): string {
+function formatTsQuery(spellingsByWord: string[][]): string {
   return spellingsByWord.map((spellings) => `('${spellings.join("' | '")}')`).join(' & ');
+}
+
+/** Returns a tsquery for the result of `get_name_prefixes`; it is empty if `query` has no word. */
+export async function createNameTsQuery(db: Queryable, query: string): Promise<string> {
+  const words = await splitIntoSearchWords(db, query);
+  return formatTsQuery(words.map((word) => [word]));
 }
 
 /** Returns up to `limit + 1` matches: exact names first, then by popularity. */

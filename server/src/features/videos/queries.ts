@@ -1,7 +1,7 @@
 import { executeStatement, queryOptionalRow, queryRows, type Queryable } from '../../db/query.ts';
 import type { Viewer } from '../../http/access.ts';
 import { createPage, type Page, type TimeCursor } from '../../http/pagination.ts';
-import { CONTENT_COLUMNS, LINKED_TITLES_COLUMN } from '../contents/queries.ts';
+import { CONTENT_COLUMNS, LINKED_TITLES_COLUMN, REQUESTED_CONTENTS } from '../contents/queries.ts';
 import type { Video, VideoQuery } from './schemas.ts';
 
 export const MEDIA_URL_COLUMNS = `
@@ -40,9 +40,8 @@ function listVideosByIds(db: Queryable, viewer: Viewer, videoIds: string[]): Pro
   return queryRows(
     db,
     `SELECT ${VIDEO_COLUMNS}
-       FROM published_contents($1) AS contents JOIN videos USING (id)
-      WHERE contents.id = ANY ($3)
-      ORDER BY array_position($3::uuid[], contents.id)`,
+       FROM ${REQUESTED_CONTENTS} JOIN videos USING (id)
+      ORDER BY requested.rank`,
     [viewer.id, viewer.locale, videoIds],
   );
 }
