@@ -4,6 +4,7 @@ import { parseUpload } from '../../src/features/imports/parsing/parseUpload.ts';
 import { hideContent } from '../support/contents.ts';
 import {
   createArchive,
+  createListLines,
   getLibrary,
   importArchive,
   importFile,
@@ -11,7 +12,6 @@ import {
   uploadFile,
 } from '../support/imports.ts';
 import {
-  createList,
   getListItems,
   getWatchedItems,
   getWatchlistTitleIds,
@@ -30,20 +30,6 @@ const ROMA = '2020-01-10,Roma,2018,https://boxd.it/roma';
 const COCO = '2020-01-11,Coco,2017,https://boxd.it/coco';
 const RATINGS = [`${FILM_HEADER},Rating`, `${ROMA},4.5`];
 const REVIEW_BODY = 'Every frame could hang in a gallery.';
-
-function createListLines(itemLines, { name = 'Mexico', description = 'Home' } = {}) {
-  const metadataLines = [
-    'Date,Name,Tags,URL,Description',
-    `2021-05-01,${name},,https://boxd.it/list,${description}`,
-  ];
-  return [
-    'Letterboxd list export v7',
-    ...metadataLines,
-    '',
-    'Position,Name,Year,URL,Description',
-    ...itemLines,
-  ];
-}
 
 const ARCHIVE = {
   'watched.csv': [FILM_HEADER, ROMA, COCO],
@@ -266,46 +252,4 @@ it("writes nothing to another user's list that has the imported list's id", asyn
 
   expect(await getListItems(otherUser, listId)).toEqual([]);
   expect(result).toMatchObject({ status: 'completed', summary: { skippedRowCount: 1 } });
-});
-
-describe('limits', () => {
-  it('names each text that is shortened', async () => {
-    const lines = createListLines([`1,Roma,2018,,${'n'.repeat(281)}`], {
-      name: 'x'.repeat(81),
-      description: 'd'.repeat(1001),
-    });
-
-    const notices = await listImportItems(user, await importFile(user, lines), 'notices');
-
-    expect(notices.map(({ code }) => code)).toEqual([
-      'note_shortened',
-      'name_shortened',
-      'description_shortened',
-    ]);
-  });
-
-  it('names the item that exceeds a full list', async () => {
-    const itemLines = Array.from(
-      { length: 501 },
-      (_, index) => `${index + 1},Film ${index + 1},2000,,`,
-    );
-
-    const result = await importFile(user, createListLines(itemLines));
-
-    expect(await listImportItems(user, result, 'notices')).toMatchObject([
-      { code: 'list_full', subject: 'Film 501' },
-    ]);
-    expect((await getLibrary(user))[2].items).toHaveLength(500);
-  });
-
-  it('names a list that exceeds the list limit and counts its rows as skipped', async () => {
-    await Promise.all(Array.from({ length: 200 }, () => createList(user)));
-
-    const result = await importFile(user, ARCHIVE['lists/mexico.csv']);
-
-    expect(await listImportItems(user, result, 'notices')).toMatchObject([
-      { code: 'list_limit_reached', subject: 'Mexico' },
-    ]);
-    expect(result.summary).toMatchObject({ importedRowCount: 0, skippedRowCount: 2 });
-  });
 });

@@ -72,3 +72,18 @@ export async function getLibrary(user) {
     }),
   );
 }
+
+/** Returns the lines of a Letterboxd list file. */
+export function createListLines(itemLines, { name = 'Mexico', description = 'Home' } = {}) {
+  const metadataLines = [
+    'Date,Name,Tags,URL,Description',
+    `2021-05-01,${name},,https://boxd.it/list,${description}`,
+  ];
+  return [
+    'Letterboxd list export v7',
+    ...metadataLines,
+    '',
+    'Position,Name,Year,URL,Description',
+    ...itemLines,
+  ];
+}

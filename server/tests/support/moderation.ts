@@ -25,3 +25,21 @@ export async function listModerationItems(staff, collection) {
 export function sendSuspension(staff, user) {
   return staff.api.post('/moderation/suspensions').send({ userId: user.id });
 }
+
+export async function reportTarget(reporters, targetType, target) {
+  for (const reporter of reporters) await sendReport(reporter, targetType, target).expect(200);
+}
+
+export async function findCase(staff, target) {
+  const cases = await listModerationItems(staff, 'cases');
+  return cases.find(({ targetId }) => targetId === target.id);
+}
+
+export function sendDecision(staff, moderationCase, action) {
+  return staff.api.post(`/moderation/cases/${moderationCase.id}/decisions`).send({ action });
+}
+
+export async function decideCase(staff, target, action) {
+  const response = await sendDecision(staff, await findCase(staff, target), action).expect(200);
+  return response.body;
+}
