@@ -29,3 +29,9 @@ CREATE UNLOGGED TABLE rate_limits (
   points integer NOT NULL DEFAULT 0,
   expire bigint
 );
+
+-- One row for each graphile-worker pool. See src/jobs/heartbeats.ts.
+CREATE TABLE worker_heartbeats (
+  worker_pool_id text PRIMARY KEY,
+  recorded_at timestamptz NOT NULL DEFAULT now()
+);

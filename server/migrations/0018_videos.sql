@@ -10,8 +10,6 @@ CREATE TABLE videos (
   size_bytes integer NOT NULL CHECK (size_bytes > 0),
   received_bytes integer NOT NULL DEFAULT 0,
   attempt_count integer NOT NULL DEFAULT 0,
-  -- The transcoding process keeps extending this. Once it passes, any process may take the video.
-  lease_expires_at timestamptz NOT NULL DEFAULT '-infinity',
   duration_seconds integer CHECK (duration_seconds >= 0),
   aspect_ratio real CHECK (aspect_ratio > 0),
   dominant_color text,
@@ -20,4 +18,3 @@ CREATE TABLE videos (
   CHECK ((status = 'failed') = (failure_reason IS NOT NULL))
 );
 CREATE INDEX ON videos (upload_started_at) WHERE status = 'uploading';
-CREATE INDEX ON videos (lease_expires_at) WHERE status = 'processing';

@@ -8,15 +8,12 @@ CREATE TABLE imports (
   options jsonb NOT NULL DEFAULT '{}',
   preview jsonb,
   failure jsonb,
-  -- How often the import has been queued again since its last finished step.
-  resume_count integer NOT NULL DEFAULT 0,
   created_at timestamptz NOT NULL DEFAULT now(),
   updated_at timestamptz NOT NULL DEFAULT now(),
   CHECK ((status = 'failed') = (failure IS NOT NULL)),
   CHECK (status IN ('parsing', 'failed') OR preview IS NOT NULL)
 );
 CREATE INDEX ON imports (user_id, created_at);
-CREATE INDEX ON imports (updated_at) WHERE status IN ('parsing', 'importing');
 
 -- One row per film, holding what all of the upload's files say about it.
 CREATE TABLE import_entries (

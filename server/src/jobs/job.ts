@@ -8,7 +8,8 @@ export interface Job {
   schedule?: string;
   /** Also runs whenever a worker starts, which covers a new database and missed scheduled runs. */
   runsAtStartup?: boolean;
-  runJob: (services: Services, payload: unknown) => Promise<unknown>;
+  /** `attemptCount` includes this attempt and the interrupted ones. */
+  runJob: (services: Services, payload: unknown, attemptCount: number) => Promise<unknown>;
 }
 
 interface EnqueueOptions {

@@ -1,11 +1,7 @@
 import { purgeAccountJob, resumeAccountPurgesJob } from '../features/accounts/jobs.ts';
 import { deleteExpiredCredentialsJob } from '../features/auth/jobs.ts';
 import { removeUnreferencedImagesJob } from '../features/images/jobs.ts';
-import {
-  removeExpiredImportsJob,
-  resumeStalledImportsJob,
-  runImportStepJob,
-} from '../features/imports/jobs.ts';
+import { removeExpiredImportsJob, runImportStepJob } from '../features/imports/jobs.ts';
 import { deleteExpiredListingsJob, linkListedTitlesJob } from '../features/listings/jobs.ts';
 import {
   deleteExpiredNotificationsJob,
@@ -14,11 +10,8 @@ import {
 } from '../features/notifications/jobs.ts';
 import { deleteExpiredIdempotencyKeysJob } from '../features/sync/jobs.ts';
 import { buildTrendRecapsJob } from '../features/trends/jobs.ts';
-import {
-  deleteExpiredUploadsJob,
-  processVideoJob,
-  resumeInterruptedVideosJob,
-} from '../features/videos/jobs.ts';
+import { deleteExpiredUploadsJob, processVideoJob } from '../features/videos/jobs.ts';
+import { unlockInterruptedJobsJob } from './heartbeats.ts';
 import type { Job } from './job.ts';
 
 export const jobs: Job[] = [
@@ -35,8 +28,7 @@ export const jobs: Job[] = [
   removeExpiredImportsJob,
   removeUnreferencedImagesJob,
   resumeAccountPurgesJob,
-  resumeInterruptedVideosJob,
-  resumeStalledImportsJob,
   runImportStepJob,
   sendPushJob,
+  unlockInterruptedJobsJob,
 ];

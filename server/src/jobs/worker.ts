@@ -5,13 +5,14 @@ import {
   Logger,
   parseCronItems,
   run,
+  type JobHelpers,
   type Runner,
   type RunnerOptions,
   type WorkerEvents,
 } from 'graphile-worker';
 
-import { executeStatement, type Queryable } from '../db/query.ts';
 import type { Services } from '../services.ts';
+import { startHeartbeats, unlockJobs } from './heartbeats.ts';
 import { enqueueJob } from './job.ts';
 import { jobs } from './jobs.ts';
 
@@ -34,17 +35,12 @@ export function createWorkerOptions(services: Services): RunnerOptions {
     taskList: Object.fromEntries(
       jobs.map(({ name, runJob }) => [
         name,
-        async (payload: unknown) => {
-          await runJob(services, payload);
+        async (payload: unknown, { job }: JobHelpers) => {
+          await runJob(services, payload, job.attempts);
         },
       ]),
     ),
   };
-}
-
-/** Jobs whose outcome a stopped pool could not record would otherwise stay locked for four hours. */
-async function unlockJobs(db: Queryable, workerPoolIds: string[]): Promise<void> {
-  await executeStatement(db, 'SELECT graphile_worker.force_unlock_workers($1)', [workerPoolIds]);
 }
 
 function startRunner(services: Services, events: WorkerEvents): Promise<Runner> {
@@ -67,10 +63,15 @@ async function superviseRunner(services: Services, signal: AbortSignal): Promise
   const stopRequest = once(signal, 'abort');
   const events: WorkerEvents = new EventEmitter();
   const workerPoolIds: string[] = [];
-  events.on('pool:create', ({ workerPool }) => workerPoolIds.push(workerPool.id));
+  events.on('pool:create', ({ workerPool }) => {
+    workerPoolIds.push(workerPool.id);
+    const stopHeartbeats = startHeartbeats(services, workerPool.id);
+    workerPool.promise.then(stopHeartbeats, stopHeartbeats);
+  });
 
   for (;;) {
     try {
+      // This process's earlier pools have stopped, so their jobs need not wait for the timeout.
       await unlockJobs(services.db, workerPoolIds);
       const runner = await startRunner(services, events);
       await Promise.race([runner.promise, stopRequest]);

@@ -12,12 +12,14 @@ export async function enqueueNotificationJob() {
   return recipient;
 }
 
-export async function countNotificationJobs() {
-  const { rowCount } = await db.query(
-    'SELECT FROM graphile_worker.jobs WHERE task_identifier = $1',
+export async function listNotificationJobs() {
+  const { rows } = await db.query(
+    `SELECT locked_at IS NOT NULL AS "isLocked", attempts AS "attemptCount"
+       FROM graphile_worker.jobs
+      WHERE task_identifier = $1`,
     [FAN_OUT_JOB_NAME],
   );
-  return rowCount;
+  return rows;
 }
 
 export async function listNotificationTypes(user) {

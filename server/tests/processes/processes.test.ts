@@ -2,6 +2,7 @@ import { Agent } from 'node:http';
 
 import { beforeAll, describe, expect, it } from 'vitest';
 
+import { HEARTBEAT_TIMEOUT_SECONDS, unlockInterruptedJobsJob } from '../../src/jobs/heartbeats.ts';
 import { JOB_CONCURRENCY } from '../../src/jobs/worker.ts';
 import { createComment } from '../support/comments.ts';
 import { createContent } from '../support/contents.ts';
@@ -9,11 +10,12 @@ import { followUser } from '../support/follows.ts';
 import { uploadImage } from '../support/images.ts';
 import { rateTitle } from '../support/lists.ts';
 import { connectSocket, waitForEvent } from '../support/sockets.ts';
+import { db, services } from '../support/testServer.ts';
 import { createTitle } from '../support/titles.ts';
 import { createUser, createUsers, generateEmail } from '../support/users.ts';
 import {
-  countNotificationJobs,
   enqueueNotificationJob,
+  listNotificationJobs,
   listNotificationTypes,
 } from './notificationJobs.ts';
 import {
@@ -44,6 +46,14 @@ function waitForNotification(user) {
   return waitUntil(async () =>
     expect(await listNotificationTypes(user)).toEqual(['communityPost']),
   );
+}
+
+/** Resolves once a server process has started a job that waits for `lock`. */
+async function startBlockedJob() {
+  const lock = await lockTable('notifications');
+  const recipient = await enqueueNotificationJob();
+  await lock.waitForBlockedWrites(1);
+  return { lock, recipient };
 }
 
 async function endOutage() {
@@ -189,9 +199,7 @@ describe('a database outage', () => {
   beforeAll(() => selectServers(1));
 
   it('makes the worker retry the job that it interrupted', async () => {
-    const lock = await lockTable('notifications');
-    const recipient = await enqueueNotificationJob();
-    await lock.waitForBlockedWrites(1);
+    const { lock, recipient } = await startBlockedJob();
 
     databaseProxy.close();
     await server.waitForLogMessage('restarting the worker');
@@ -213,6 +221,34 @@ describe('a database outage', () => {
   });
 });
 
+describe('a job in flight', () => {
+  beforeAll(() => selectServers(1));
+
+  it('stays locked while its process records heartbeats', async () => {
+    const { lock, recipient } = await startBlockedJob();
+
+    await unlockInterruptedJobsJob.runJob(services, {}, 1);
+    const jobs = await listNotificationJobs();
+    await lock.release();
+    await waitForNotification(recipient);
+
+    expect(jobs).toEqual([{ isLocked: true, attemptCount: 1 }]);
+  });
+
+  it('runs again once the heartbeat of its killed process expires', async () => {
+    const { lock, recipient } = await startBlockedJob();
+    await server.sendSignal('SIGKILL');
+    await lock.release();
+
+    await db.query('UPDATE worker_heartbeats SET recorded_at = now() - make_interval(secs => $1)', [
+      HEARTBEAT_TIMEOUT_SECONDS,
+    ]);
+    await selectServers(1);
+
+    await waitForNotification(recipient);
+  });
+});
+
 describe('SIGTERM during a job', () => {
   beforeAll(() => selectServers(1));
 
@@ -223,7 +259,7 @@ describe('SIGTERM during a job', () => {
     const exitCode = await terminateDuringWrite(lock);
 
     expect(await listNotificationTypes(recipient)).toEqual(['communityPost']);
-    expect(await countNotificationJobs()).toBe(0);
+    expect(await listNotificationJobs()).toEqual([]);
     expect(exitCode).toBe(0);
   });
 });

@@ -97,3 +97,12 @@ export async function runImportStep(services: Services, importId: string): Promi
   if (record?.status === 'parsing') await parseImport(services, record);
   if (record?.status === 'importing') await writeImport(services, record);
 }
+
+/** Changes nothing unless the import is waiting for a step. */
+export async function failImport(db: Pool, importId: string): Promise<void> {
+  const record = await findImport(db, importId);
+  if (record?.status !== 'parsing' && record?.status !== 'importing') return;
+  await commitStep(db, record, (transaction) =>
+    setImportStatus(transaction, importId, 'failed', { code: 'server_error' }),
+  );
+}

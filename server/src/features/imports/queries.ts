@@ -16,7 +16,6 @@ import type {
 
 const RECENT_IMPORT_COUNT = 10;
 const RETENTION_DAYS = 30;
-const STALL_TIMEOUT_SECONDS = 120;
 
 export interface ImportKey {
   id: string;
@@ -73,7 +72,7 @@ export async function setImportStatus(
 ): Promise<void> {
   await executeStatement(
     db,
-    'UPDATE imports SET status = $2, failure = $3, resume_count = 0, updated_at = now() WHERE id = $1',
+    'UPDATE imports SET status = $2, failure = $3, updated_at = now() WHERE id = $1',
     [importId, status, failure],
   );
 }
@@ -126,19 +125,6 @@ export function getImportSummary(db: Queryable, importId: string): Promise<Impor
                     coalesce(sum(skipped_row_count) FILTER (WHERE file_name IS NULL), 0) AS "unwrittenRowCount"
                FROM import_notices WHERE import_id = $1) AS notices`,
     [importId],
-  );
-}
-
-/** Returns the running imports that have finished no step for a while, and restarts their timeout. */
-export function claimStalledImports(
-  db: Queryable,
-): Promise<(ImportKey & { resumeCount: number })[]> {
-  return queryRows(
-    db,
-    `UPDATE imports SET resume_count = resume_count + 1, updated_at = now()
-      WHERE status IN ('parsing', 'importing') AND updated_at < now() - make_interval(secs => $1)
-     RETURNING id, user_id AS "userId", resume_count AS "resumeCount"`,
-    [STALL_TIMEOUT_SECONDS],
   );
 }
 

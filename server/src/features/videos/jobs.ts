@@ -2,11 +2,7 @@ import { z } from 'zod';
 
 import { idSchema } from '../../http/schemas.ts';
 import type { Job } from '../../jobs/job.ts';
-import {
-  PROCESS_VIDEO_JOB_NAME,
-  processVideo,
-  resumeInterruptedVideos,
-} from './processingService.ts';
+import { PROCESS_VIDEO_JOB_NAME, processVideo } from './processingService.ts';
 import { deleteExpiredUploads } from './uploadService.ts';
 
 const payloadSchema = z.object({ videoId: idSchema });
@@ -14,12 +10,6 @@ const payloadSchema = z.object({ videoId: idSchema });
 export const processVideoJob: Job = {
   name: PROCESS_VIDEO_JOB_NAME,
   runJob: (services, payload) => processVideo(services, payloadSchema.parse(payload).videoId),
-};
-
-export const resumeInterruptedVideosJob: Job = {
-  name: 'resumeInterruptedVideos',
-  schedule: '* * * * *',
-  runJob: resumeInterruptedVideos,
 };
 
 export const deleteExpiredUploadsJob: Job = {

@@ -1,12 +1,11 @@
-import { executeStatement, queryOptionalRow, queryRows, type Queryable } from '../../db/query.ts';
+import { executeStatement, queryOptionalRow, type Queryable } from '../../db/query.ts';
 import type { FailureReason } from './schemas.ts';
 
-export const LEASE_SECONDS = 60;
 /** A damaged header can declare a duration that an integer column cannot hold. */
 const MAX_STORED_DURATION_SECONDS = 2 ** 31 - 1;
 
-/** The right of one process to transcode a video. A later attempt supersedes it. */
-export interface Lease {
+/** One transcode of one upload. Only the latest attempt can save its result. */
+export interface ProcessingAttempt {
   videoId: string;
   uploadId: string;
   attemptCount: number;
@@ -19,33 +18,24 @@ export interface ProcessingResult {
   dominantColor?: string;
 }
 
-/** Matches the video whose current lease is in $1 to $3. */
-const LEASE_CONDITION = `id = $1 AND upload_id = $2 AND attempt_count = $3 AND status = 'processing'`;
-
-/** Returns null if the video needs no processing or another process holds its lease. */
-export function acquireLease(db: Queryable, videoId: string): Promise<Lease | null> {
+/** Returns null if the video needs no processing. */
+export function startProcessingAttempt(
+  db: Queryable,
+  videoId: string,
+): Promise<ProcessingAttempt | null> {
   return queryOptionalRow(
     db,
-    `UPDATE videos
-        SET attempt_count = attempt_count + 1, lease_expires_at = now() + make_interval(secs => $2)
-      WHERE id = $1 AND status = 'processing' AND lease_expires_at < now()
+    `UPDATE videos SET attempt_count = attempt_count + 1
+      WHERE id = $1 AND status = 'processing'
      RETURNING id AS "videoId", upload_id AS "uploadId", attempt_count AS "attemptCount"`,
-    [videoId, LEASE_SECONDS],
+    [videoId],
   );
 }
 
-export async function extendLease(db: Queryable, lease: Lease): Promise<void> {
-  await executeStatement(
-    db,
-    `UPDATE videos SET lease_expires_at = now() + make_interval(secs => $4) WHERE ${LEASE_CONDITION}`,
-    [lease.videoId, lease.uploadId, lease.attemptCount, LEASE_SECONDS],
-  );
-}
-
-/** Returns false, changing nothing, if the video is deleted or `lease` is superseded. */
+/** Returns false, changing nothing, if the video is deleted or `attempt` is superseded. */
 export async function saveProcessingResult(
   db: Queryable,
-  lease: Lease,
+  attempt: ProcessingAttempt,
   result: ProcessingResult,
 ): Promise<boolean> {
   const { failureReason, durationSeconds, aspectRatio, dominantColor } = result;
@@ -57,11 +47,11 @@ export async function saveProcessingResult(
             duration_seconds = coalesce($5, duration_seconds),
             aspect_ratio = $6,
             dominant_color = $7
-      WHERE ${LEASE_CONDITION}`,
+      WHERE id = $1 AND upload_id = $2 AND attempt_count = $3 AND status = 'processing'`,
     [
-      lease.videoId,
-      lease.uploadId,
-      lease.attemptCount,
+      attempt.videoId,
+      attempt.uploadId,
+      attempt.attemptCount,
       failureReason,
       durationSeconds && Math.min(durationSeconds, MAX_STORED_DURATION_SECONDS),
       aspectRatio,
@@ -69,13 +59,4 @@ export async function saveProcessingResult(
     ],
   );
   return rowCount === 1;
-}
-
-export function listUnleasedVideos(db: Queryable): Promise<{ id: string }[]> {
-  return queryRows(
-    db,
-    `SELECT id FROM videos
-      WHERE status = 'processing' AND lease_expires_at < now()
-      ORDER BY upload_started_at`,
-  );
 }

@@ -2,7 +2,6 @@ import { randomUUID } from 'node:crypto';
 import { rename } from 'node:fs/promises';
 
 import { addSeconds } from 'date-fns/addSeconds';
-import { secondsToMilliseconds } from 'date-fns/secondsToMilliseconds';
 import sharp from 'sharp';
 
 import type { Queryable } from '../../db/query.ts';
@@ -12,19 +11,15 @@ import type { Services } from '../../services.ts';
 import { setContentPublic } from '../contents/queries.ts';
 import { encodeImage } from '../images/encodeImage.ts';
 import {
-  acquireLease,
-  extendLease,
-  LEASE_SECONDS,
-  listUnleasedVideos,
   saveProcessingResult,
-  type Lease,
+  startProcessingAttempt,
+  type ProcessingAttempt,
   type ProcessingResult,
 } from './processingQueries.ts';
 import { getVideoKeys } from './videoFiles.ts';
 
 export const PROCESS_VIDEO_JOB_NAME = 'processVideo';
 
-const LEASE_EXTENSION_INTERVAL_MS = secondsToMilliseconds(LEASE_SECONDS) / 4;
 const MAX_ATTEMPT_COUNT = 3;
 /** Below the worker's concurrency, so that long transcodes never delay the other jobs. */
 const MAX_CONCURRENT_TRANSCODES = 2;
@@ -50,58 +45,47 @@ async function createThumbnail(frameImage: Buffer) {
 
 function failVideo(
   { db, storage }: Services,
-  lease: Lease,
+  attempt: ProcessingAttempt,
   result: ProcessingResult,
 ): Promise<void> {
   return runInTransaction(db, async (transaction) => {
-    if (!(await saveProcessingResult(transaction, lease, result))) return;
-    await storage.removeFiles(getVideoKeys(lease.videoId).directory);
+    if (!(await saveProcessingResult(transaction, attempt, result))) return;
+    await storage.removeFiles(getVideoKeys(attempt.videoId).directory);
   });
 }
 
-async function transcodeAndPublish(services: Services, lease: Lease): Promise<void> {
+async function transcodeAndPublish(services: Services, attempt: ProcessingAttempt): Promise<void> {
   const { db, storage, videoTranscoder } = services;
-  const keys = getVideoKeys(lease.videoId);
+  const keys = getVideoKeys(attempt.videoId);
   // The ffmpeg of a killed server may still be writing its own output.
   const outputPath = storage.resolvePath(`${keys.uploadDirectory}/${randomUUID()}.mp4`);
   const result = await videoTranscoder.transcodeVideo(storage.resolvePath(keys.source), outputPath);
   const { durationSeconds } = result;
   if (result.outcome !== 'transcoded') {
-    await failVideo(services, lease, { durationSeconds, failureReason: result.outcome });
+    await failVideo(services, attempt, { durationSeconds, failureReason: result.outcome });
     return;
   }
 
   const { data, width, height, dominantColor } = await createThumbnail(result.frameImage);
   const metadata = { durationSeconds, dominantColor, aspectRatio: width / height };
   const isPublished = await runInTransaction(db, async (transaction) => {
-    if (!(await saveProcessingResult(transaction, lease, metadata))) return false;
+    if (!(await saveProcessingResult(transaction, attempt, metadata))) return false;
+    await setContentPublic(transaction, attempt.videoId, true);
     await rename(outputPath, storage.resolvePath(keys.media));
     await storage.writeFile(keys.thumbnail, data);
-    await setContentPublic(transaction, lease.videoId, true);
     return true;
   });
   if (isPublished) await storage.removeFiles(keys.uploadDirectory);
 }
 
-async function processWithLease(services: Services, videoId: string): Promise<void> {
-  const { db, logger } = services;
-  const lease = await acquireLease(db, videoId);
-  if (!lease) return;
-  if (lease.attemptCount > MAX_ATTEMPT_COUNT) {
-    await failVideo(services, lease, { durationSeconds: null, failureReason: 'server_error' });
+async function runProcessingAttempt(services: Services, videoId: string): Promise<void> {
+  const attempt = await startProcessingAttempt(services.db, videoId);
+  if (!attempt) return;
+  if (attempt.attemptCount > MAX_ATTEMPT_COUNT) {
+    await failVideo(services, attempt, { durationSeconds: null, failureReason: 'server_error' });
     return;
   }
-
-  const intervalId = setInterval(() => {
-    extendLease(db, lease).catch((error: unknown) => {
-      logger.warn({ error, videoId }, 'extending the lease failed');
-    });
-  }, LEASE_EXTENSION_INTERVAL_MS);
-  try {
-    await transcodeAndPublish(services, lease);
-  } finally {
-    clearInterval(intervalId);
-  }
+  await transcodeAndPublish(services, attempt);
 }
 
 export async function processVideo(services: Services, videoId: string): Promise<void> {
@@ -111,16 +95,8 @@ export async function processVideo(services: Services, videoId: string): Promise
   }
   activeTranscodeCount += 1;
   try {
-    await processWithLease(services, videoId);
+    await runProcessingAttempt(services, videoId);
   } finally {
     activeTranscodeCount -= 1;
   }
-}
-
-/**
- * graphile-worker keeps the job of a killed process locked for four hours. Adding a job with the
- * same key creates a runnable one beside it.
- */
-export async function resumeInterruptedVideos({ db }: Services): Promise<void> {
-  for (const { id } of await listUnleasedVideos(db)) await enqueueProcessing(db, id);
 }

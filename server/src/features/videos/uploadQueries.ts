@@ -46,7 +46,7 @@ export function resetUpload(db: Queryable, fields: ChunkFields): Promise<Upload>
     `UPDATE videos
         SET upload_id = $2, size_bytes = $3, duration_seconds = $4,
             status = 'uploading', failure_reason = NULL, upload_started_at = now(),
-            received_bytes = 0, attempt_count = 0, lease_expires_at = DEFAULT
+            received_bytes = 0, attempt_count = 0
       WHERE id = $1
      RETURNING ${UPLOAD_COLUMNS}`,
     [fields.id, fields.uploadId, fields.sizeBytes, fields.durationSec],
