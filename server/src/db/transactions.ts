@@ -1,6 +1,14 @@
-import type { Pool, PoolClient } from 'pg';
+import pg, { type Pool, type PoolClient } from 'pg';
 
-export async function runInTransaction<Result>(
+const MAX_ATTEMPT_COUNT = 5;
+/** A deadlock, and a reference to a row that another transaction deleted after this one read it. */
+const CONFLICT_SQLSTATES = ['40P01', '23503'];
+
+function isConflictError(error: unknown): boolean {
+  return error instanceof pg.DatabaseError && CONFLICT_SQLSTATES.includes(error.code ?? '');
+}
+
+async function attemptTransaction<Result>(
   pool: Pool,
   runStatements: (transaction: PoolClient) => Promise<Result>,
 ): Promise<Result> {
@@ -18,6 +26,23 @@ export async function runInTransaction<Result>(
     throw error;
   } finally {
     client.release(isConnectionBroken);
+  }
+}
+
+/**
+ * Calls `runStatements` again if it conflicts with a concurrent transaction, so its effects outside
+ * the database must come last or be safe to repeat.
+ */
+export async function runInTransaction<Result>(
+  pool: Pool,
+  runStatements: (transaction: PoolClient) => Promise<Result>,
+): Promise<Result> {
+  for (let attemptCount = 1; ; attemptCount += 1) {
+    try {
+      return await attemptTransaction(pool, runStatements);
+    } catch (error) {
+      if (attemptCount === MAX_ATTEMPT_COUNT || !isConflictError(error)) throw error;
+    }
   }
 }
 

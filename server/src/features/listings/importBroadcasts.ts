@@ -46,9 +46,9 @@ export async function importBroadcasts(
   const report = createImportReport(listener);
   const channels = await parseXmltvGuide(filePath, report);
   const titles = channels.flatMap(({ broadcasts }) => broadcasts.map(({ title }) => title));
-  const { counts } = report;
 
-  await runListingsTransaction(pool, async (db) => {
+  return runListingsTransaction(pool, async (db) => {
+    const counts = { ...report.counts };
     await saveListedTitles(db, titles);
     for (const { xmltvId, name, broadcasts } of channels) {
       const id = getListingId('channel', area.countryCode, area.regionCode, xmltvId);
@@ -59,6 +59,6 @@ export async function importBroadcasts(
       counts.unchanged += broadcasts.length - added - updated;
       report.reportProgress('Saving programmes', counts.added + counts.updated + counts.unchanged);
     }
+    return counts;
   });
-  return counts;
 }

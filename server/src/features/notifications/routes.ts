@@ -57,7 +57,10 @@ notificationRouter.post(
       request: { body: z.object({ until: timestampSchema }) },
       response: z.void(),
     },
-    ({ body, user }, { db }) => markNotificationsRead(db, user.id, body.until),
+    ({ body, user }, { db }) =>
+      runWithUserLock(db, user.id, (transaction) =>
+        markNotificationsRead(transaction, user.id, body.until),
+      ),
   ),
 );
 

@@ -10,7 +10,7 @@ import {
 import { idParamsSchema } from '../../http/schemas.ts';
 import { editHeadersSchema } from '../sync/schemas.ts';
 import { applyEdit } from '../sync/service.ts';
-import { resolveTitleId } from '../titles/service.ts';
+import { runWithTitleId } from '../titles/runWithTitleId.ts';
 import {
   clearReviewDraft,
   getReviewDraft,
@@ -47,13 +47,13 @@ reviewDraftRouter.put(
       },
       response: reviewDraftSchema,
     },
-    async ({ params, headers, body, user, viewer }, { db }) => {
-      const titleId = await resolveTitleId(db, params.id);
-      await applyEdit(db, user.id, headers, (transaction, edit) =>
-        saveReviewDraft(transaction, edit, titleId, body),
-      );
-      return getReviewDraft(db, viewer, titleId);
-    },
+    ({ params, headers, body, user, viewer }, { db }) =>
+      runWithTitleId(db, params.id, async (titleId) => {
+        await applyEdit(db, user.id, headers, (transaction, edit) =>
+          saveReviewDraft(transaction, edit, titleId, body),
+        );
+        return getReviewDraft(db, viewer, titleId);
+      }),
   ),
 );
 
@@ -66,12 +66,12 @@ reviewDraftRouter.delete(
       request: { params: idParamsSchema, headers: editHeadersSchema },
       response: reviewDraftSchema,
     },
-    async ({ params, headers, user, viewer }, { db }) => {
-      const titleId = await resolveTitleId(db, params.id);
-      await applyEdit(db, user.id, headers, (transaction, edit) =>
-        clearReviewDraft(transaction, edit, titleId),
-      );
-      return getReviewDraft(db, viewer, titleId);
-    },
+    ({ params, headers, user, viewer }, { db }) =>
+      runWithTitleId(db, params.id, async (titleId) => {
+        await applyEdit(db, user.id, headers, (transaction, edit) =>
+          clearReviewDraft(transaction, edit, titleId),
+        );
+        return getReviewDraft(db, viewer, titleId);
+      }),
   ),
 );

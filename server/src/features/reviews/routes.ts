@@ -9,6 +9,7 @@ import { idParamsSchema } from '../../http/schemas.ts';
 import { getTitleState } from '../ratings/queries.ts';
 import { titleStateSchema } from '../ratings/schemas.ts';
 import { runWithUserLock } from '../sync/service.ts';
+import { runWithTitleId } from '../titles/runWithTitleId.ts';
 import { resolveTitleId } from '../titles/service.ts';
 import { findReview, listOwnReviewReferences, listReviews } from './queries.ts';
 import {
@@ -100,12 +101,12 @@ reviewRouter.post(
       request: { params: idParamsSchema, body: reviewContentSchema },
       response: reviewSchema.extend({ titleState: titleStateSchema }),
     },
-    async ({ params, body, user, viewer }, { db }) => {
-      const titleId = await resolveTitleId(db, params.id);
-      const review = await runWithUserLock(db, user.id, (transaction) =>
-        publishReview(transaction, user.id, { ...body, titleId, language: viewer.locale }),
-      );
-      return { ...review, titleState: await getTitleState(db, viewer, titleId) };
-    },
+    ({ params, body, user, viewer }, { db }) =>
+      runWithTitleId(db, params.id, async (titleId) => {
+        const review = await runWithUserLock(db, user.id, (transaction) =>
+          publishReview(transaction, user.id, { ...body, titleId, language: viewer.locale }),
+        );
+        return { ...review, titleState: await getTitleState(db, viewer, titleId) };
+      }),
   ),
 );

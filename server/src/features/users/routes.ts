@@ -3,6 +3,7 @@ import { z } from 'zod';
 
 import { MEMBER_ACCESS } from '../../http/access.ts';
 import { defineOperation } from '../../http/defineOperation.ts';
+import { runWithUserLock } from '../sync/service.ts';
 import { getCurrentUser, isHandleAvailable } from './queries.ts';
 import { currentUserSchema, handleSchema, userChangesSchema } from './schemas.ts';
 import { updateCurrentUser } from './service.ts';
@@ -32,7 +33,8 @@ userRouter.patch(
       response: currentUserSchema,
       errors: { 400: ['avatar_not_found'], 409: ['handle_taken'] },
     },
-    ({ user, body }, { db }) => updateCurrentUser(db, user.id, body),
+    ({ user, body }, { db }) =>
+      runWithUserLock(db, user.id, (transaction) => updateCurrentUser(transaction, user.id, body)),
   ),
 );
 

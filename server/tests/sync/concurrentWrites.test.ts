@@ -1,0 +1,75 @@
+import { randomUUID } from 'node:crypto';
+
+import { beforeEach, expect, it } from 'vitest';
+
+import { runInTransaction } from '../../src/db/transactions.ts';
+import { createComment, likeContent } from '../support/comments.ts';
+import { createCommunity, createPost } from '../support/communities.ts';
+import { createContent } from '../support/contents.ts';
+import { sendWhileRowIsLocked } from '../support/locks.ts';
+import { createStaffUser } from '../support/moderation.ts';
+import { sendReview } from '../support/reviews.ts';
+import { db } from '../support/testServer.ts';
+import { createTitle, getTitle } from '../support/titles.ts';
+import { createUsers } from '../support/users.ts';
+
+let author;
+let reader;
+
+beforeEach(async () => {
+  [author, reader] = await createUsers(2);
+});
+
+it("deletes a comment during the deletion of its liker's account", async () => {
+  const parent = await createContent(author);
+  // Account deletion locks liked contents in id order, so it takes this comment after its parent.
+  const comment = await createComment(author, parent, { id: `ffffffff${randomUUID().slice(8)}` });
+  await likeContent(reader, parent);
+  await likeContent(reader, comment);
+  const requests = [reader.api.delete('/me'), author.api.delete(`/comments/${comment.id}`)];
+
+  expect(await sendWhileRowIsLocked('contents', parent.id, requests)).toEqual([204, 204]);
+});
+
+it('gives a review that arrives during a merge to the kept title', async () => {
+  const staff = await createStaffUser();
+  const target = await createTitle();
+  const { body: source } = await author.api
+    .post('/titles')
+    .send({ name: 'Untitld', kind: 'movie' });
+
+  await sendWhileRowIsLocked('titles', target.id, [
+    staff.api.post(`/moderation/titles/${source.id}/merge`).send({ targetId: target.id }),
+    sendReview(reader, source, { ratingScore: 4 }),
+  ]);
+
+  expect(await getTitle(target)).toMatchObject({ avgRating: 4, ratingCount: 1 });
+});
+
+it('answers 404 to a like on a post whose community is being deleted', async () => {
+  const community = await createCommunity(author);
+  const post = await createPost(author, community);
+  const requests = [
+    author.api.delete(`/communities/${community.id}`),
+    reader.api.put(`/contents/${post.id}/like`),
+  ];
+
+  expect(await sendWhileRowIsLocked('posts', post.id, requests)).toEqual([204, 404]);
+});
+
+it('refuses a profile edit that waited for the deletion of the account', async () => {
+  const requests = [author.api.delete('/me'), author.api.patch('/me').send({ bio: 'Still here' })];
+
+  expect(await sendWhileRowIsLocked('users', author.id, requests)).toEqual([204, 401]);
+});
+
+it('rejects a transaction that conflicts on every attempt', async () => {
+  const insertion = runInTransaction(db, (transaction) =>
+    transaction.query('INSERT INTO likes (content_id, user_id) VALUES ($1, $2)', [
+      randomUUID(),
+      reader.id,
+    ]),
+  );
+
+  await expect(insertion).rejects.toThrow('likes_content_id_fkey');
+});
