@@ -1,3 +1,7 @@
+import { readFile } from 'node:fs/promises';
+
+import type { Download, Page } from '@playwright/test';
+
 import { expect, test } from './support/fixtures';
 import { addListItem, tapScore } from './support/lists';
 import { rateDramas } from './support/radar';
@@ -33,13 +37,33 @@ test('an axis opens its rated titles', async ({ page, user }) => {
   await expect(page.getByText('10 ratings · Your average is 4.0')).toBeVisible();
 });
 
-test('the radar is shared as a PNG', async ({ page, signInAsDemoUser }) => {
-  await signInAsDemoUser('member');
+async function shareRadar(page: Page): Promise<Download> {
   await page.goto('/lists/radar');
   await page.getByRole('button', { name: 'Share' }).click();
   const download = page.waitForEvent('download');
-
   await page.getByRole('button', { name: 'Share image' }).click();
+  return download;
+}
 
-  expect((await download).suggestedFilename()).toMatch(/\.png$/);
+async function readPngWidth(download: Download): Promise<number> {
+  const widthByteOffset = 16;
+  return (await readFile(await download.path())).readUInt32BE(widthByteOffset);
+}
+
+test('the radar is shared as a PNG', async ({ page, signInAsDemoUser }) => {
+  await signInAsDemoUser('member');
+
+  const download = await shareRadar(page);
+
+  expect(download.suggestedFilename()).toMatch(/\.png$/);
+});
+
+test('a small phone shares the radar at full size', async ({ page, signInAsDemoUser }) => {
+  await signInAsDemoUser('member');
+  const expectedWidth = await readPngWidth(await shareRadar(page));
+  await page.setViewportSize({ width: 320, height: 568 });
+
+  const download = await shareRadar(page);
+
+  expect(await readPngWidth(download)).toBe(expectedWidth);
 });

@@ -1,5 +1,5 @@
 import { expect, test } from '../support/fixtures';
-import { saveScreenshot } from '../support/saveScreenshot';
+import { saveLoadedScreenshot, saveScreenshot } from '../support/saveScreenshot';
 import { scrollToCenter } from '../support/scrollToCenter';
 import { findTitle } from '../support/titles';
 import { readBody } from '../support/users';
@@ -11,7 +11,7 @@ test('browse', async ({ page, messages }) => {
 
   await page.getByRole('button', { name: messages.common.seeAll }).nth(1).click();
   await page.getByText('2002').first().waitFor();
-  await saveScreenshot(page, 'browse');
+  await saveLoadedScreenshot(page, 'browse');
 
   await page.getByRole('button', { name: messages.lists.filters.genre, exact: true }).click();
   await expect(page.getByText(messages.lists.filters.anyGenre)).toBeInViewport();
@@ -31,7 +31,7 @@ test('people', async ({ page, signInAsDemoUser, messages }) => {
 
   await page.goto(`/titles/${title.id}/credits`);
   await page.getByText(messages.people.castAndCrew).waitFor();
-  await saveScreenshot(page, 'credits');
+  await saveLoadedScreenshot(page, 'credits');
 
   await page
     .getByRole('button', { name: /Quentin Tarantino/ })

@@ -5,7 +5,7 @@ import type { Page } from '@playwright/test';
 
 import { expect, test } from '../support/fixtures';
 import { createCsvFile, pickFile } from '../support/imports';
-import { saveScreenshot } from '../support/saveScreenshot';
+import { saveLoadedScreenshot, saveScreenshot } from '../support/saveScreenshot';
 import { scrollToCenter } from '../support/scrollToCenter';
 import { REPOSITORY_DIRECTORY } from '../support/servers';
 
@@ -67,14 +67,14 @@ test('import failures', async ({ page, user: _user, messages: { imports, common 
 
   await pressButton(page, common.back);
   await page.getByRole('tab', { name: 'IMDb' }).click();
-  await scrollToCenter(page.getByText(imports.start.recent));
+  await scrollToCenter(page.getByText(imports.statuses.failed));
   await saveScreenshot(page, 'import-recent');
 });
 
 test('import in the taste picker', async ({ page, user: _user, messages: { imports } }) => {
   await page.goto('/onboarding/taste');
   await expect(page.getByText(imports.action)).toBeVisible();
-  await saveScreenshot(page, 'import-from-taste-picker');
+  await saveLoadedScreenshot(page, 'import-from-taste-picker');
 });
 
 test('export', async ({ page, user: _user, messages: { dataExport } }) => {

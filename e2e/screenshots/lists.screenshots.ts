@@ -1,6 +1,6 @@
 import { expect, test } from '../support/fixtures';
 import { tapScore } from '../support/lists';
-import { saveScreenshot } from '../support/saveScreenshot';
+import { saveLoadedScreenshot, saveScreenshot } from '../support/saveScreenshot';
 import { findTitle } from '../support/titles';
 
 test('lists hub and Watched', async ({ page, signInAsDemoUser, messages: { lists } }) => {
@@ -8,12 +8,12 @@ test('lists hub and Watched', async ({ page, signInAsDemoUser, messages: { lists
   await page.goto('/lists');
   const watchedCard = page.getByRole('button', { name: lists.watched.name });
   await expect(watchedCard).toBeVisible();
-  await saveScreenshot(page, 'lists-hub');
+  await saveLoadedScreenshot(page, 'lists-hub');
 
   await watchedCard.click();
   const sortChip = page.getByRole('button', { name: lists.sort.heading });
   await expect(sortChip).toBeVisible();
-  await saveScreenshot(page, 'lists-watched');
+  await saveLoadedScreenshot(page, 'lists-watched');
 
   await page.getByRole('button', { name: lists.showRows }).click();
   await saveScreenshot(page, 'lists-watched-rows');
@@ -28,7 +28,7 @@ test('watchlist', async ({ page, signInAsDemoUser, messages: { lists } }) => {
   await page.goto('/lists/watchlist');
   const pickButton = page.getByRole('button', { name: lists.pick.action });
   await expect(pickButton).toBeVisible();
-  await saveScreenshot(page, 'lists-watchlist');
+  await saveLoadedScreenshot(page, 'lists-watchlist');
 
   await pickButton.click();
   await expect(page.getByRole('button', { name: lists.pick.open })).toBeInViewport();
@@ -55,6 +55,7 @@ test('rating sheet and pending edits', async ({ page, context, user: _user, mess
   await expect(page.getByText(common.failed, { exact: true })).toBeVisible();
   await saveScreenshot(page, 'ratings-failed');
 
+  await expect(page.getByRole('button', { name: sync.details })).toBeHidden();
   await page.getByRole('button', { name: common.rate, exact: true }).click();
   const sheet = page.getByTestId('sheet');
   await sheet.getByRole('button', { name: ratings.watchDate.label }).click();

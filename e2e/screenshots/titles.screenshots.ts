@@ -1,6 +1,6 @@
 import { seedNearbyLocation } from '../support/appStorage';
 import { test } from '../support/fixtures';
-import { saveScreenshot } from '../support/saveScreenshot';
+import { saveLoadedScreenshot, saveScreenshot } from '../support/saveScreenshot';
 import { scrollToCenter } from '../support/scrollToCenter';
 import { findTitle } from '../support/titles';
 
@@ -9,7 +9,7 @@ const WHOLE_PAGE_HEIGHT = 3600;
 test('explore', async ({ page, context, messages }) => {
   await page.goto('/explore');
   await page.locator('img').first().waitFor();
-  await saveScreenshot(page, 'explore');
+  await saveLoadedScreenshot(page, 'explore');
 
   await page.getByRole('searchbox').focus();
   await page.getByText(messages.search.recent.emptyTitle).waitFor();
@@ -49,7 +49,7 @@ test('whole title page', async ({ page, context, viewport, signInAsDemoUser, mes
   await page.setViewportSize({ width: viewport?.width ?? 0, height: WHOLE_PAGE_HEIGHT });
   await page.goto(`/titles/${(await findTitle('Cidade de Deus')).id}`);
   await page.getByText(messages.titles.similarTitles).waitFor();
-  await saveScreenshot(page, 'title-whole');
+  await saveLoadedScreenshot(page, 'title-whole');
 });
 
 test('show for a visitor', async ({ page, messages }) => {

@@ -16,18 +16,28 @@ import { getArticleCover } from './getArticleCover';
 const COVER_DISPLAY_WIDTH = 142;
 const HEADLINE_STYLE = { fontSize: 21, lineHeight: 24 };
 
-export function ArticleCard({ article }: { article: Schemas['ArticleSummary'] }) {
+interface ArticleCardProps {
+  article: Schemas['ArticleSummary'];
+  /** `profile` leaves out the author. */
+  variant?: 'feed' | 'profile';
+}
+
+export function ArticleCard({ article, variant = 'feed' }: ArticleCardProps) {
   const { formatRelativeTime } = useFormatter();
   const cover = getArticleCover(article);
 
   return (
     <View className="pb-1 pt-4">
-      <AuthorByline
-        author={article.author}
-        size="small"
-        subtitle={formatRelativeTime(article.publishedAt ?? article.createdAt)}
-      />
-      <Touchable className="gap-2 pt-2.5" onPress={() => openArticle(article)}>
+      {variant === 'feed' && (
+        <View className="pb-2.5">
+          <AuthorByline
+            author={article.author}
+            size="small"
+            subtitle={formatRelativeTime(article.publishedAt ?? article.createdAt)}
+          />
+        </View>
+      )}
+      <Touchable className="gap-2" onPress={() => openArticle(article)}>
         <View className="flex-row items-center gap-4">
           <View className="flex-1 gap-1.5">
             <ArticleOverline article={article} />

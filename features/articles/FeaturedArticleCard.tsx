@@ -20,13 +20,10 @@ export function FeaturedArticleCard({ article }: { article: Schemas['ArticleSumm
     <ArtworkCard
       {...cover}
       isTitleBackdrop={!article.coverImage}
+      overline={<ArticleOverline article={article} />}
       onPress={() => openArticle(article)}
     >
-      {/* The background keeps the contrast over a light cover, above the darkest part of the scrim. */}
-      <View className="self-start rounded-md bg-background/80 px-1.5 py-0.5">
-        <ArticleOverline article={article} />
-      </View>
-      <Text variant="articleTitle" numberOfLines={3} className="pt-1">
+      <Text variant="articleTitle" numberOfLines={3}>
         {article.title}
       </Text>
       <Text variant="metadata" color="foreground-muted" numberOfLines={1}>

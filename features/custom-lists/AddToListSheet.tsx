@@ -17,6 +17,8 @@ import { MembershipRow } from './MembershipRow';
 import { useListLimitGuard } from './useListLimitGuard';
 import { useListMemberships } from './useListMemberships';
 
+const SKELETON_ROW_COUNT = 3;
+
 function ListOptions({ title }: { title: Schemas['TitleSummary'] }) {
   const { t } = useTranslation();
   const { closeSheet } = useSheet();
@@ -42,7 +44,10 @@ function ListOptions({ title }: { title: Schemas['TitleSummary'] }) {
         className="my-2"
         onPress={() => runWithinListLimit(openNewList)}
       />
-      <QueryView query={membershipsQuery} skeleton={<RowListSkeleton />}>
+      <QueryView
+        query={membershipsQuery}
+        skeleton={<RowListSkeleton rowCount={SKELETON_ROW_COUNT} />}
+      >
         {(memberships) =>
           memberships.map((membership) => (
             <MembershipRow key={membership.list.id} membership={membership} title={title} />
@@ -61,7 +66,7 @@ export function AddToListSheet({ titleId }: { titleId: string }) {
   return (
     <Sheet label={t('customLists.membership.action')}>
       {user ? (
-        <QueryView query={titleQuery} skeleton={<RowListSkeleton />}>
+        <QueryView query={titleQuery} skeleton={<RowListSkeleton rowCount={SKELETON_ROW_COUNT} />}>
           {(title) => <ListOptions title={title} />}
         </QueryView>
       ) : (

@@ -22,6 +22,8 @@ export function ListHeading({ list, watchedCount }: ListHeadingProps) {
   const { t } = useTranslation();
   const { itemCount } = list;
   const targetCount = getTargetCount(list);
+  const isBelowTarget = targetCount !== null && itemCount < targetCount;
+  const labelClassName = isBelowTarget ? 'min-w-28' : '';
   const overline = joinMetadata([
     useTemplateLabel(list),
     t('lists.titleCount', { count: itemCount }),
@@ -38,8 +40,9 @@ export function ListHeading({ list, watchedCount }: ListHeadingProps) {
             {list.description}
           </Text>
         )}
-        {targetCount !== null && itemCount < targetCount && (
+        {isBelowTarget && (
           <ProgressRow
+            labelClassName={labelClassName}
             color="accent"
             progress={itemCount / targetCount}
             label={t('customLists.rankedProgress', {
@@ -50,6 +53,7 @@ export function ListHeading({ list, watchedCount }: ListHeadingProps) {
         )}
         {watchedCount !== null && itemCount > 0 && (
           <ProgressRow
+            labelClassName={labelClassName}
             color="success"
             progress={watchedCount / itemCount}
             label={t('customLists.watchedProgress', { value: watchedCount, total: itemCount })}

@@ -1,9 +1,9 @@
 import { useQuery } from '@tanstack/react-query';
 import { ScrollView, View } from 'react-native';
 
+import { ChipRowSkeleton } from '@/components/ChipRowSkeleton';
 import { PosterCarouselSkeleton } from '@/components/PosterCarouselSkeleton';
 import { QueryView } from '@/components/QueryView';
-import { Skeleton } from '@/components/Skeleton';
 import { useRefreshControl } from '@/components/useRefreshControl';
 import { useScrollPadding } from '@/components/useScrollPadding';
 import { ListingCarousel, useAvailableTitles } from '@/features/nearby/ListingCarousel';
@@ -20,7 +20,7 @@ function CatalogSkeleton() {
   return (
     <View className="gap-4">
       <PosterCarouselSkeleton />
-      <Skeleton className="my-1 h-9 rounded-full" />
+      <ChipRowSkeleton />
       <PosterCarouselSkeleton />
     </View>
   );

@@ -6,7 +6,7 @@ import { Card } from '@/components/Card';
 import { Notice } from '@/components/Notice';
 import { PageHeading } from '@/components/PageHeading';
 import { PosterStack } from '@/components/PosterStack';
-import { ProgressBar } from '@/components/ProgressBar';
+import { ProgressRow } from '@/components/ProgressRow';
 import { ScreenHeader } from '@/components/ScreenHeader';
 import { ScreenLayout } from '@/components/ScreenLayout';
 import { Text } from '@/components/Text';
@@ -25,18 +25,13 @@ function UploadFooter() {
   return (
     <View className="gap-2">
       {errorMessage && <Notice tone="danger" message={errorMessage} />}
-      {isUploading && <ProgressBar progress={progress} label={t('imports.start.uploading')} />}
+      {isUploading && <ProgressRow progress={progress} label={t('imports.start.uploading')} />}
       <Button
         icon="document-attach-outline"
         label={t('imports.start.chooseFile')}
         isLoading={isUploading}
         onPress={chooseFile}
       />
-      <Text variant="metadata" className="text-center">
-        {isUploading
-          ? t('imports.start.uploading')
-          : t('imports.start.fileHint', { megabytes: MAX_FILE_MEGABYTES })}
-      </Text>
     </View>
   );
 }
@@ -56,6 +51,9 @@ export function ImportStartScreen() {
           </Text>
         </Card>
         <SourceInstructions />
+        <Text variant="metadata">
+          {t('imports.start.fileHint', { megabytes: MAX_FILE_MEGABYTES })}
+        </Text>
         <RecentImports />
       </View>
     </ScreenLayout>

@@ -6,6 +6,7 @@ import { EmptyView } from '@/components/EmptyView';
 import { joinMetadata } from '@/components/joinMetadata';
 import { navigateBack } from '@/components/navigateBack';
 import { PageHeading } from '@/components/PageHeading';
+import { PageHeadingSkeleton } from '@/components/PageHeadingSkeleton';
 import { QueryView } from '@/components/QueryView';
 import { RowListSkeleton } from '@/components/RowListSkeleton';
 import { ScreenHeader } from '@/components/ScreenHeader';
@@ -59,7 +60,7 @@ function CreditListSkeleton() {
 
   return (
     <>
-      <PageHeading title={t('people.castAndCrew')} subtitle={t('common.loading')} />
+      <PageHeadingSkeleton title={t('people.castAndCrew')} />
       <Skeleton className="my-3 h-5 w-20 rounded-md" />
       <RowListSkeleton image="avatar" />
     </>

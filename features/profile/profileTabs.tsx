@@ -55,7 +55,7 @@ const ARTICLES_TAB: ProfileTab<Schemas['ArticleSummary']> = {
   icon: 'document-text-outline',
   queryKeyPrefix: articleKeys.lists,
   fetchPage: (request) => unwrapResponse(api.GET('/articles', request)),
-  renderCard: (article) => <ArticleCard article={article} />,
+  renderCard: (article) => <ArticleCard article={article} variant="profile" />,
   skeleton: <ArticleCardsSkeleton cardCount={3} />,
   createContent: openNewArticle,
   ownerHeader: <MyArticlesRow />,

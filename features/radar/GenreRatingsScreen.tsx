@@ -2,28 +2,28 @@ import { router } from 'expo-router';
 
 import { EmptyView } from '@/components/EmptyView';
 import { PageHeading } from '@/components/PageHeading';
+import { PageHeadingSkeleton } from '@/components/PageHeadingSkeleton';
 import { PosterGrid } from '@/components/PosterGrid';
 import { PosterGridSkeleton } from '@/components/PosterGridSkeleton';
 import { QueryView } from '@/components/QueryView';
 import { ScreenHeader } from '@/components/ScreenHeader';
 import { ScreenLayout } from '@/components/ScreenLayout';
 import { ListItemCaption } from '@/features/lists/ListItemCaption';
-import { ListsVisitorView } from '@/features/lists/ListsVisitorView';
 import { useCatalogLabels } from '@/features/titles/useCatalogLabels';
 import { useCurrentUser } from '@/lib/auth/useCurrentUser';
 import { useTranslation } from '@/lib/i18n/useTranslation';
 
 import { groupRatingsByGenre } from './computeRadar';
+import { RadarVisitorView } from './RadarVisitorView';
 import { useRadar, type OwnRadar } from './useRadar';
 import { useRadarLabels } from './useRadarLabels';
 
 function GenreRatingsSkeleton({ genre }: { genre: string }) {
-  const { t } = useTranslation();
   const { getGenreLabel } = useCatalogLabels();
 
   return (
     <>
-      <PageHeading title={getGenreLabel(genre)} subtitle={t('common.loading')} />
+      <PageHeadingSkeleton title={getGenreLabel(genre)} />
       <PosterGridSkeleton />
     </>
   );
@@ -68,7 +68,7 @@ export function GenreRatingsScreen({ genre }: { genre: string }) {
           {(radar) => <GenreRatingsGrid radar={radar} genre={genre} />}
         </QueryView>
       ) : (
-        <ListsVisitorView />
+        <RadarVisitorView />
       )}
     </ScreenLayout>
   );

@@ -2,18 +2,19 @@ import { useState } from 'react';
 import { View } from 'react-native';
 
 import { PageHeading } from '@/components/PageHeading';
+import { PageHeadingSkeleton } from '@/components/PageHeadingSkeleton';
 import { PosterCarouselSkeleton } from '@/components/PosterCarouselSkeleton';
 import { QueryView } from '@/components/QueryView';
 import { ScreenHeader } from '@/components/ScreenHeader';
 import { ScreenLayout } from '@/components/ScreenLayout';
 import { Skeleton } from '@/components/Skeleton';
-import { VisitorView } from '@/components/VisitorView';
 import { QuickRatingSheet } from '@/features/onboarding/QuickRatingSheet';
 import type { Schemas } from '@/lib/api/types';
 import { useCurrentUser } from '@/lib/auth/useCurrentUser';
 import { useTranslation } from '@/lib/i18n/useTranslation';
 
 import { GenreChart } from './GenreChart';
+import { RadarVisitorView } from './RadarVisitorView';
 import { RateMoreView } from './RateMoreView';
 import { ShareRadarButton } from './ShareRadarButton';
 import { Suggestions } from './Suggestions';
@@ -24,8 +25,7 @@ function RadarSkeleton() {
 
   return (
     <View>
-      <PageHeading title={t('radar.heading')} />
-      <Skeleton className="h-4 w-3/4 rounded-md" />
+      <PageHeadingSkeleton title={t('radar.heading')} />
       <Skeleton className="my-14 h-52 w-52 self-center rounded-full" />
       <PosterCarouselSkeleton />
     </View>
@@ -59,11 +59,7 @@ export function RadarScreen() {
   if (!user) {
     return (
       <ScreenLayout isScrollable header={<ScreenHeader />}>
-        <VisitorView
-          icon="aperture-outline"
-          title={t('radar.visitorTitle')}
-          message={t('radar.visitorMessage')}
-        />
+        <RadarVisitorView />
       </ScreenLayout>
     );
   }

@@ -21,7 +21,8 @@ interface ChartLayout {
 
 export function computeChartLayout(width: number): ChartLayout {
   const labelWidth = Math.min(width * MAX_LABEL_WIDTH_FRACTION, MAX_LABEL_WIDTH);
-  const radius = Math.min(width / 2 - labelWidth, MAX_RADIUS);
+  // A fractional height would leave a blank row of pixels in the shared image.
+  const radius = Math.min(Math.floor(width / 2 - labelWidth), MAX_RADIUS);
   return { width, height: 2 * (radius + LABEL_HEIGHT), radius, labelWidth };
 }
 

@@ -28,7 +28,7 @@ function WriteReviewButton({ title }: { title: Schemas['TitleSummary'] }) {
 
 export function TitleReviewsScreen({ titleId }: { titleId: string }) {
   const { t } = useTranslation();
-  const { data: title } = useTitleSummary(titleId);
+  const { data: title, error: titleError } = useTitleSummary(titleId);
   const { reviewsQuery, reviews } = useTitleReviews(titleId);
 
   return (
@@ -41,7 +41,7 @@ export function TitleReviewsScreen({ titleId }: { titleId: string }) {
         ItemSeparatorComponent={Divider}
         ListHeaderComponent={
           <>
-            <View className="min-h-20 flex-row gap-3.5 pt-2">
+            <View className={`flex-row gap-3.5 pt-2 ${!title && titleError ? '' : 'min-h-20'}`}>
               {title && <TitlePoster title={title} width={POSTER_WIDTH} />}
               <View className="flex-1">
                 <PageHeading

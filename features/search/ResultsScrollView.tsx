@@ -9,7 +9,7 @@ export function ResultsScrollView({ children }: PropsWithChildren) {
   return (
     <ScrollView
       className="-mx-gutter"
-      contentContainerStyle={scrollPadding}
+      contentContainerStyle={{ flexGrow: 1, ...scrollPadding }}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
     >

@@ -8,12 +8,12 @@ import { ScreenHeader } from '@/components/ScreenHeader';
 import { ScreenLayout } from '@/components/ScreenLayout';
 import { SectionTitle } from '@/components/SectionTitle';
 import { SwitchRow } from '@/components/SwitchRow';
+import { VisitorView } from '@/components/VisitorView';
 import { DiscoverySettings } from '@/features/friends/DiscoverySettings';
 import { updateListMutation } from '@/features/lists/mutations';
 import { getListName } from '@/features/lists/systemLists';
 import { useOwnLists } from '@/features/lists/useOwnLists';
 import { saveEdit } from '@/features/mutations/saveEdit';
-import { ProfileVisitorView } from '@/features/profile/ProfileVisitorView';
 import { useCurrentUser } from '@/lib/auth/useCurrentUser';
 import { useTranslation } from '@/lib/i18n/useTranslation';
 
@@ -51,9 +51,9 @@ export function PrivacyScreen() {
 
   return (
     <ScreenLayout isScrollable header={<ScreenHeader />}>
-      <PageHeading title={t('settings.privacy.heading')} />
       {user ? (
-        <View className="gap-4 pt-2">
+        <View className="gap-gap">
+          <PageHeading title={t('settings.privacy.heading')} />
           <Notice icon="shield-checkmark-outline" message={t('settings.privacy.summary')} />
           <View>
             <SectionTitle title={t('settings.privacy.lists')} />
@@ -65,7 +65,11 @@ export function PrivacyScreen() {
           </View>
         </View>
       ) : (
-        <ProfileVisitorView />
+        <VisitorView
+          icon="lock-closed-outline"
+          title={t('settings.privacy.heading')}
+          message={t('settings.privacy.visitorMessage')}
+        />
       )}
     </ScreenLayout>
   );

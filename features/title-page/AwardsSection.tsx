@@ -1,12 +1,13 @@
 import { View } from 'react-native';
 
-import { Icon } from '@/components/Icon';
+import { IconCircle } from '@/components/IconCircle';
 import { joinMetadata } from '@/components/joinMetadata';
 import { SectionTitle } from '@/components/SectionTitle';
 import { Text } from '@/components/Text';
 import { useCatalogLabels } from '@/features/titles/useCatalogLabels';
 import type { Schemas } from '@/lib/api/types';
 import { useTranslation } from '@/lib/i18n/useTranslation';
+import { SPACING } from '@/lib/theme/tokens';
 
 function AwardRow({ award }: { award: Schemas['Award'] }) {
   const { t } = useTranslation();
@@ -15,15 +16,11 @@ function AwardRow({ award }: { award: Schemas['Award'] }) {
 
   return (
     <View accessible className="flex-row items-center gap-gap py-2">
-      <View
-        className={`h-touch w-touch items-center justify-center rounded-full ${isWinner ? 'bg-accent/15' : 'bg-control'}`}
-      >
-        <Icon
-          name={isWinner ? 'trophy' : 'ribbon-outline'}
-          size={20}
-          color={isWinner ? 'accent' : 'foreground-muted'}
-        />
-      </View>
+      <IconCircle
+        icon={isWinner ? 'trophy' : 'ribbon-outline'}
+        color={isWinner ? 'accent' : 'foreground-muted'}
+        diameter={SPACING.touch}
+      />
       <View className="flex-1">
         <Text variant="rowTitle">{getAwardCategoryLabel(award.category)}</Text>
         <Text variant="metadata">

@@ -9,7 +9,7 @@ import type { Schemas } from '@/lib/api/types';
 import { useTranslation } from '@/lib/i18n/useTranslation';
 
 const AVATAR_SIZE = 68;
-/** At the default text size. */
+/** At the default text size. A longer name widens its column instead of breaking in a word. */
 const COLUMN_WIDTH = 80;
 const MAX_CAST_COUNT = 10;
 
@@ -37,14 +37,19 @@ export function CastSection({ title }: { title: Schemas['Title'] }) {
             key={index}
             onPress={() => openPerson(credit)}
             className="items-center gap-2"
-            style={{ width: columnWidth }}
+            style={{ minWidth: columnWidth }}
           >
             <UserAvatar user={{ displayName: credit.personName }} size={AVATAR_SIZE} />
-            <View className="w-full">
+            <View className="items-center">
               <Text variant="metadata" weight="semibold" color="foreground" className="text-center">
-                {credit.personName}
+                {credit.personName.replace(' ', '\n')}
               </Text>
-              <Text variant="metadata" numberOfLines={2} className="text-center">
+              <Text
+                variant="metadata"
+                numberOfLines={2}
+                style={{ maxWidth: columnWidth }}
+                className="text-center"
+              >
                 {credit.character}
               </Text>
             </View>

@@ -24,7 +24,7 @@ export function FactRow({ label, values }: { label: string; values: LabeledActio
             role="link"
             aria-label={value.label}
             onPress={value.onPress}
-            className="min-w-touch py-3 max-w-full"
+            className="min-w-touch max-w-full py-3"
           >
             <Text weight="medium" className="text-right">
               {index < values.length - 1 ? `${value.label},` : value.label}

@@ -10,19 +10,19 @@ type TitleCaptionProps = {
   detail?: string | null;
 };
 
-/** The name, year and average under a poster in a grid. */
+/** The year, average and name under a poster in a grid. */
 export function TitleCaption({ title, detail }: TitleCaptionProps) {
   return (
     <View className="pb-1">
-      <Text aria-hidden variant="metadata" weight="semibold" color="foreground" numberOfLines={1}>
-        {title.name}
-      </Text>
       <View className="flex-row flex-wrap items-center justify-between">
         <Text variant="metadata" hasTabularDigits>
           {title.year}
         </Text>
         <AverageRating average={title.avgRating} />
       </View>
+      <Text aria-hidden variant="metadata" weight="semibold" color="foreground" numberOfLines={2}>
+        {title.name}
+      </Text>
       {detail ? (
         <Text variant="metadata" color="foreground-muted" numberOfLines={2}>
           {detail}

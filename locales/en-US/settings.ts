@@ -23,6 +23,7 @@ export const settings = {
       'Your profile, who you follow and what you publish are public. Your email, phone number and drafts never are.',
     lists: 'Show on your profile',
     contacts: 'Contacts',
+    visitorMessage: 'Sign in to choose who can see your lists and find you.',
     publicList: 'Anyone can see this list',
     privateList: 'Only you can see this list',
   },

@@ -39,16 +39,16 @@ export const articleEditor: Translation<typeof source> = {
     previous: 'Herramientas anteriores',
   },
   hints: {
-    titleTooShort: 'Pon un título de %{minLength} caracteres o más',
+    titleTooShort: 'Título: mínimo %{minLength} caracteres',
     titleTooLong: {
       zero: 'Al título le sobran %{count} caracteres',
       one: 'Al título le sobra %{count} carácter',
       other: 'Al título le sobran %{count} caracteres',
     },
     bodyTooShort: {
-      zero: 'Faltan %{count} caracteres para publicar',
-      one: 'Falta %{count} carácter para publicar',
-      other: 'Faltan %{count} caracteres para publicar',
+      zero: 'Escribe %{count} caracteres más',
+      one: 'Escribe %{count} carácter más',
+      other: 'Escribe %{count} caracteres más',
     },
     bodyTooLong: {
       zero: 'Quita %{count} caracteres para publicar',

@@ -35,7 +35,7 @@ export const auth: Translation<typeof source> = {
     account_suspended:
       'Esta cuenta está suspendida. Para apelar, escribe al correo que aparece en los Términos.',
     code_expired: 'Ese código ya no sirve. Pide uno nuevo.',
-    invalid_code: 'Ese código no es correcto. Revísalo e intenta de nuevo.',
-    mail_not_sent: 'No pudimos enviar el correo. Intenta de nuevo en un momento.',
+    invalid_code: 'Ese código no es correcto. Revísalo e inténtalo de nuevo.',
+    mail_not_sent: 'No pudimos enviar el correo. Inténtalo de nuevo en un momento.',
   },
 };

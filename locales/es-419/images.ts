@@ -2,7 +2,7 @@ import type { images as source } from '../en-US/images';
 import type { Translation } from '../Translation';
 
 export const images: Translation<typeof source> = {
-  add: 'Agregar una foto',
+  add: 'Agregar foto',
   change: 'Cambiar',
   remove: 'Quitar foto',
   uploading: 'Subiendo foto',

@@ -27,7 +27,7 @@ export const imports: Translation<typeof source> = {
       link: 'Abrir IMDb',
     },
     chooseFile: 'Elegir un archivo',
-    fileHint: 'ZIP o CSV de hasta %{megabytes} MB, también de Platea.',
+    fileHint: 'ZIP o CSV de hasta %{megabytes} MB. También puedes usar una exportación de Platea.',
     uploading: 'Subiendo tu archivo…',
     tooLarge:
       'Ese archivo pesa más de %{megabytes} MB. Si es un ZIP, descomprímelo y elige sus CSV uno por uno.',
@@ -38,7 +38,7 @@ export const imports: Translation<typeof source> = {
     parsing: 'Leyendo tu archivo',
     preview: 'Listo para importar',
     importing: 'Importando',
-    completed: 'Importación completa',
+    completed: 'Importación lista',
     failed: 'Requiere tu atención',
   },
   counts: {

@@ -4,7 +4,7 @@ import type { Translation } from '../Translation';
 export const lists: Translation<typeof source> = {
   heading: 'Listas',
   titleCount: {
-    zero: 'Ningún título',
+    zero: 'Sin títulos',
     one: '%{count} título',
     other: '%{count} títulos',
   },

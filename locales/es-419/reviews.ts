@@ -22,8 +22,8 @@ export const reviews: Translation<typeof source> = {
     minLength: 'Mínimo %{count} caracteres',
     tooShort: {
       zero: 'Lista para publicar',
-      one: 'Falta %{count} carácter para publicar',
-      other: 'Faltan %{count} caracteres para publicar',
+      one: 'Escribe %{count} carácter más',
+      other: 'Escribe %{count} caracteres más',
     },
     tooLong: {
       zero: 'Lista para publicar',

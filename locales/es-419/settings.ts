@@ -26,6 +26,7 @@ export const settings: Translation<typeof source> = {
       'Tu perfil, a quién sigues y lo que publicas son públicos. Tu correo, tu número y tus borradores, nunca.',
     lists: 'Mostrar en tu perfil',
     contacts: 'Contactos',
+    visitorMessage: 'Inicia sesión para elegir quién puede ver tus listas y encontrarte.',
     publicList: 'Cualquiera puede ver esta lista',
     privateList: 'Solo tú puedes ver esta lista',
   },

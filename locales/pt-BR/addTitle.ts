@@ -14,7 +14,7 @@ export const addTitle: Translation<typeof source> = {
   submit: 'Adicionar título',
   submitAnyway: 'Não, adicionar meu título',
   explanation:
-    'Você já pode avaliar, resenhar e colocar em listas. Ele aparece para todo mundo quando nossa equipe aprovar.',
+    'Dá para avaliar, resenhar e colocar em listas na hora. Ele aparece para todos quando aprovarmos.',
   awaitingReview:
     'Adicionado por um membro e aguardando revisão. Você já pode avaliar, resenhar e colocar em listas.',
 };

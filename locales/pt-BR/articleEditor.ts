@@ -39,16 +39,16 @@ export const articleEditor: Translation<typeof source> = {
     previous: 'Ferramentas anteriores',
   },
   hints: {
-    titleTooShort: 'Dê um título de %{minLength} caracteres ou mais',
+    titleTooShort: 'Título: mínimo de %{minLength} caracteres',
     titleTooLong: {
       zero: 'O título tem %{count} caracteres a mais',
       one: 'O título tem %{count} caractere a mais',
       other: 'O título tem %{count} caracteres a mais',
     },
     bodyTooShort: {
-      zero: 'Faltam %{count} caracteres para publicar',
-      one: 'Falta %{count} caractere para publicar',
-      other: 'Faltam %{count} caracteres para publicar',
+      zero: 'Escreva mais %{count} caracteres',
+      one: 'Escreva mais %{count} caractere',
+      other: 'Escreva mais %{count} caracteres',
     },
     bodyTooLong: {
       zero: 'Corte %{count} caracteres para publicar',

@@ -20,7 +20,7 @@ export const customLists: Translation<typeof source> = {
     },
     year: {
       name: 'Ano',
-      summary: 'O melhor que você viu de um ano',
+      summary: 'Seus favoritos de um ano',
       example: 'Melhores do ano',
     },
     blank: {

@@ -2,7 +2,7 @@ import type { images as source } from '../en-US/images';
 import type { Translation } from '../Translation';
 
 export const images: Translation<typeof source> = {
-  add: 'Adicionar uma foto',
+  add: 'Adicionar foto',
   change: 'Trocar',
   remove: 'Remover foto',
   uploading: 'Enviando foto',

@@ -26,7 +26,7 @@ export const imports: Translation<typeof source> = {
       link: 'Abrir o IMDb',
     },
     chooseFile: 'Escolher arquivo',
-    fileHint: 'ZIP ou CSV de até %{megabytes} MB, inclusive do Platea.',
+    fileHint: 'ZIP ou CSV de até %{megabytes} MB. Você também pode usar uma exportação do Platea.',
     uploading: 'Enviando seu arquivo…',
     tooLarge:
       'Esse arquivo passa de %{megabytes} MB. Se for um ZIP, descompacte e escolha um CSV por vez.',
@@ -107,13 +107,13 @@ export const imports: Translation<typeof source> = {
       one: '1 filme só no seu diário',
       other: '%{count} filmes só no seu diário',
     },
-    hint: 'Escolha o que adicionar a Já vi',
+    hint: 'Escolha o que incluir em Já vi',
     heading: 'Só no seu diário',
     subtitle:
       'Você registrou estes filmes no Letterboxd, mas lá eles não estão marcados como vistos.',
-    add: 'Adicionar',
-    addTitle: 'Adicionar %{name} a Já vi',
-    addAll: 'Adicionar todos a Já vi',
+    add: 'Incluir',
+    addTitle: 'Incluir %{name} em Já vi',
+    addAll: 'Incluir todos em Já vi',
   },
   dateOrder: {
     heading: 'Dia ou mês primeiro?',
@@ -144,7 +144,7 @@ export const imports: Translation<typeof source> = {
       other: '%{count} itens para conferir',
     },
     heading: 'Itens para conferir',
-    subtitle: 'O que foi ignorado, encurtado ou mantido',
+    subtitle: 'Ignorados, encurtados ou mantidos',
     line: 'Linha %{lineNumber}',
     codes: {
       unreadable_file: 'Este arquivo foi ignorado porque não pôde ser lido.',

@@ -22,8 +22,8 @@ export const reviews: Translation<typeof source> = {
     minLength: 'No mínimo %{count} caracteres',
     tooShort: {
       zero: 'Pronta para publicar',
-      one: 'Falta %{count} caractere para publicar',
-      other: 'Faltam %{count} caracteres para publicar',
+      one: 'Escreva mais %{count} caractere',
+      other: 'Escreva mais %{count} caracteres',
     },
     tooLong: {
       zero: 'Pronta para publicar',

@@ -31,7 +31,7 @@ export const search: Translation<typeof source> = {
   emptyTitle: 'Nenhum resultado',
   emptyMessage: 'Confira a grafia ou tente o título original.',
   showMore: 'Mostrar mais',
-  localResults: 'Buscando apenas nos títulos salvos no seu celular.',
+  localResults: 'Buscando só nos títulos salvos no celular.',
   selectedCount: {
     zero: 'Nenhum selecionado',
     one: '%{count} selecionado',

@@ -27,6 +27,7 @@ export const settings: Translation<typeof source> = {
       'Seu perfil, quem você segue e o que você publica são públicos. Seu e-mail, seu número e seus rascunhos, nunca.',
     lists: 'Mostrar no seu perfil',
     contacts: 'Contatos',
+    visitorMessage: 'Entre para escolher quem pode ver suas listas e encontrar você.',
     publicList: 'Qualquer pessoa pode ver esta lista',
     privateList: 'Só você pode ver esta lista',
   },
