@@ -57,6 +57,13 @@ export async function createTemporaryDatabase(
   return databaseUrl;
 }
 
+/** Makes commits return without waiting for the disk. Only a crash of PostgreSQL can then lose one. */
+export function disableSynchronousCommit(databaseUrl: string): Promise<void> {
+  return runOnMaintenanceDatabase((db) =>
+    db.query(`ALTER DATABASE ${quoteDatabaseName(databaseUrl)} SET synchronous_commit = off`),
+  );
+}
+
 export function dropDatabase(databaseUrl: string): Promise<void> {
   return runOnMaintenanceDatabase((db) =>
     db.query(`DROP DATABASE ${quoteDatabaseName(databaseUrl)} WITH (FORCE)`),

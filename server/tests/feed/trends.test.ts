@@ -182,7 +182,7 @@ describe('weeks', () => {
     const worker = await startWorker(services);
     onTestFinished(() => worker.stop());
 
-    await expect.poll(getTrends, { timeout: 10_000 }).toHaveProperty('recap.entries.length', 1);
+    await expect.poll(getTrends).toHaveProperty('recap.entries.length', 1);
   });
 });
 

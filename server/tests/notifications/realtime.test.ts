@@ -1,4 +1,4 @@
-import { beforeEach, describe, expect, it, onTestFinished } from 'vitest';
+import { beforeEach, describe, expect, it, onTestFinished, vi } from 'vitest';
 
 import { createServer } from '../../src/createServer.ts';
 import { revokeUserSessions } from '../../src/features/auth/sessionQueries.ts';
@@ -131,6 +131,7 @@ describe('connections', () => {
   });
 
   it('resumes delivery after losing the database connection', async () => {
+    vi.spyOn(services.logger, 'warn').mockReturnValue();
     const socket = await connectSocket(author);
     const firstEvent = waitForEvent(socket, 'notification:new');
 

@@ -4,6 +4,7 @@ import { spawn } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import { createInterface } from 'node:readline';
+import { text as readText } from 'node:stream/consumers';
 
 import supertest from 'supertest';
 import { afterAll, expect, onTestFinished, vi } from 'vitest';
@@ -27,21 +28,21 @@ afterAll(async () => {
   await smtpServer.close();
 });
 
-/** Resolves to the next entry of `logLines` that has `message`, or rejects when `child` exits. */
-function waitForLogEntry(child, logLines, message) {
+/** Resolves to the next entry of `logLines` that has `message`, or rejects with `errorOutput`. */
+function waitForLogEntry(logLines, errorOutput, message) {
   return new Promise((resolve, reject) => {
     logLines.on('line', (line) => {
       const entry = JSON.parse(line);
       if (entry.msg === message) resolve(entry);
     });
-    child.once('exit', (code) => reject(new Error(`The server exited with code=${code}`)));
+    errorOutput.then((text) => reject(new Error(`The server exited with stderr=${text}`)));
   });
 }
 
 async function startServerProcess() {
   const child = spawn(process.execPath, ['--import', 'tsx', 'src/main.ts'], {
     cwd: new URL('../..', import.meta.url),
-    stdio: ['ignore', 'pipe', 'inherit'],
+    stdio: ['ignore', 'pipe', 'pipe'],
     env: {
       PATH: process.env.PATH,
       PGAPPNAME: APPLICATION_NAME,
@@ -57,7 +58,8 @@ async function startServerProcess() {
   children.push(child);
   const exitCode = once(child, 'exit').then(([code]) => code);
   const logLines = createInterface(child.stdout);
-  const waitForLogMessage = (message) => waitForLogEntry(child, logLines, message);
+  const errorOutput = readText(child.stderr);
+  const waitForLogMessage = (message) => waitForLogEntry(logLines, errorOutput, message);
   const { port } = await waitForLogMessage('listening');
   const url = `http://127.0.0.1:${port}`;
 

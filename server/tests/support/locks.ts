@@ -3,8 +3,6 @@ import { expect } from 'vitest';
 import { runInTransaction } from '../../src/db/transactions.ts';
 import { db } from './testServer.ts';
 
-const LOCK_WAIT_TIMEOUT_MS = 20_000;
-
 async function countBlockedConnections() {
   const { rowCount } = await db.query(
     `SELECT FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'`,
@@ -19,9 +17,7 @@ export async function sendWhileRowIsLocked(tableName, rowId, requests) {
     await transaction.query(`SELECT FROM ${tableName} WHERE id = $1 FOR NO KEY UPDATE`, [rowId]);
     for (const request of requests) {
       pendingStatuses.push(request.then(({ status }) => status));
-      await expect
-        .poll(countBlockedConnections, { timeout: LOCK_WAIT_TIMEOUT_MS })
-        .toBe(pendingStatuses.length);
+      await expect.poll(countBlockedConnections).toBe(pendingStatuses.length);
     }
   });
   return Promise.all(pendingStatuses);
