@@ -6,6 +6,7 @@ import { z } from 'zod';
 
 import { renderPoster } from '../src/features/artwork/renderArtwork.ts';
 import { artworkSchema } from '../src/features/artwork/schemas.ts';
+import { localeSchema, type Locale } from '../src/locales.ts';
 
 const USAGE = 'Usage: tsx dev/renderContactSheets.ts <file.jsonl> <outputDirectory> [locale]';
 
@@ -17,14 +18,12 @@ const POSTER_HEIGHT = 222;
 const GAP = 7;
 const SHEET_BACKGROUND = '#0D0E13';
 
-const localeSchema = z.enum(['en-US', 'es-419', 'pt-BR']);
 const titleSchema = z.object({
   year: z.number().nullable(),
   translations: z.record(localeSchema, z.object({ name: z.string() })),
   artwork: artworkSchema,
 });
 
-type Locale = z.infer<typeof localeSchema>;
 type Title = z.infer<typeof titleSchema>;
 
 async function readTitles(filePath: string): Promise<Title[]> {

@@ -15,6 +15,5 @@ export interface DemoContext {
   db: PoolClient;
   storage: MediaStorage;
   secret: string;
-  /** The three test logins come first. */
   users: DemoUser[];
 }

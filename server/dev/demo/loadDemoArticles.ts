@@ -8,12 +8,12 @@ import { getCatalogTitleId } from '../../src/features/catalog/stableIds.ts';
 import { saveImage } from '../../src/features/images/service.ts';
 import { localeSchema, type Locale } from '../../src/locales.ts';
 import { createRandom } from '../random.ts';
-import { TEST_LOGINS } from '../testLogins.ts';
 import { ILLUSTRATIONS, type DemoArticle } from './articles/demoArticle.ts';
 import { ENGLISH_ARTICLES } from './articles/englishArticles.ts';
 import { PORTUGUESE_ARTICLES } from './articles/portugueseArticles.ts';
 import { SPANISH_ARTICLES } from './articles/spanishArticles.ts';
 import type { DemoContext, DemoUser } from './demoContext.ts';
+import { getTestUser, listGeneratedUsers } from './demoUsers.ts';
 
 const ILLUSTRATION_WIDTH = 800;
 const DRAFT_AGE_HOURS = 3;
@@ -24,9 +24,8 @@ const ARTICLES: Record<Locale, DemoArticle[]> = {
 };
 
 function selectAuthor(users: DemoUser[], article: DemoArticle, locale: Locale): DemoUser {
-  const candidates = article.isByTestMember
-    ? users.filter((user) => user.email === TEST_LOGINS.member.email)
-    : users.slice(Object.keys(TEST_LOGINS).length).filter((user) => user.locale === locale);
+  if (article.isByTestMember) return getTestUser(users, 'member');
+  const candidates = listGeneratedUsers(users).filter((user) => user.locale === locale);
   return createRandom(article.title).pickItem(candidates);
 }
 

@@ -4,12 +4,12 @@ import { executeStatement } from '../../src/db/query.ts';
 import { getCatalogTitleId } from '../../src/features/catalog/stableIds.ts';
 import { localeSchema, type Locale } from '../../src/locales.ts';
 import { createRandom } from '../random.ts';
-import { TEST_LOGINS } from '../testLogins.ts';
 import type { DemoCommunity } from './communities/demoCommunity.ts';
 import { ENGLISH_COMMUNITIES } from './communities/englishCommunities.ts';
 import { PORTUGUESE_COMMUNITIES } from './communities/portugueseCommunities.ts';
 import { SPANISH_COMMUNITIES } from './communities/spanishCommunities.ts';
 import type { DemoContext, DemoUser } from './demoContext.ts';
+import { getTestUser, listGeneratedUsers } from './demoUsers.ts';
 
 const COMMUNITIES = {
   'en-US': ENGLISH_COMMUNITIES,
@@ -24,17 +24,13 @@ function generateCommunity(community: DemoCommunity, language: Locale, users: De
   const { name, description, testLoginRole } = community;
   const id = hash('md5', `community:${name}`);
   const random = createRandom(id);
-  const speakers = users
-    .slice(Object.keys(TEST_LOGINS).length)
-    .filter((user) => user.locale === language);
+  const speakers = listGeneratedUsers(users).filter((user) => user.locale === language);
   const authors = random.sampleItems(
     speakers,
     random.nextInteger(MIN_MEMBER_COUNT, speakers.length),
   );
 
-  const testLogins = users.filter(
-    (user) => testLoginRole && user.email === TEST_LOGINS.member.email,
-  );
+  const testLogins = testLoginRole ? [getTestUser(users, 'member')] : [];
   const members =
     testLoginRole === 'owner' ? [...testLogins, ...authors] : [...authors, ...testLogins];
   const [ownerId, ...memberIds] = members.map((user) => user.id);

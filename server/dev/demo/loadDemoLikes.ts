@@ -1,6 +1,7 @@
 import { executeStatement } from '../../src/db/query.ts';
 import { createRandom } from '../random.ts';
 import type { DemoContext } from './demoContext.ts';
+import { getTestUser } from './demoUsers.ts';
 import { listAudience, listPublicContents } from './publicContents.ts';
 
 const MAX_LIKE_COUNTS = { review: 16, article: 44, video: 30, list: 26, post: 12 };
@@ -14,7 +15,8 @@ export async function loadDemoLikes({ db, users }: DemoContext): Promise<void> {
   const shuffledUsers = random.sampleItems(users, users.length);
 
   const likes = (await listPublicContents(db)).flatMap((content) => {
-    const isFeatured = content.type !== 'review' || content.userId === users[0]?.id;
+    const isFeatured =
+      content.type !== 'review' || content.userId === getTestUser(users, 'member').id;
     const popularity = isFeatured
       ? MIN_FEATURED_POPULARITY + (1 - MIN_FEATURED_POPULARITY) * random.nextFraction()
       : random.nextFraction() ** REVIEW_SKEW_EXPONENT;

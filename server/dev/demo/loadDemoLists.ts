@@ -3,6 +3,7 @@ import { hash } from 'node:crypto';
 import { executeStatement } from '../../src/db/query.ts';
 import { createRandom } from '../random.ts';
 import type { DemoContext, DemoUser } from './demoContext.ts';
+import { getTestUser, listGeneratedUsers } from './demoUsers.ts';
 import type { DemoList } from './lists/demoList.ts';
 import { ENGLISH_LISTS } from './lists/englishLists.ts';
 import { MEMBER_LISTS } from './lists/memberLists.ts';
@@ -24,8 +25,8 @@ function createRecord(list: DemoList, author: DemoUser, ageDays: number) {
 
 function createRecords(users: DemoUser[]) {
   const random = createRandom('lists');
-  const [member, , , ...authors] = users;
-  if (!member) throw new Error('Expected users to start with the member test login');
+  const member = getTestUser(users, 'member');
+  const authors = listGeneratedUsers(users);
 
   const memberRecords = MEMBER_LISTS.map((list, index) =>
     createRecord(list, member, (index + 1) * MEMBER_LIST_INTERVAL_DAYS),

@@ -1,5 +1,6 @@
 import { executeStatement } from '../../src/db/query.ts';
 import type { DemoContext } from './demoContext.ts';
+import { getTestUser } from './demoUsers.ts';
 
 const UNREAD_COUNT = 4;
 
@@ -42,6 +43,6 @@ export async function loadDemoNotifications({ db, users }: DemoContext): Promise
      SELECT groups.id, $1, type, actor_id, content_id
        FROM events JOIN groups USING (type, group_key)
       ORDER BY created_at`,
-    [users[0]?.id, UNREAD_COUNT],
+    [getTestUser(users, 'member').id, UNREAD_COUNT],
   );
 }

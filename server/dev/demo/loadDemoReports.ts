@@ -11,8 +11,8 @@ import { submitReport } from '../../src/features/reports/service.ts';
 import { updateUser } from '../../src/features/users/queries.ts';
 import { createAccount } from '../../src/features/users/service.ts';
 import type { Locale } from '../../src/locales.ts';
-import { TEST_LOGINS } from '../testLogins.ts';
 import type { DemoContext } from './demoContext.ts';
+import { getTestUser, listGeneratedUsers } from './demoUsers.ts';
 import { listPublicContents, type PublicContent } from './publicContents.ts';
 
 interface DemoCase {
@@ -135,10 +135,8 @@ async function backdateCase(
 
 /** Gives the staff login a queue and a log. The test logins neither report nor are reported. */
 export async function loadDemoReports({ db, users }: DemoContext): Promise<void> {
-  const staff = users.find(({ email }) => email === TEST_LOGINS.staff.email);
-  if (!staff) throw new Error(`No demo user has email=${TEST_LOGINS.staff.email}`);
-
-  const members = users.slice(Object.keys(TEST_LOGINS).length);
+  const staff = getTestUser(users, 'staff');
+  const members = listGeneratedUsers(users);
   const contents = (await listPublicContents(db)).filter(({ userId }) =>
     members.some(({ id }) => id === userId),
   );

@@ -10,8 +10,8 @@ import { reviewContentSchema } from '../../src/features/reviews/schemas.ts';
 import { getEditTime } from '../../src/features/sync/queries.ts';
 import { localeSchema } from '../../src/locales.ts';
 import { createRandom } from '../random.ts';
-import { TEST_LOGINS } from '../testLogins.ts';
 import type { DemoContext, DemoUser } from './demoContext.ts';
+import { getTestUser, listGeneratedUsers } from './demoUsers.ts';
 
 const MAX_AGE_DAYS = 42;
 const MEMBER_DRAFT = {
@@ -85,9 +85,8 @@ async function insertReviews(
 }
 
 export async function loadDemoReviews({ db, users }: DemoContext): Promise<void> {
-  const member = users.find((user) => user.email === TEST_LOGINS.member.email);
-  if (!member) throw new Error(`No demo user has email=${TEST_LOGINS.member.email}`);
-  const generatedUsers = users.slice(Object.keys(TEST_LOGINS).length);
+  const member = getTestUser(users, 'member');
+  const generatedUsers = listGeneratedUsers(users);
 
   await insertReviews(db, [
     ...readReviews('member', [member]),

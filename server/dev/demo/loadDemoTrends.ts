@@ -1,14 +1,14 @@
 import { executeStatement } from '../../src/db/query.ts';
 import { buildRecaps } from '../../src/features/trends/service.ts';
-import { TEST_LOGINS } from '../testLogins.ts';
 import type { DemoContext } from './demoContext.ts';
+import { listGeneratedUsers } from './demoUsers.ts';
 
 const MIN_RECENT_YEAR = 2021;
 const MAX_AGE_HOURS = 28 * 24;
 
 /** Moves the generated users' activity on recent titles into the last weeks and builds the recaps. */
 export async function loadDemoTrends({ db, users }: DemoContext): Promise<void> {
-  const generatedUserIds = users.slice(Object.keys(TEST_LOGINS).length).map((user) => user.id);
+  const generatedUserIds = listGeneratedUsers(users).map((user) => user.id);
 
   // The planner has no statistics yet for the rows that this transaction has inserted.
   await db.query('ANALYZE users, lists, list_items, ratings, contents, reviews');

@@ -8,8 +8,8 @@ import { replaceLinkedTitles } from '../../src/features/contents/queries.ts';
 import { getVideoKeys } from '../../src/features/videos/videoFiles.ts';
 import type { Locale } from '../../src/locales.ts';
 import { createRandom } from '../random.ts';
-import { TEST_LOGINS } from '../testLogins.ts';
 import type { DemoContext, DemoUser } from './demoContext.ts';
+import { getTestUser, listGeneratedUsers } from './demoUsers.ts';
 import { SAMPLE_CLIP_PATH } from './loadDemoTrailers.ts';
 import { DEMO_VIDEOS, type DemoVideo } from './videos/demoVideos.ts';
 
@@ -21,9 +21,9 @@ const SAMPLE_LABELS: Record<Locale, string> = {
   'pt-BR': 'Exemplo',
 };
 
-function selectAuthor(users: DemoUser[], video: DemoVideo): DemoUser | undefined {
-  if (video.isByTestMember) return users.find(({ email }) => email === TEST_LOGINS.member.email);
-  const otherUsers = users.slice(Object.keys(TEST_LOGINS).length);
+function selectAuthor(users: DemoUser[], video: DemoVideo): DemoUser {
+  if (video.isByTestMember) return getTestUser(users, 'member');
+  const otherUsers = listGeneratedUsers(users);
   return createRandom(video.frameName).pickItem(
     otherUsers.filter(({ locale }) => locale === video.locale),
   );
@@ -43,7 +43,7 @@ async function loadVideo({ db, storage, users }: DemoContext, video: DemoVideo):
     `INSERT INTO contents (id, type, user_id, language, is_public, created_at, published_at)
      SELECT $1, 'video', $2, $3, true, published_at, published_at
        FROM (SELECT now() - make_interval(hours => $4) AS published_at) AS publication`,
-    [id, selectAuthor(users, video)?.id, video.locale, video.publishedHoursAgo],
+    [id, selectAuthor(users, video).id, video.locale, video.publishedHoursAgo],
   );
   const caption = `${SAMPLE_LABELS[video.locale]}: ${video.caption} (${CLIP_CREDIT})`;
   await db.query(
