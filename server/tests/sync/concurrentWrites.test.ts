@@ -31,7 +31,10 @@ it("deletes a comment during the deletion of its liker's account", async () => {
   expect(await sendWhileRowIsLocked('contents', parent.id, requests)).toEqual([204, 204]);
 });
 
-it('gives a review that arrives during a merge to the kept title', async () => {
+it.each([
+  ['review', (title) => sendReview(reader, title, { ratingScore: 4 })],
+  ['rating', (title) => reader.api.put(`/ratings/${title.id}`).send({ score: 4 })],
+])('gives a %s that arrives during a merge to the kept title', async (_name, sendRequest) => {
   const staff = await createStaffUser();
   const target = await createTitle();
   const { body: source } = await author.api
@@ -40,7 +43,7 @@ it('gives a review that arrives during a merge to the kept title', async () => {
 
   await sendWhileRowIsLocked('titles', target.id, [
     staff.api.post(`/moderation/titles/${source.id}/merge`).send({ targetId: target.id }),
-    sendReview(reader, source, { ratingScore: 4 }),
+    sendRequest(source),
   ]);
 
   expect(await getTitle(target)).toMatchObject({ avgRating: 4, ratingCount: 1 });

@@ -10,7 +10,7 @@ import { getTitleState } from '../ratings/queries.ts';
 import { titleStateSchema } from '../ratings/schemas.ts';
 import { editHeadersSchema } from '../sync/schemas.ts';
 import { applyEdit } from '../sync/service.ts';
-import { resolveTitleId } from '../titles/service.ts';
+import { runWithTitleId } from '../titles/runWithTitleId.ts';
 import { findOwnItem, listItems } from './itemQueries.ts';
 import { findListRecord } from './queries.ts';
 import {
@@ -65,13 +65,13 @@ listItemRouter.put(
       response: itemStateSchema,
       errors: { 409: ['list_item_limit_reached'] },
     },
-    async ({ params, headers, body, user, viewer }, { db }) => {
-      const titleId = await resolveTitleId(db, params.titleId);
-      await applyEdit(db, user.id, headers, (transaction, edit) =>
-        saveListItem(transaction, edit, { listId: params.id, titleId }, body),
-      );
-      return getItemState(db, viewer, params.id, titleId);
-    },
+    ({ params, headers, body, user, viewer }, { db }) =>
+      runWithTitleId(db, params.titleId, async (titleId) => {
+        await applyEdit(db, user.id, headers, (transaction, edit) =>
+          saveListItem(transaction, edit, { listId: params.id, titleId }, body),
+        );
+        return getItemState(db, viewer, params.id, titleId);
+      }),
   ),
 );
 
@@ -85,12 +85,12 @@ listItemRouter.delete(
       response: itemStateSchema,
       errors: { 409: ['review_requires_rating'] },
     },
-    async ({ params, headers, user, viewer }, { db }) => {
-      const titleId = await resolveTitleId(db, params.titleId);
-      await applyEdit(db, user.id, headers, (transaction, edit) =>
-        removeListItem(transaction, edit, { listId: params.id, titleId }),
-      );
-      return getItemState(db, viewer, params.id, titleId);
-    },
+    ({ params, headers, user, viewer }, { db }) =>
+      runWithTitleId(db, params.titleId, async (titleId) => {
+        await applyEdit(db, user.id, headers, (transaction, edit) =>
+          removeListItem(transaction, edit, { listId: params.id, titleId }),
+        );
+        return getItemState(db, viewer, params.id, titleId);
+      }),
   ),
 );

@@ -5,7 +5,7 @@ import { MEMBER_ACCESS } from '../../http/access.ts';
 import { defineOperation } from '../../http/defineOperation.ts';
 import { editHeadersSchema } from '../sync/schemas.ts';
 import { applyEdit } from '../sync/service.ts';
-import { resolveTitleId } from '../titles/service.ts';
+import { runWithTitleId } from '../titles/runWithTitleId.ts';
 import { getTitleState } from './queries.ts';
 import { ratingParamsSchema, scoreSchema, titleStateSchema } from './schemas.ts';
 import { clearRating, rateTitle } from './service.ts';
@@ -25,13 +25,13 @@ ratingRouter.put(
       },
       response: titleStateSchema,
     },
-    async ({ params, headers, body, user, viewer }, { db }) => {
-      const titleId = await resolveTitleId(db, params.titleId);
-      await applyEdit(db, user.id, headers, (transaction, edit) =>
-        rateTitle(transaction, edit, titleId, body.score),
-      );
-      return getTitleState(db, viewer, titleId);
-    },
+    ({ params, headers, body, user, viewer }, { db }) =>
+      runWithTitleId(db, params.titleId, async (titleId) => {
+        await applyEdit(db, user.id, headers, (transaction, edit) =>
+          rateTitle(transaction, edit, titleId, body.score),
+        );
+        return getTitleState(db, viewer, titleId);
+      }),
   ),
 );
 
@@ -45,12 +45,12 @@ ratingRouter.delete(
       response: titleStateSchema,
       errors: { 409: ['review_requires_rating'] },
     },
-    async ({ params, headers, user, viewer }, { db }) => {
-      const titleId = await resolveTitleId(db, params.titleId);
-      await applyEdit(db, user.id, headers, (transaction, edit) =>
-        clearRating(transaction, edit, titleId),
-      );
-      return getTitleState(db, viewer, titleId);
-    },
+    ({ params, headers, user, viewer }, { db }) =>
+      runWithTitleId(db, params.titleId, async (titleId) => {
+        await applyEdit(db, user.id, headers, (transaction, edit) =>
+          clearRating(transaction, edit, titleId),
+        );
+        return getTitleState(db, viewer, titleId);
+      }),
   ),
 );
