@@ -34,12 +34,12 @@ it("deletes a comment during the deletion of its liker's account", async () => {
 it.each([
   ['review', (title) => sendReview(reader, title, { ratingScore: 4 })],
   ['rating', (title) => reader.api.put(`/ratings/${title.id}`).send({ score: 4 })],
-])('gives a %s that arrives during a merge to the kept title', async (_name, sendRequest) => {
+])('gives a %s that arrives during a merge to the kept title', async (name, sendRequest) => {
   const staff = await createStaffUser();
   const target = await createTitle();
   const { body: source } = await author.api
     .post('/titles')
-    .send({ name: 'Untitld', kind: 'movie' });
+    .send({ name: `Duplicate for a ${name}`, kind: 'movie' });
 
   await sendWhileRowIsLocked('titles', target.id, [
     staff.api.post(`/moderation/titles/${source.id}/merge`).send({ targetId: target.id }),
