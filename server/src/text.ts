@@ -1,5 +1,7 @@
 import { z } from 'zod';
 
+const INVISIBLE_TEXT_PATTERN = /^[\p{Cc}\p{Default_Ignorable_Code_Point}\s]+$/u;
+
 interface LengthLimits {
   minLength?: number;
   maxLength: number;
@@ -25,5 +27,6 @@ export function createTextSchema({ minLength = 0, maxLength }: LengthLimits): z.
     .refine((text) => !text.includes('\0'), 'must not contain NUL')
     .refine((text) => countCodePoints(text) >= minLength, `is shorter than minLength=${minLength}`)
     .refine((text) => countCodePoints(text) <= maxLength, `is longer than maxLength=${maxLength}`)
+    .refine((text) => minLength === 0 || !INVISIBLE_TEXT_PATTERN.test(text), 'must have a visible character')
     .meta({ minLength, maxLength });
 }

@@ -107,7 +107,7 @@ describe('PATCH /me', () => {
     expect(body.displayName).toBe(expected);
   });
 
-  it.each(['   ', 'a'.repeat(51), 'a\0b'])('refuses the display name %j', async (displayName) => {
+  it.each(['   ', 'a'.repeat(51), 'a\0b', '\u200b \u3164'])('refuses the display name %j', async (displayName) => {
     const user = await createUser();
 
     const { status } = await user.api.patch('/me').send({ displayName });

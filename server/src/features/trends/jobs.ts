@@ -4,7 +4,7 @@ import { buildRecaps } from './service.ts';
 
 export const buildTrendRecapsJob: Job = {
   name: 'buildTrendRecaps',
-  schedule: '5 */6 * * *',
+  schedule: '5 * * * *',
   runsAtStartup: true,
   runJob: ({ db }) => runInTransaction(db, buildRecaps),
 };
