@@ -166,3 +166,8 @@ hr {
 [data-spoiler]:not(:focus-within) a {
   pointer-events: none;
 }
+footer {
+  margin-top: 32px;
+  padding-top: 16px;
+  border-top: 1px solid var(--divider);
+}

@@ -1,6 +1,7 @@
 import type { Locale } from '../../locales.ts';
 
 const ENGLISH = {
+  tagline: 'Everything you’ve watched, and people to talk about it with.',
   openInApp: 'Open in Platea',
   seeMoreInApp: 'See the rest in the app.',
   revealSpoiler: 'Spoilers · Tap to read',
@@ -28,6 +29,7 @@ const ENGLISH = {
 export const WORDING: Record<Locale, typeof ENGLISH> = {
   'en-US': ENGLISH,
   'es-419': {
+    tagline: 'Todo lo que has visto, y con quién comentarlo.',
     openInApp: 'Abrir en Platea',
     seeMoreInApp: 'Mira el resto en la app.',
     revealSpoiler: 'Spoilers · Toca para leer',
@@ -52,6 +54,7 @@ export const WORDING: Record<Locale, typeof ENGLISH> = {
     },
   },
   'pt-BR': {
+    tagline: 'Tudo o que você viu, e com quem conversar sobre isso.',
     openInApp: 'Abrir no Platea',
     seeMoreInApp: 'Veja o restante no app.',
     revealSpoiler: 'Spoilers · Toque para ler',
@@ -88,5 +91,7 @@ export function formatCount(
 }
 
 export function formatScore(locale: Locale, score: number | null): string {
-  return score === null ? '' : `★ ${score.toLocaleString(locale, { minimumFractionDigits: 1 })}`;
+  return score === null
+    ? ''
+    : `★\u00A0${score.toLocaleString(locale, { minimumFractionDigits: 1 })}`;
 }
