@@ -154,7 +154,7 @@ export async function setDraftBody(
 }
 
 /** Marks every field as written by `edit`, so that no earlier edit can change one. */
-export function stampDraftFields(db: Queryable, edit: DraftEdit): Promise<{ titleIds: string[] }> {
+export function setDraftEditTimes(db: Queryable, edit: DraftEdit): Promise<{ titleIds: string[] }> {
   return querySingleRow(
     db,
     `UPDATE article_drafts

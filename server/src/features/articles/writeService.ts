@@ -11,12 +11,12 @@ import {
   type ContentKey,
 } from '../contents/queries.ts';
 import { requireOwnContent } from '../contents/service.ts';
-import { retainOwnImages } from '../images/queries.ts';
+import { retainOwnImage } from '../images/queries.ts';
 import {
   insertEmptyDraft,
   setDraftBody,
   setDraftFields,
-  stampDraftFields,
+  setDraftEditTimes,
   type DraftEdit,
   type DraftFields,
 } from './draftQueries.ts';
@@ -37,16 +37,6 @@ async function ensureOwnArticle(db: Queryable, edit: ArticleEdit): Promise<void>
   const isNew = await insertContent(db, { ...key, language: edit.locale });
   if (isNew) await insertEmptyDraft(db, edit);
   else await requireOwnContent(db, key);
-}
-
-/** Returns null for an upload that is missing or another user's. */
-async function resolveCoverId(
-  db: Queryable,
-  userId: string,
-  imageId: string,
-): Promise<string | null> {
-  const [ownImageId] = await retainOwnImages(db, userId, [imageId]);
-  return ownImageId ?? null;
 }
 
 function validateBodyLength({ characterCount }: PreparedBody): void {
@@ -70,7 +60,7 @@ export async function saveDraft(
 ): Promise<void> {
   await ensureOwnArticle(db, edit);
   const coverImageId =
-    fields.coverImageId && (await resolveCoverId(db, edit.userId, fields.coverImageId));
+    fields.coverImageId && (await retainOwnImage(db, edit.userId, fields.coverImageId));
   await setDraftFields(db, edit, { ...fields, coverImageId });
   if (body) await setDraftBody(db, edit, body);
 }
@@ -85,7 +75,7 @@ export async function publishArticle(
   validateBodyLength(body);
   await saveDraft(db, edit, fields, body);
 
-  const { titleIds } = await stampDraftFields(db, edit);
+  const { titleIds } = await setDraftEditTimes(db, edit);
   await copyDraftToPublished(db, articleId);
   await replaceLinkedTitles(db, articleId, titleIds);
   await setContentPublic(db, articleId, true);

@@ -1,6 +1,6 @@
 import type { Queryable } from '../../db/query.ts';
 import { HttpError } from '../../http/HttpError.ts';
-import { findVisibleUser } from '../follows/queries.ts';
+import { findVisibleUser } from '../users/queries.ts';
 import {
   deleteMembership,
   deleteUserMemberships,
@@ -10,9 +10,9 @@ import {
   insertBan,
   insertMembership,
 } from './memberQueries.ts';
-import { deleteCommunity, lockJoinedCommunities, updateOwner } from './queries.ts';
 import type { MembershipKey } from './schemas.ts';
 import { requireCommunityLock, requireOwnership } from './service.ts';
+import { deleteCommunity, lockJoinedCommunities, updateOwner } from './writeQueries.ts';
 
 export async function requireNoBan(db: Queryable, key: MembershipKey): Promise<void> {
   if (await hasBan(db, key)) {

@@ -10,12 +10,7 @@ import {
 } from '../../http/pagination.ts';
 import { idParamsSchema } from '../../http/schemas.ts';
 import { runWithUserLock } from '../sync/service.ts';
-import {
-  deleteCommunity,
-  listCommunities,
-  listJoinedCommunities,
-  searchCommunities,
-} from './queries.ts';
+import { listCommunities, listJoinedCommunities, searchCommunities } from './queries.ts';
 import {
   communityChangesSchema,
   communityFieldsSchema,
@@ -23,6 +18,7 @@ import {
   communitySearchSchema,
 } from './schemas.ts';
 import { createCommunity, editCommunity, requireCommunity, requireOwnership } from './service.ts';
+import { deleteCommunity } from './writeQueries.ts';
 
 const SAVE_OPERATION = {
   access: MEMBER_ACCESS,

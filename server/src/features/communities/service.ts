@@ -2,9 +2,10 @@ import { isConstraintViolation, type Queryable } from '../../db/query.ts';
 import type { Viewer } from '../../http/access.ts';
 import { HttpError, requireFound } from '../../http/HttpError.ts';
 import type { Locale } from '../../locales.ts';
-import { retainOwnImages } from '../images/queries.ts';
-import { findCommunity, insertCommunity, lockCommunity, updateCommunity } from './queries.ts';
+import { retainOwnImage } from '../images/queries.ts';
+import { findCommunity } from './queries.ts';
 import type { Community, CommunityChanges, CommunityFields, MembershipKey } from './schemas.ts';
+import { insertCommunity, lockCommunity, updateCommunity } from './writeQueries.ts';
 
 export async function requireCommunity(
   db: Queryable,
@@ -34,20 +35,20 @@ function rethrowNameConflict(error: unknown): never {
   throw error;
 }
 
-async function retainCover(db: Queryable, userId: string, imageId: string): Promise<void> {
-  const [ownImageId] = await retainOwnImages(db, userId, [imageId]);
-  if (!ownImageId) {
-    throw new HttpError(400, 'cover_not_found', `coverImageId=${imageId} is not an own upload`);
-  }
-}
-
 export async function editCommunity(
   db: Queryable,
   owner: MembershipKey,
   changes: CommunityChanges,
 ): Promise<void> {
   await requireOwnership(db, owner);
-  if (changes.coverImageId) await retainCover(db, owner.userId, changes.coverImageId);
+  const { coverImageId } = changes;
+  if (coverImageId && !(await retainOwnImage(db, owner.userId, coverImageId))) {
+    throw new HttpError(
+      400,
+      'cover_not_found',
+      `coverImageId=${coverImageId} is not an own upload`,
+    );
+  }
   await updateCommunity(db, owner.communityId, changes).catch(rethrowNameConflict);
 }
 

@@ -7,13 +7,13 @@ import type { QueryResult } from 'pg';
 import { queryRows } from '../../db/query.ts';
 import type { Services } from '../../services.ts';
 import { ensureImageFile } from '../images/service.ts';
+import { listUserVideoIds } from '../videos/queries.ts';
 import { getVideoKeys } from '../videos/videoFiles.ts';
 import { DATASET_QUERIES } from './datasets.ts';
 import { escapeFormula } from './formulaEscaping.ts';
 import {
   listCustomLists,
   listOwnImages,
-  listOwnVideos,
   selectListIndexTable,
   selectListTable,
   selectReviewTable,
@@ -68,7 +68,7 @@ async function listMediaEntries(
   for (const { id } of await listOwnImages(db, userId)) {
     keysByPath.set(`images/${id}.webp`, await ensureImageFile(storage, id));
   }
-  for (const { id } of await listOwnVideos(db, userId)) {
+  for (const id of await listUserVideoIds(db, userId)) {
     keysByPath.set(`videos/${id}.mp4`, getVideoKeys(id).media);
   }
 

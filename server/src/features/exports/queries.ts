@@ -89,9 +89,3 @@ export function listCustomLists(
 export function listOwnImages(db: Queryable, userId: string): Promise<{ id: string }[]> {
   return queryRows(db, 'SELECT id FROM images WHERE user_id = $1', [userId]);
 }
-
-export function listOwnVideos(db: Queryable, userId: string): Promise<{ id: string }[]> {
-  return queryRows(db, 'SELECT id FROM videos JOIN contents USING (id) WHERE user_id = $1', [
-    userId,
-  ]);
-}

@@ -1,4 +1,4 @@
-import { executeStatement, queryOptionalRow, queryRows, type Queryable } from '../../db/query.ts';
+import { executeStatement, queryRows, type Queryable } from '../../db/query.ts';
 import { createPage, type Page, type PageRequest, type TimeCursor } from '../../http/pagination.ts';
 import { PROFILE_SUMMARY_COLUMNS } from '../profiles/queries.ts';
 import type { ProfileSummary } from '../profiles/schemas.ts';
@@ -23,14 +23,6 @@ export async function deleteFollow(db: Queryable, follow: Follow): Promise<void>
     follow.followerId,
     follow.followeeId,
   ]);
-}
-
-export function findVisibleUser(
-  db: Queryable,
-  viewerId: string | null,
-  userId: string,
-): Promise<{ id: string } | null> {
-  return queryOptionalRow(db, 'SELECT id FROM visible_users($1) WHERE id = $2', [viewerId, userId]);
 }
 
 export async function listFolloweeIds(db: Queryable, userId: string): Promise<string[]> {

@@ -4,7 +4,8 @@ import type { Queryable } from '../../db/query.ts';
 import { HttpError, requireFound } from '../../http/HttpError.ts';
 import { requireNoBlock } from '../blocks/service.ts';
 import { notifyFollow } from '../notifications/notifyService.ts';
-import { findVisibleUser, insertFollow, listFolloweeIds, type Follow } from './queries.ts';
+import { findVisibleUser } from '../users/queries.ts';
+import { insertFollow, listFolloweeIds, type Follow } from './queries.ts';
 
 /** Bounds the list of followee ids, which the app holds in full. */
 const MAX_FOLLOWEE_COUNT = 5000;

@@ -40,6 +40,16 @@ export async function retainOwnImages(
   return rows.map((row) => row.id);
 }
 
+/** Like `retainOwnImages`. Returns null for an upload that is missing or another user's. */
+export async function retainOwnImage(
+  db: Queryable,
+  userId: string,
+  imageId: string,
+): Promise<string | null> {
+  const [ownImageId] = await retainOwnImages(db, userId, [imageId]);
+  return ownImageId ?? null;
+}
+
 export function findImageVisibility(
   db: Queryable,
   imageId: string,

@@ -1,3 +1,4 @@
+import { secondsInHour } from 'date-fns/constants';
 import { Router } from 'express';
 import { z } from 'zod';
 
@@ -18,7 +19,7 @@ import { ensureImageFile, saveImage, signImage } from './service.ts';
 const UPLOAD_RATE_LIMIT: RateLimit = {
   name: 'imageUploads',
   maxPoints: 200,
-  durationSeconds: 3600,
+  durationSeconds: secondsInHour,
 };
 const THUMBNAIL_WIDTH = 360;
 /** `private`, because a shared cache would keep serving an image after its content is hidden. */

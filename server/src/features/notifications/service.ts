@@ -28,7 +28,7 @@ function getNotificationPath({
     : `/${subject.type}s/${subject.id}`;
 }
 
-function toNotification(record: NotificationRecord): Notification {
+function createNotification(record: NotificationRecord): Notification {
   return { ...record, path: getNotificationPath(record) };
 }
 
@@ -38,7 +38,7 @@ export async function listNotifications(
   pageRequest: PageRequest<TimeCursor>,
 ): Promise<Page<Notification>> {
   const records = await listNotificationRecords(db, viewer, pageRequest);
-  return createPage(records.map(toNotification), pageRequest.limit, ({ id, updatedAt }) => ({
+  return createPage(records.map(createNotification), pageRequest.limit, ({ id, updatedAt }) => ({
     time: updatedAt,
     id,
   }));
@@ -50,5 +50,5 @@ export async function findNotification(
   notificationId: string,
 ): Promise<Notification | null> {
   const record = await findNotificationRecord(db, viewer, notificationId);
-  return record && toNotification(record);
+  return record && createNotification(record);
 }

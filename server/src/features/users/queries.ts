@@ -34,6 +34,14 @@ export function findUserByEmail(
   );
 }
 
+export function findVisibleUser(
+  db: Queryable,
+  viewerId: string | null,
+  userId: string,
+): Promise<{ id: string } | null> {
+  return queryOptionalRow(db, 'SELECT id FROM visible_users($1) WHERE id = $2', [viewerId, userId]);
+}
+
 export function getCurrentUser(db: Queryable, userId: string): Promise<CurrentUser> {
   return querySingleRow(
     db,

@@ -4,7 +4,7 @@ import type { PoolClient } from 'pg';
 
 import { isConstraintViolation, type Queryable } from '../../db/query.ts';
 import { HttpError } from '../../http/HttpError.ts';
-import { retainOwnImages } from '../images/queries.ts';
+import { retainOwnImage } from '../images/queries.ts';
 import { insertSystemLists } from '../lists/queries.ts';
 import { getCurrentUser, insertUser, updateUser, type NewUser } from './queries.ts';
 import type { CurrentUser, UserChanges } from './schemas.ts';
@@ -23,19 +23,19 @@ export async function createAccount(transaction: PoolClient, user: NewUser): Pro
   return userId;
 }
 
-async function retainAvatar(db: Queryable, userId: string, imageId: string): Promise<void> {
-  const ownImageIds = await retainOwnImages(db, userId, [imageId]);
-  if (ownImageIds.length === 0) {
-    throw new HttpError(400, 'avatar_not_found', `avatarImageId=${imageId} is not an own upload`);
-  }
-}
-
 export async function updateCurrentUser(
   db: Queryable,
   userId: string,
   changes: UserChanges,
 ): Promise<CurrentUser> {
-  if (changes.avatarImageId) await retainAvatar(db, userId, changes.avatarImageId);
+  const { avatarImageId } = changes;
+  if (avatarImageId && !(await retainOwnImage(db, userId, avatarImageId))) {
+    throw new HttpError(
+      400,
+      'avatar_not_found',
+      `avatarImageId=${avatarImageId} is not an own upload`,
+    );
+  }
   try {
     await updateUser(db, userId, changes);
   } catch (error) {
