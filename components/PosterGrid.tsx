@@ -57,6 +57,7 @@ export function PosterGrid<Item>({
         // Anchoring would scroll to follow the first visible item when the sort order changes.
         maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={{
+          flexGrow: 1,
           ...scrollPadding,
           paddingHorizontal: SPACING.gutter - CELL_STYLE.paddingHorizontal,
         }}

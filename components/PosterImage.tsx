@@ -15,6 +15,10 @@ type PosterImageProps = {
   width?: number;
 };
 
+const PosterOutline = memo(function PosterOutline({ className }: { className: string }) {
+  return <View className={`absolute inset-0 border border-divider ${className}`} />;
+});
+
 /** A poster without press handling; `TitlePoster` is the interactive one. */
 export const PosterImage = memo(function PosterImage({ title, width }: PosterImageProps) {
   const displayWidth = width ?? GRID_CELL_WIDTH;
@@ -22,14 +26,14 @@ export const PosterImage = memo(function PosterImage({ title, width }: PosterIma
     displayWidth <= MAX_SMALL_WIDTH ? 'rounded-poster-small' : 'rounded-poster';
 
   return (
-    <View style={{ width: width ?? '100%', aspectRatio: POSTER_ASPECT_RATIO }}>
-      <RemoteImage
-        path={title.posterUrl}
-        displayWidth={displayWidth}
-        placeholderColor={title.dominantColor}
-        className={`absolute inset-0 ${radiusClassName}`}
-      />
-      <View className={`absolute inset-0 border border-divider ${radiusClassName}`} />
-    </View>
+    <RemoteImage
+      path={title.posterUrl}
+      displayWidth={displayWidth}
+      placeholderColor={title.dominantColor}
+      className={radiusClassName}
+      style={{ width: width ?? '100%', aspectRatio: POSTER_ASPECT_RATIO }}
+    >
+      <PosterOutline className={radiusClassName} />
+    </RemoteImage>
   );
 });

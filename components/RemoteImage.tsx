@@ -1,4 +1,5 @@
 import { Image, type ImageProps } from 'expo-image';
+import type { ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { resolveImageUrl } from '@/lib/api/mediaUrls';
@@ -16,6 +17,8 @@ type RemoteImageProps = Pick<ImageProps, 'blurRadius' | 'contentFit' | 'onLoad'>
   label?: string;
   className?: string;
   style?: StyleProp<ViewStyle>;
+  /** Drawn over the image. */
+  children?: ReactNode;
 };
 
 export function RemoteImage({
@@ -25,6 +28,7 @@ export function RemoteImage({
   label = '',
   className = '',
   style,
+  children,
   ...imageProps
 }: RemoteImageProps) {
   return (
@@ -42,6 +46,7 @@ export function RemoteImage({
         style={StyleSheet.absoluteFill}
         {...imageProps}
       />
+      {children}
     </View>
   );
 }

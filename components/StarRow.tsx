@@ -12,7 +12,7 @@ type StarRowProps = {
   cellWidth: number;
 };
 
-/** Draws the stars of `RatingStars` and `RatingInput`. */
+/** Draws the stars of `RatingInput`. */
 export function StarRow({ score, starSize, cellWidth }: StarRowProps) {
   return (
     <View className="pointer-events-none flex-row">

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 
 import {
@@ -22,10 +23,19 @@ const DEFAULT_COLORS: Partial<Record<TextVariant, ColorName>> = {
   overline: 'accent',
 };
 
-const MAX_FONT_SCALE = 2;
+const DEFAULT_MAX_FONT_SCALE = 2;
+/** Large type scales less, as on iOS, so that one word of a heading still fits the screen. */
+const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = {
+  display: 1.25,
+  heading: 1.25,
+  subheading: 1.4,
+  articleHeadline: 1.4,
+  section: 1.6,
+  articleTitle: 1.6,
+};
 
 /** Font and color come from props and override classes; use `className` for layout only. */
-export function Text({
+export const Text = memo(function Text({
   variant = 'body',
   color = DEFAULT_COLORS[variant] ?? 'foreground',
   weight,
@@ -35,7 +45,7 @@ export function Text({
 }: TextProps) {
   return (
     <NativeText
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      maxFontSizeMultiplier={MAX_FONT_SCALES[variant] ?? DEFAULT_MAX_FONT_SCALE}
       style={[
         TYPE_SCALE[variant],
         { color: COLORS[color] },
@@ -46,4 +56,4 @@ export function Text({
       {...textProps}
     />
   );
-}
+});

@@ -1,5 +1,5 @@
-import { useMemo, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { useCallback, useMemo, type ReactElement } from 'react';
+import { View, type ListRenderItemInfo } from 'react-native';
 import { Gesture } from 'react-native-gesture-handler';
 import ReorderableList from 'react-native-reorderable-list';
 
@@ -18,8 +18,11 @@ import { useNoteEditor } from './useNoteEditor';
 
 /** In points. Only vertical movement starts the pan, which leaves iOS its swipe to go back. */
 const PAN_ACTIVATION_OFFSET = 4;
-/** Half the default, because a batch blocks the JavaScript thread, where a drag starts. */
-const ROWS_PER_BATCH = 5;
+/** Fills the tallest phone below the list's heading. */
+const INITIAL_ROW_COUNT = 8;
+/** Batches are small and frequent, because each blocks the JavaScript thread, where a drag starts. */
+const ROWS_PER_BATCH = 2;
+const BATCH_INTERVAL_MS = 16;
 const CELL_ANIMATIONS = { opacity: 1 };
 const CONTENT_STYLE = { paddingHorizontal: SPACING.gutter, paddingBottom: SPACING.gap };
 
@@ -27,6 +30,10 @@ interface EditableItemsProps {
   list: Schemas['List'];
   items: Schemas['ListItem'][];
   header: ReactElement;
+}
+
+function getItemKey(item: Schemas['ListItem']): string {
+  return item.titleId;
 }
 
 export function EditableItems({ list, items, header }: EditableItemsProps) {
@@ -39,27 +46,33 @@ export function EditableItems({ list, items, header }: EditableItemsProps) {
     () => Gesture.Pan().activeOffsetY([-PAN_ACTIVATION_OFFSET, PAN_ACTIVATION_OFFSET]),
     [],
   );
+  const renderRow = useCallback(
+    ({ item, index }: ListRenderItemInfo<Schemas['ListItem']>) => (
+      <EditableItemRow
+        listId={list.id}
+        item={item}
+        index={index}
+        isRanked={list.template === 'ranked'}
+        onEdit={openItem}
+        onMove={moveItem}
+      />
+    ),
+    [list.id, list.template, openItem, moveItem],
+  );
 
   return (
     <View className="-mx-gutter flex-1">
       <ReorderableList
         data={orderedItems}
-        keyExtractor={(item) => item.titleId}
-        renderItem={({ item, index }) => (
-          <EditableItemRow
-            listId={list.id}
-            item={item}
-            index={index}
-            isRanked={list.template === 'ranked'}
-            onEdit={openItem}
-            onMove={moveItem}
-          />
-        )}
+        keyExtractor={getItemKey}
+        renderItem={renderRow}
         onReorder={moveItem}
         panGesture={panGesture}
         shouldUpdateActiveItem
         cellAnimations={CELL_ANIMATIONS}
+        initialNumToRender={INITIAL_ROW_COUNT}
         maxToRenderPerBatch={ROWS_PER_BATCH}
+        updateCellsBatchingPeriod={BATCH_INTERVAL_MS}
         {...dragWindowProps}
         contentContainerStyle={CONTENT_STYLE}
         ListHeaderComponent={header}

@@ -2,6 +2,7 @@ import { useQuery } from '@tanstack/react-query';
 import { ScrollView, View } from 'react-native';
 
 import { ChipRowSkeleton } from '@/components/ChipRowSkeleton';
+import { DeferredContent } from '@/components/DeferredContent';
 import { PosterCarouselSkeleton } from '@/components/PosterCarouselSkeleton';
 import { QueryView } from '@/components/QueryView';
 import { useRefreshControl } from '@/components/useRefreshControl';
@@ -38,13 +39,15 @@ function CatalogSections({ collections }: { collections: Schemas['TitleCollectio
       <GenreShortcuts />
       {renderCollection('latin-america')}
       <CountryShortcuts />
-      <ListingCarousel tab="tv" />
-      {renderCollection('recent')}
-      {renderCollection('popular')}
-      {renderCollection('shows')}
-      {renderCollection('top-rated')}
-      <DecadeShortcuts />
-      {renderCollection('classics')}
+      <DeferredContent>
+        <ListingCarousel tab="tv" />
+        {renderCollection('recent')}
+        {renderCollection('popular')}
+        {renderCollection('shows')}
+        {renderCollection('top-rated')}
+        <DecadeShortcuts />
+        {renderCollection('classics')}
+      </DeferredContent>
     </View>
   );
 }
@@ -53,13 +56,14 @@ function CatalogSections({ collections }: { collections: Schemas['TitleCollectio
 export function ExploreSections() {
   const scrollPadding = useScrollPadding();
   const collectionsQuery = useQuery(titleCollectionsQueryOptions);
-  const facetsQuery = useQuery(titleFacetsQueryOptions);
-  const availableTitlesQuery = useAvailableTitles();
+  // A query result with no property read during a render causes a render on every state change.
+  const { refetch: refetchFacets } = useQuery(titleFacetsQueryOptions);
+  const { refetch: refetchAvailableTitles } = useAvailableTitles();
   const refreshControl = useRefreshControl(() =>
     Promise.all([
       collectionsQuery.refetch({ throwOnError: true }),
-      facetsQuery.refetch(),
-      availableTitlesQuery.refetch(),
+      refetchFacets(),
+      refetchAvailableTitles(),
     ]),
   );
 

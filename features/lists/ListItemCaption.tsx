@@ -21,14 +21,13 @@ export const ListItemCaption = memo(function ListItemCaption({
   const { title, score } = item;
 
   return (
-    <View className="gap-0.5">
+    // The minimum height reserves the line of stars, so that a first rating moves no row.
+    <View className="min-h-[34px] gap-0.5">
       <Text aria-hidden variant="metadata" weight="semibold" color="foreground" numberOfLines={1}>
         {title.name}
       </Text>
-      <View className="min-h-3.5 items-start">
-        {showsAverage && <AverageRating average={title.avgRating} />}
-        {!showsAverage && score !== null && <RatingStars score={score} />}
-      </View>
+      {showsAverage && <AverageRating average={title.avgRating} />}
+      {!showsAverage && score !== null && <RatingStars score={score} />}
       <TitleSyncMarker titleId={title.id} />
     </View>
   );

@@ -77,7 +77,7 @@ export function RandomPickButton({ items }: { items: Schemas['ListItem'][] }) {
         onPress={pickTitle}
       />
       {pickedTitle && (
-        <Sheet onClose={() => setPickedTitle(undefined)}>
+        <Sheet label={t('lists.pick.heading')} onClose={() => setPickedTitle(undefined)}>
           <PickedTitle title={pickedTitle} onPickAgain={items.length > 1 ? pickTitle : undefined} />
         </Sheet>
       )}

@@ -50,11 +50,7 @@ export const SystemListContent = memo(function SystemListContent({
       <SystemListHeading listId={listId} template={template} items={items} />
       {hasItems && (
         <ChipRow>
-          <SortChip
-            fields={SYSTEM_LISTS[template].sortFields}
-            sort={sort}
-            onChange={(newSort) => updateListPreferences(template, { sort: newSort })}
-          />
+          <SortChip template={template} />
           <ListFilterChips
             template={template}
             items={items}

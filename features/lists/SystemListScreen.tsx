@@ -1,6 +1,7 @@
-import { useCallback, useDeferredValue, useState } from 'react';
+import { useCallback, useState } from 'react';
 import { View } from 'react-native';
 
+import { ChipRowSkeleton } from '@/components/ChipRowSkeleton';
 import { IconButton } from '@/components/IconButton';
 import { PosterGridSkeleton } from '@/components/PosterGridSkeleton';
 import { QueryView } from '@/components/QueryView';
@@ -8,7 +9,6 @@ import { RowListSkeleton } from '@/components/RowListSkeleton';
 import { ScreenHeader } from '@/components/ScreenHeader';
 import { ScreenLayout } from '@/components/ScreenLayout';
 import { SearchField } from '@/components/SearchField';
-import { Skeleton } from '@/components/Skeleton';
 import { useCurrentUser } from '@/lib/auth/useCurrentUser';
 import { useTranslation } from '@/lib/i18n/useTranslation';
 
@@ -27,8 +27,6 @@ export function SystemListScreen({ template }: { template: SystemTemplate }) {
   const [isSearchOpen, setIsSearchOpen] = useState(false);
   const [searchText, setSearchText] = useState('');
   const clearSearch = useCallback(() => setSearchText(''), []);
-  // A rating paints in its sheet or title page before this screen renders underneath.
-  const deferredItems = useDeferredValue(itemsQuery.data);
 
   if (listId === undefined) {
     return (
@@ -59,8 +57,10 @@ export function SystemListScreen({ template }: { template: SystemTemplate }) {
   );
   const skeleton = (
     <>
-      <SystemListHeading listId={listId} template={template} />
-      <Skeleton className="mb-3.5 mt-1 h-9 rounded-full" />
+      <View className="pb-2.5">
+        <SystemListHeading listId={listId} template={template} />
+        <ChipRowSkeleton />
+      </View>
       {isGrid ? <PosterGridSkeleton /> : <RowListSkeleton />}
     </>
   );
@@ -83,7 +83,7 @@ export function SystemListScreen({ template }: { template: SystemTemplate }) {
           <SystemListContent
             listId={listId}
             template={template}
-            items={deferredItems ?? items}
+            items={items}
             searchText={searchText}
             onClearSearch={clearSearch}
             onRefresh={itemsQuery.refetch}

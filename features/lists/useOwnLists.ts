@@ -4,8 +4,8 @@ import { useCallback, useMemo } from 'react';
 import type { QueryState } from '@/components/QueryView';
 import type { Schemas } from '@/lib/api/types';
 import { useCurrentUser } from '@/lib/auth/useCurrentUser';
-import { isMutationOfKind } from '@/lib/offline/mutationDefinition';
-import { usePendingMutations } from '@/lib/offline/useMutationQueue';
+import { isMutationOfKind, type QueuedMutation } from '@/lib/offline/mutationDefinition';
+import { useDeferredPendingMutations, usePendingMutations } from '@/lib/offline/useMutationQueue';
 
 import { applyPendingListMutations, isListMutation } from './applyPendingListMutations';
 import {
@@ -20,6 +20,10 @@ import { getOwnItemsQueryOptions, ownListsQueryOptions } from './queries';
 type ListItem = Schemas['ListItem'];
 
 const NO_ITEMS: ListItem[] = [];
+
+function canChangeItems(mutation: QueuedMutation): boolean {
+  return isTitleMutation(mutation) || isMutationOfKind(mutation, reorderListMutation);
+}
 
 /** Returns the signed-in user's lists with pending edits applied. A visitor has no data. */
 export function useOwnLists(): QueryState<Schemas['List'][]> {
@@ -57,9 +61,8 @@ export function useOwnListItems(
     enabled: !isCacheOnly && !isCreationPending,
   });
   const serverItems = isCreationPending ? NO_ITEMS : query.data;
-  const mutations = usePendingMutations(
-    (mutation) => isTitleMutation(mutation) || isMutationOfKind(mutation, reorderListMutation),
-  );
+  // Covered screens call this hook too, and must not delay a rating.
+  const mutations = useDeferredPendingMutations(canChangeItems);
 
   const data = useMemo(() => {
     if (!serverItems || !listId || !user) return undefined;

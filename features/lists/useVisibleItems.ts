@@ -5,20 +5,18 @@ import type { Schemas } from '@/lib/api/types';
 import { filterListItems, searchListItems, type ListFilters } from './filterListItems';
 import { sortListItems, type ListSort } from './sortListItems';
 
-/** The criteria are deferred, so that a pressed chip or typed letter paints before the posters. */
+/** `searchText` is deferred, so that a typed letter paints before the posters. */
 export function useVisibleItems(
   items: Schemas['ListItem'][],
   sort: ListSort,
   filters: ListFilters,
   searchText: string,
 ): Schemas['ListItem'][] {
-  const deferredSort = useDeferredValue(sort);
-  const deferredFilters = useDeferredValue(filters);
   const deferredSearchText = useDeferredValue(searchText);
 
-  const sortedItems = useMemo(() => sortListItems(items, deferredSort), [items, deferredSort]);
+  const sortedItems = useMemo(() => sortListItems(items, sort), [items, sort]);
   return useMemo(
-    () => searchListItems(filterListItems(sortedItems, deferredFilters), deferredSearchText),
-    [sortedItems, deferredFilters, deferredSearchText],
+    () => searchListItems(filterListItems(sortedItems, filters), deferredSearchText),
+    [sortedItems, filters, deferredSearchText],
   );
 }

@@ -89,10 +89,11 @@ function RatingSheetSkeleton() {
 }
 
 export function RatingSheet({ titleId }: { titleId: string }) {
+  const { t } = useTranslation();
   const titleQuery = useTitleSummary(titleId);
 
   return (
-    <Sheet>
+    <Sheet label={t('common.yourRating')}>
       <QueryView query={titleQuery} skeleton={<RatingSheetSkeleton />}>
         {(title) => (
           <>

@@ -1,6 +1,7 @@
 import { View } from 'react-native';
 
 import { Button } from '@/components/Button';
+import { useIsLargeText } from '@/components/useIsLargeText';
 import type { Schemas } from '@/lib/api/types';
 import { playToggleHaptic } from '@/lib/device/haptics';
 import { useTranslation } from '@/lib/i18n/useTranslation';
@@ -11,6 +12,7 @@ import { useTitleState } from './useTitleState';
 export function WatchToggles({ title }: { title: Schemas['TitleSummary'] }) {
   const { t } = useTranslation();
   const { watchedItem, watchlistItem } = useTitleState(title.id);
+  const isStacked = useIsLargeText();
 
   function toggleWatched() {
     playToggleHaptic();
@@ -25,14 +27,14 @@ export function WatchToggles({ title }: { title: Schemas['TitleSummary'] }) {
   }
 
   return (
-    <View className="flex-row gap-2.5">
+    <View className={isStacked ? 'gap-2.5' : 'flex-row gap-2.5'}>
       <Button
         role="checkbox"
         aria-checked={watchedItem !== null}
         label={t('ratings.watched')}
         icon={watchedItem ? 'checkmark-circle' : 'checkmark-circle-outline'}
         variant={watchedItem ? 'success' : 'secondary'}
-        className="flex-1"
+        className={isStacked ? '' : 'flex-1'}
         onPress={toggleWatched}
       />
       <Button
@@ -41,7 +43,7 @@ export function WatchToggles({ title }: { title: Schemas['TitleSummary'] }) {
         label={t('ratings.wantToWatch')}
         icon={watchlistItem ? 'bookmark' : 'bookmark-outline'}
         variant={watchlistItem ? 'info' : 'secondary'}
-        className="min-w-[156px] flex-1"
+        className={isStacked ? '' : 'min-w-[156px] flex-1'}
         onPress={toggleWatchlist}
       />
     </View>

@@ -19,7 +19,7 @@ export function PendingEditsSheet() {
 
   if (mutations.length === 0) {
     return (
-      <Sheet>
+      <Sheet label={t('sync.heading')}>
         <EmptyView
           icon="cloud-done-outline"
           title={t('sync.syncedHeading')}

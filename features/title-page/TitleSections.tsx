@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 
+import { DeferredContent } from '@/components/DeferredContent';
 import { Text } from '@/components/Text';
 import { TitleArticlesSection } from '@/features/articles/ArticleSections';
 import { TitleListingsSection } from '@/features/nearby/TitleListingsSection';
@@ -22,15 +23,17 @@ export function TitleSections({ title }: { title: Schemas['Title'] }) {
       <UnapprovedTitleNotice title={title} />
       {title.synopsis ? <Text color="foreground-muted">{title.synopsis}</Text> : null}
       <RatingStatsSection title={title} />
-      <TitleListingsSection title={title} />
-      <CastSection title={title} />
-      <CrewSection title={title} />
-      <TitleReviewsSection title={title} />
-      <TitleArticlesSection title={title} />
-      <TitleVideosSection title={title} />
-      <AwardsSection title={title} />
-      <DetailsSection title={title} />
-      <SimilarTitlesSection title={title} />
+      <DeferredContent>
+        <TitleListingsSection title={title} />
+        <CastSection title={title} />
+        <CrewSection title={title} />
+        <TitleReviewsSection title={title} />
+        <TitleArticlesSection title={title} />
+        <TitleVideosSection title={title} />
+        <AwardsSection title={title} />
+        <DetailsSection title={title} />
+        <SimilarTitlesSection title={title} />
+      </DeferredContent>
     </View>
   );
 }

@@ -1,5 +1,6 @@
+import { startTransition, useEffect, useState } from 'react';
 import { useStore } from 'zustand';
-import { useShallow } from 'zustand/react/shallow';
+import { shallow, useShallow } from 'zustand/shallow';
 
 import type { QueuedMutation } from './mutationDefinition';
 import { mutationQueueStore } from './mutationQueue';
@@ -7,6 +8,10 @@ import { mutationQueueStore } from './mutationQueue';
 type SyncStatus = 'synced' | 'pending' | 'failed';
 
 type MutationPredicate = (mutation: QueuedMutation) => boolean;
+
+function getPendingMutations(predicate: MutationPredicate): QueuedMutation[] {
+  return mutationQueueStore.getState().pendingMutations.filter(predicate);
+}
 
 /** Returns the edits to overlay on server data, oldest first. Other edits cause no render. */
 export function usePendingMutations(predicate: MutationPredicate = () => true): QueuedMutation[] {
@@ -16,8 +21,36 @@ export function usePendingMutations(predicate: MutationPredicate = () => true): 
   );
 }
 
+/**
+ * Like `usePendingMutations`, but renders a change as a transition, after the control that made the
+ * edit has painted. `predicate` must have a constant identity.
+ */
+export function useDeferredPendingMutations(predicate: MutationPredicate): QueuedMutation[] {
+  // `useStore` renders every change synchronously, so this subscribes in an effect.
+  const [mutations, setMutations] = useState(() => getPendingMutations(predicate));
+
+  useEffect(() => {
+    function updateMutations() {
+      const newMutations = getPendingMutations(predicate);
+      startTransition(() =>
+        setMutations((oldMutations) =>
+          shallow(oldMutations, newMutations) ? oldMutations : newMutations,
+        ),
+      );
+    }
+
+    updateMutations();
+    return mutationQueueStore.subscribe(updateMutations);
+  }, [predicate]);
+
+  return mutations;
+}
+
 export function useFailedMutations(): QueuedMutation[] {
-  return useStore(mutationQueueStore, (state) => state.failedMutations);
+  return useStore(
+    mutationQueueStore,
+    useShallow((state) => state.failedMutations),
+  );
 }
 
 export function usePendingMutationCount(): number {

@@ -21,8 +21,13 @@ export function isHttpUrl(text: string): boolean {
   return HTTP_URL_PATTERN.test(text);
 }
 
+/** Reading `element.style` is slow, and only pasted or irregular markup has one. */
+function findInlineStyle(element: HTMLElement): CSSStyleDeclaration | undefined {
+  return element.hasAttribute('style') ? element.style : undefined;
+}
+
 export function isIgnoredElement(element: HTMLElement): boolean {
-  return element.matches(IGNORED_SELECTOR) || element.style.display === 'none';
+  return element.matches(IGNORED_SELECTOR) || findInlineStyle(element)?.display === 'none';
 }
 
 export function isBlockElement(element: HTMLElement): boolean {
@@ -73,8 +78,8 @@ export function readMarks(element: HTMLElement, parentMarks: Marks): Marks {
   for (const [markName, selector] of MARK_SELECTORS) {
     if (element.matches(selector)) marks[markName] = true;
   }
-  // Reading `element.style` is slow, and only pasted or irregular markup has one.
-  if (element.hasAttribute('style')) Object.assign(marks, readStyleMarks(element.style));
+  const style = findInlineStyle(element);
+  if (style) Object.assign(marks, readStyleMarks(style));
 
   const href = element.matches('a') && element.getAttribute('href')?.trim();
   if (href && isHttpUrl(href)) marks.href = href;
