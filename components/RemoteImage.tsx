@@ -1,5 +1,6 @@
+import { onlineManager } from '@tanstack/react-query';
 import { Image, type ImageProps } from 'expo-image';
-import type { ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { resolveImageUrl } from '@/lib/api/mediaUrls';
@@ -21,6 +22,20 @@ type RemoteImageProps = Pick<ImageProps, 'blurRadius' | 'contentFit' | 'onLoad'>
   children?: ReactNode;
 };
 
+/** Changes `retryCount` when the connection returns after `handleError`, as expo-image never retries. */
+function useReconnectRetry() {
+  const [{ retryCount, hasFailed }, setState] = useState({ retryCount: 0, hasFailed: false });
+
+  useEffect(() => {
+    if (!hasFailed) return undefined;
+    return onlineManager.subscribe((isOnline) => {
+      if (isOnline) setState({ retryCount: retryCount + 1, hasFailed: false });
+    });
+  }, [retryCount, hasFailed]);
+
+  return { retryCount, handleError: () => setState({ retryCount, hasFailed: true }) };
+}
+
 export function RemoteImage({
   path,
   displayWidth,
@@ -31,12 +46,15 @@ export function RemoteImage({
   children,
   ...imageProps
 }: RemoteImageProps) {
+  const { retryCount, handleError } = useReconnectRetry();
+
   return (
     <View
       className={`overflow-hidden ${className}`}
       style={[{ backgroundColor: placeholderColor }, style]}
     >
       <Image
+        key={retryCount}
         source={path ? { uri: resolveImageUrl(path, displayWidth) } : null}
         accessible={label !== ''}
         accessibilityLabel={label}
@@ -44,6 +62,7 @@ export function RemoteImage({
         cachePolicy="memory-disk"
         transition={FADE_DURATION_MS}
         style={StyleSheet.absoluteFill}
+        onError={handleError}
         {...imageProps}
       />
       {children}
