@@ -37,8 +37,9 @@
       textarea {
         outline: none;
       }
-      /* react-native-web ignores `thumbColor` while a switch is on. */
-      div:has(> input[role='switch']) > div:nth-child(2) {
+      /* react-native-web ignores `thumbColor` while a switch is on. A `:has()` on the thumb's
+         parent would restyle the whole page after each DOM change. */
+      div:has(+ input[role='switch']) {
         background-color: #f3f2ef !important;
       }
       /* A browser scrolls hidden overflow to reveal a focused input, which displaces a sheet. */
@@ -49,6 +50,10 @@
       div[aria-hidden='true'][style*='display: none'] {
         display: flex !important;
         visibility: hidden;
+      }
+      /* expo-image would otherwise animate that change of visibility on each loading image. */
+      [data-expoimage] img {
+        transition-property: opacity;
       }
       /* html2canvas finds a text baseline with an inline image, which Tailwind makes a block. */
       body > div > img {
