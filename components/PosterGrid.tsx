@@ -1,6 +1,6 @@
 import { FlashList, type FlashListProps, type ListRenderItemInfo } from '@shopify/flash-list';
-import { useCallback, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { useCallback, type ReactNode, type Ref } from 'react';
+import { View, type ViewProps } from 'react-native';
 
 import type { Schemas } from '@/lib/api/types';
 import { SPACING } from '@/lib/theme/tokens';
@@ -21,6 +21,15 @@ type PosterGridProps<Item> = Omit<FlashListProps<Item>, 'data' | 'renderItem'> &
   isItemSelected?: (item: Item) => boolean;
 };
 
+/** Pads the view that FlashList positions, so that a cell needs no second one. */
+function GridCell({ ref, style, onLayout, children }: ViewProps & { ref: Ref<View> }) {
+  return (
+    <View ref={ref} className="gap-1.5 pb-gap" style={[CELL_STYLE, style]} onLayout={onLayout}>
+      {children}
+    </View>
+  );
+}
+
 /** A virtualized grid that fills a non-scrolling `ScreenLayout`. */
 export function PosterGrid<Item>({
   items,
@@ -34,14 +43,14 @@ export function PosterGrid<Item>({
   // FlashList renders every cell again when `renderItem` changes.
   const renderCell = useCallback(
     ({ item }: ListRenderItemInfo<Item>) => (
-      <View className="gap-1.5 pb-gap" style={CELL_STYLE}>
+      <>
         <TitlePoster
           title={getTitle(item)}
           onPress={onPressItem && (() => onPressItem(item))}
           isSelected={isItemSelected?.(item)}
         />
         {renderCaption?.(item)}
-      </View>
+      </>
     ),
     [getTitle, renderCaption, onPressItem, isItemSelected],
   );
@@ -63,6 +72,7 @@ export function PosterGrid<Item>({
         }}
         ListHeaderComponentStyle={CELL_STYLE}
         ListFooterComponentStyle={CELL_STYLE}
+        CellRendererComponent={GridCell}
         renderItem={renderCell}
         {...listProps}
       />

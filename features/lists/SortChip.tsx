@@ -9,56 +9,47 @@ import { useSheet } from '@/components/SheetContext';
 import { SwitchRow } from '@/components/SwitchRow';
 import { useTranslation } from '@/lib/i18n/useTranslation';
 
-import { updateListPreferences, useListPreferencesStore } from './listPreferences';
-import type { ListSort, SortField } from './sortListItems';
+import { updateListSort, useListPreferencesStore } from './listPreferences';
+import type { SortField } from './sortListItems';
 import { SYSTEM_LISTS, type SystemTemplate } from './systemLists';
 
 interface SortChipProps {
   template: SystemTemplate;
 }
 
-function useListSort(template: SystemTemplate): ListSort {
-  return useListPreferencesStore((state) => state[template].sort);
-}
-
-function SortOptions({ template }: SortChipProps) {
+function SortFieldRow({ template, field }: SortChipProps & { field: SortField }) {
   const { t } = useTranslation();
   const { closeSheet } = useSheet();
-  const sort = useListSort(template);
+  const isSelected = useListPreferencesStore((state) => state[template].sort.field === field);
 
-  function changeSort(changes: Partial<ListSort>) {
-    updateListPreferences(template, { sort: { ...sort, ...changes } });
-  }
-
-  function selectField(field: SortField) {
-    changeSort({ field });
+  function selectField() {
+    updateListSort(template, { field });
     closeSheet();
   }
 
   return (
-    <>
-      <View role="radiogroup" aria-label={t('lists.sort.heading')}>
-        {SYSTEM_LISTS[template].sortFields.map((field) => (
-          <Fragment key={field}>
-            <RadioRow
-              label={t(`lists.sort.fields.${field}`)}
-              isSelected={field === sort.field}
-              onPress={() => selectField(field)}
-            />
-            <Divider />
-          </Fragment>
-        ))}
-      </View>
-      <SwitchRow
-        label={t('lists.sort.reverse')}
-        value={sort.isReversed}
-        onChange={(isReversed) => changeSort({ isReversed })}
-      />
-    </>
+    <RadioRow
+      label={t(`lists.sort.fields.${field}`)}
+      isSelected={isSelected}
+      onPress={selectField}
+    />
   );
 }
 
-/** A selection renders the options again, but not the sheet around them. */
+function ReverseOrderRow({ template }: SortChipProps) {
+  const { t } = useTranslation();
+  const isReversed = useListPreferencesStore((state) => state[template].sort.isReversed);
+
+  return (
+    <SwitchRow
+      label={t('lists.sort.reverse')}
+      value={isReversed}
+      onChange={(value) => updateListSort(template, { isReversed: value })}
+    />
+  );
+}
+
+/** Each row reads its own state, so that a selection does not render the whole sheet. */
 const SortSheet = memo(function SortSheet({
   template,
   onClose,
@@ -67,14 +58,22 @@ const SortSheet = memo(function SortSheet({
 
   return (
     <Sheet title={t('lists.sort.heading')} onClose={onClose}>
-      <SortOptions template={template} />
+      <View role="radiogroup" aria-label={t('lists.sort.heading')}>
+        {SYSTEM_LISTS[template].sortFields.map((field) => (
+          <Fragment key={field}>
+            <SortFieldRow template={template} field={field} />
+            <Divider />
+          </Fragment>
+        ))}
+      </View>
+      <ReverseOrderRow template={template} />
     </Sheet>
   );
 });
 
 export const SortChip = memo(function SortChip({ template }: SortChipProps) {
   const { t } = useTranslation();
-  const sort = useListSort(template);
+  const sort = useListPreferencesStore((state) => state[template].sort);
   const [isOpen, setIsOpen] = useState(false);
   const handleClose = useCallback(() => setIsOpen(false), []);
   const fieldLabel = t(`lists.sort.fields.${sort.field}`);

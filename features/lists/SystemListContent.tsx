@@ -2,19 +2,17 @@ import { router } from 'expo-router';
 import { memo, useState } from 'react';
 import { View } from 'react-native';
 
-import { ChipRow } from '@/components/ChipRow';
 import { EmptyView } from '@/components/EmptyView';
 import type { Schemas } from '@/lib/api/types';
 import { useTranslation } from '@/lib/i18n/useTranslation';
 
 import { EMPTY_FILTERS } from './filterListItems';
-import { ListFilterChips } from './ListFilterChips';
+import { ListChipRow } from './ListChipRow';
 import { ListItemsView } from './ListItemsView';
-import { updateListPreferences, useListPreferencesStore } from './listPreferences';
+import { useListPreferencesStore } from './listPreferences';
 import { RandomPickButton } from './RandomPickButton';
-import { SortChip } from './SortChip';
 import { SystemListHeading } from './SystemListHeading';
-import { SYSTEM_LISTS, type SystemTemplate } from './systemLists';
+import type { SystemTemplate } from './systemLists';
 import { useVisibleItems } from './useVisibleItems';
 
 interface SystemListContentProps {
@@ -49,15 +47,7 @@ export const SystemListContent = memo(function SystemListContent({
     <View className="pb-2.5">
       <SystemListHeading listId={listId} template={template} items={items} />
       {hasItems && (
-        <ChipRow>
-          <SortChip template={template} />
-          <ListFilterChips
-            template={template}
-            items={items}
-            filters={filters}
-            onChange={setFilters}
-          />
-        </ChipRow>
+        <ListChipRow template={template} items={items} filters={filters} onChange={setFilters} />
       )}
       {hasItems && template === 'want' && <RandomPickButton items={visibleItems} />}
     </View>

@@ -29,3 +29,8 @@ export function updateListPreferences(
 ): void {
   useListPreferencesStore.setState((state) => ({ [template]: { ...state[template], ...changes } }));
 }
+
+export function updateListSort(template: SystemTemplate, changes: Partial<ListSort>): void {
+  const { sort } = useListPreferencesStore.getState()[template];
+  updateListPreferences(template, { sort: { ...sort, ...changes } });
+}

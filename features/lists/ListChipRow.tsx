@@ -1,5 +1,6 @@
 import { memo, useMemo } from 'react';
 
+import { ChipRow } from '@/components/ChipRow';
 import { FilterChip } from '@/components/FilterChip';
 import { OptionChip } from '@/components/OptionChip';
 import { useCatalogLabels } from '@/features/titles/useCatalogLabels';
@@ -8,12 +9,13 @@ import { useFormatter } from '@/lib/i18n/useFormatter';
 import { useTranslation } from '@/lib/i18n/useTranslation';
 
 import { getDecade, type ListFilters } from './filterListItems';
+import { SortChip } from './SortChip';
 import type { SystemTemplate } from './systemLists';
 
 const KIND_FILTERS = [null, 'movie', 'show'] as const;
 const MIN_AVERAGE_FILTERS = [4.5, 4, 3.5, 3];
 
-interface ListFilterChipsProps {
+interface ListChipRowProps {
   template: SystemTemplate;
   /** The unfiltered list. Only values that occur in it are offered. */
   items: Schemas['ListItem'][];
@@ -25,12 +27,12 @@ function listDistinctDescending(values: (number | null)[]): number[] {
   return [...new Set(values)].filter((value) => value !== null).sort((left, right) => right - left);
 }
 
-export const ListFilterChips = memo(function ListFilterChips({
+export const ListChipRow = memo(function ListChipRow({
   template,
   items,
   filters,
   onChange,
-}: ListFilterChipsProps) {
+}: ListChipRowProps) {
   const { t } = useTranslation();
   const format = useFormatter();
   const { getGenreLabel } = useCatalogLabels();
@@ -44,7 +46,8 @@ export const ListFilterChips = memo(function ListFilterChips({
   );
 
   return (
-    <>
+    <ChipRow>
+      <SortChip template={template} />
       {KIND_FILTERS.map((kind) => (
         <FilterChip
           key={kind ?? 'all'}
@@ -98,6 +101,6 @@ export const ListFilterChips = memo(function ListFilterChips({
           onChange={(minAverage) => onChange({ ...filters, minAverage })}
         />
       )}
-    </>
+    </ChipRow>
   );
 });
