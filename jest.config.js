@@ -13,6 +13,20 @@ const ESM_PACKAGES = [
   '@shopify/flash-list',
 ];
 
+/** Large generated scripts that Node runs as they are. */
+const PRECOMPILED_PATH_PATTERNS = [
+  '/node_modules/expo/virtual/streams',
+  '/node_modules/react-native/Libraries/Renderer/implementations/',
+];
+
+function createBabelOptions(platform) {
+  return {
+    configFile: require.resolve('./tests/babel.config.js'),
+    // The preset's caller names no engine, which makes Babel compile classes and more down to ES5.
+    caller: { name: 'metro', bundler: 'jest', platform, engine: 'hermes' },
+  };
+}
+
 function createProject(platform, testMatch) {
   return {
     displayName: platform,
@@ -25,9 +39,13 @@ function createProject(platform, testMatch) {
     fakeTimers: { doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'] },
     clearMocks: true,
     moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
-    transformIgnorePatterns: transformIgnorePatterns.map((pattern) =>
-      pattern.replace('(?!(', `(?!(${ESM_PACKAGES.join('|')}|`),
-    ),
+    transform: { '\\.[jt]sx?$': ['babel-jest', createBabelOptions(platform)] },
+    transformIgnorePatterns: [
+      ...transformIgnorePatterns.map((pattern) =>
+        pattern.replace('(?!(', `(?!(${ESM_PACKAGES.join('|')}|`),
+      ),
+      ...PRECOMPILED_PATH_PATTERNS,
+    ],
   };
 }
 

@@ -7,9 +7,8 @@ import {
   loadPersistedCache,
   startCachePersistence,
 } from '@/lib/offline/persistedCache';
+import { createReview } from '@/tests/features/reviews/factories';
 import { mockApiRoute, throwNetworkError } from '@/tests/support/fakeApi';
-
-import { createReview } from '../reviews/factories';
 
 const BLOCKED_USER_ID = 'blocked-user';
 const blockedReview = createReview({ id: 'blocked-review', userId: BLOCKED_USER_ID });

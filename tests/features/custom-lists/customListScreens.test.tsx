@@ -4,11 +4,10 @@ import { AddToListSheet } from '@/features/custom-lists/AddToListSheet';
 import { EditListScreen } from '@/features/custom-lists/EditListScreen';
 import { ListScreen } from '@/features/custom-lists/ListScreen';
 import type { Schemas } from '@/lib/api/types';
+import { createList, createListItem } from '@/tests/features/lists/factories';
 import { createCurrentUser } from '@/tests/support/factories';
 import { getApiRequests, mockApiRoute, stallRequest } from '@/tests/support/fakeApi';
-import { advanceTime, renderScreen, setIsOnline } from '@/tests/support/renderScreen';
-
-import { createList, createListItem } from '../lists/factories';
+import { pressButton, renderScreen, setIsOnline } from '@/tests/support/renderScreen';
 
 const LIST_ID = 'custom-list';
 const user = createCurrentUser();
@@ -45,11 +44,6 @@ async function renderEditor(fields: Partial<Schemas['List']> = {}) {
   });
   await screen.findByText(coco.note);
   return result;
-}
-
-async function pressButton(name: string | RegExp) {
-  fireEvent.press(await screen.findByRole('button', { name }));
-  await advanceTime(0);
 }
 
 describe('the editor', () => {

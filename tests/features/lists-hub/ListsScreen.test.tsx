@@ -2,10 +2,9 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { ListsScreen } from '@/features/lists-hub/ListsScreen';
 import { rateTitle } from '@/features/ratings/actions';
+import { createListItem, createUserWithLists } from '@/tests/features/lists/factories';
 import { createErrorResponse, mockApiRoute } from '@/tests/support/fakeApi';
 import { renderScreen, setIsOnline } from '@/tests/support/renderScreen';
-
-import { createListItem, createUserWithLists } from '../lists/factories';
 
 it('invites a visitor to sign in', async () => {
   await renderScreen(<ListsScreen />);

@@ -7,7 +7,7 @@ import { rateTitle } from '@/features/ratings/actions';
 import { queryClient } from '@/lib/api/queryClient';
 import { setLocale } from '@/lib/i18n/localeStore';
 import { getApiRequests, mockApiRoute, stallRequest } from '@/tests/support/fakeApi';
-import { advanceTime, renderScreen, setIsOnline } from '@/tests/support/renderScreen';
+import { advanceTime, pressButton, renderScreen, setIsOnline } from '@/tests/support/renderScreen';
 
 import { createListItem, createUserWithLists, createWatchedState } from './factories';
 
@@ -22,11 +22,6 @@ async function renderWatchedList() {
   const { adapters } = await renderScreen(<SystemListScreen template="watched" />, { user });
   await screen.findByRole('button', { name: 'Roma' });
   return { user, adapters };
-}
-
-async function pressButton(name: string | RegExp) {
-  fireEvent.press(await screen.findByRole('button', { name }));
-  await advanceTime(0);
 }
 
 function queryPoster(name: string) {

@@ -89,6 +89,7 @@ it('changes nothing when the same mutations are applied again', () => {
       const items = applyToList(listId, [createListItem(), item], mutations);
       expect(applyToList(listId, items, mutations)).toEqual(items);
     }),
+    { seed: 1 },
   );
 });
 

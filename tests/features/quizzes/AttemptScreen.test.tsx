@@ -1,10 +1,10 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { AttemptScreen } from '@/features/quizzes/AttemptScreen';
 import { FEEDBACK_DURATION_MS } from '@/features/quizzes/PlayView';
 import { createCurrentUser } from '@/tests/support/factories';
 import { getApiRequests, mockApiRoute, throwNetworkError } from '@/tests/support/fakeApi';
-import { advanceTime, renderScreen } from '@/tests/support/renderScreen';
+import { advanceTime, pressButton, renderScreen } from '@/tests/support/renderScreen';
 
 const START_ROUTE = 'PUT /quiz-attempts/{attemptId}/questions/{questionIndex}/start';
 const ANSWER_ROUTE = 'PUT /quiz-attempts/{attemptId}/questions/{questionIndex}/answer';
@@ -22,11 +22,6 @@ beforeEach(async () => {
   await renderScreen(<AttemptScreen attemptId={ATTEMPT.id} />, { user: createCurrentUser() });
   await screen.findByText(QUESTION.text);
 });
-
-async function pressButton(name: string) {
-  fireEvent.press(await screen.findByRole('button', { name }));
-  await advanceTime(0);
-}
 
 function getSentAnswers() {
   return getApiRequests(ANSWER_ROUTE).map(({ body }) => body?.selectedIndex);

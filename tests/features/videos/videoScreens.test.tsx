@@ -5,16 +5,15 @@ import { NewVideoScreen } from '@/features/videos/NewVideoScreen';
 import { saveRecentUpload } from '@/features/videos/recentUploads';
 import { VideoScreen } from '@/features/videos/VideoScreen';
 import { LIMITS } from '@/lib/api/generated/limits';
-
-import { createCurrentUser } from '../../support/factories';
-import { createFakeAdapters } from '../../support/fakeAdapters';
+import { createCurrentUser } from '@/tests/support/factories';
+import { createFakeAdapters } from '@/tests/support/fakeAdapters';
 import {
   createErrorResponse,
   getApiRequests,
   mockApiRoute,
   throwNetworkError,
-} from '../../support/fakeApi';
-import { advanceTime, renderScreen, setIsOnline } from '../../support/renderScreen';
+} from '@/tests/support/fakeApi';
+import { advanceTime, renderScreen, setIsOnline } from '@/tests/support/renderScreen';
 
 jest.mock('@/components/VideoPlayer', () => ({ VideoPlayer: () => null }));
 
