@@ -52,7 +52,8 @@ function createProject(platform, testMatch) {
 module.exports = {
   testTimeout: 60_000,
   maxWorkers: 2,
-  workerIdleMemoryLimit: '2GB',
+  // Jest reports a leak if a worker takes over 500 ms to exit, as one with a larger heap does.
+  workerIdleMemoryLimit: '600MB',
   // Tests that render (.tsx) run on both platforms. Logic (.ts) is the same on both and runs once.
   projects: [createProject('ios', '**/*.test.{ts,tsx}'), createProject('android', '**/*.test.tsx')],
 };
