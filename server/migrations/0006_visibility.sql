@@ -49,13 +49,13 @@ LANGUAGE sql STABLE AS $$
     FROM contents
     LEFT JOIN users AS authors ON authors.id = contents.user_id
    WHERE contents.deleted_at IS NULL
+     AND (authors.deleted_at IS NULL OR contents.type = 'comment')
      AND (contents.user_id = viewer_id OR (
        contents.is_public
        AND contents.hidden_at IS NULL
        AND (contents.community_id IS NULL
             OR contents.community_id NOT IN (SELECT id FROM communities WHERE hidden_at IS NOT NULL))
        AND authors.suspended_at IS NULL
-       AND (authors.deleted_at IS NULL OR contents.type = 'comment')
        AND (contents.user_id IS NULL
             OR contents.user_id NOT IN (SELECT id FROM blocked_users(viewer_id))
             OR contents.community_id IN (SELECT id FROM communities WHERE owner_id = viewer_id))

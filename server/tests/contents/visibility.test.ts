@@ -59,6 +59,12 @@ it.each([
   expect(await isVisibleTo(viewer)).toBe(false);
 });
 
+it("hides a deleted user's content from their own request in flight", async () => {
+  await author.api.delete('/me').expect(204);
+
+  expect(await isVisibleTo(author)).toBe(false);
+});
+
 it('shows staff the content of a user who blocked them', async () => {
   await db.query(`UPDATE users SET role = 'staff' WHERE id = $1`, [viewer.id]);
 

@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { beforeEach, expect, it } from 'vitest';
 
 import { runInTransaction } from '../../src/db/transactions.ts';
+import { savePushToken } from '../../src/features/notifications/settingsQueries.ts';
 import { createComment, likeContent } from '../support/comments.ts';
 import { createCommunity, createPost } from '../support/communities.ts';
 import { createContent } from '../support/contents.ts';
@@ -64,6 +65,17 @@ it('refuses a profile edit that waited for the deletion of the account', async (
   const requests = [author.api.delete('/me'), author.api.patch('/me').send({ bio: 'Still here' })];
 
   expect(await sendWhileRowIsLocked('users', author.id, requests)).toEqual([204, 401]);
+});
+
+it('ignores a push token whose session was revoked meanwhile', async () => {
+  const { rows: sessions } = await db.query('SELECT id FROM sessions WHERE user_id = $1', [
+    reader.id,
+  ]);
+  await reader.api.post('/auth/logout').expect(204);
+
+  await savePushToken(db, sessions[0].id, { platform: 'ios', token: 'abc' });
+
+  expect((await db.query('SELECT token FROM push_tokens')).rows).toEqual([]);
 });
 
 it('rejects a transaction that conflicts on every attempt', async () => {

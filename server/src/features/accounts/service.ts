@@ -1,6 +1,7 @@
 import type { Pool } from 'pg';
 
 import type { Queryable } from '../../db/query.ts';
+import { runInTransaction } from '../../db/transactions.ts';
 import { enqueueJob } from '../../jobs/job.ts';
 import type { Services } from '../../services.ts';
 import { revokeUserSessions } from '../auth/sessionQueries.ts';
@@ -53,5 +54,6 @@ export async function purgeAccount(services: Services, userId: string): Promise<
   await removeUserImages(services, userId);
   await removeUserImportFiles(services, userId);
   await deleteUserRateLimits(services.db, userId);
-  await deleteUserRow(services.db, userId);
+  // The cascade can deadlock with a like or a comment, and a transaction is then run again.
+  await runInTransaction(services.db, (transaction) => deleteUserRow(transaction, userId));
 }

@@ -10,9 +10,12 @@ export const fanOutNotificationJob: Job = {
   name: FAN_OUT_JOB_NAME,
   async runJob({ db }, payload) {
     const event = notificationEventSchema.parse(payload);
-    // The content may have been deleted or hidden while the job waited.
-    if (event.contentId && !(await findVisibleContent(db, null, event.contentId))) return;
-    await runInTransaction(db, (transaction) => notifyRecipients(transaction, event));
+    await runInTransaction(db, async (transaction) => {
+      // The content may have been deleted or hidden while the job waited.
+      if (event.contentId && !(await findVisibleContent(transaction, null, event.contentId)))
+        return;
+      await notifyRecipients(transaction, event);
+    });
   },
 };
 

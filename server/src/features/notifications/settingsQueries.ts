@@ -47,7 +47,7 @@ export async function savePushToken(
   await executeStatement(db, 'DELETE FROM push_tokens WHERE session_id = $1', [sessionId]);
   await executeStatement(
     db,
-    `INSERT INTO push_tokens (token, platform, session_id) VALUES ($1, $2, $3)
+    `INSERT INTO push_tokens (token, platform, session_id) SELECT $1, $2, id FROM sessions WHERE id = $3
          ON CONFLICT (token) DO UPDATE SET platform = $2, session_id = $3`,
     [token, platform, sessionId],
   );
