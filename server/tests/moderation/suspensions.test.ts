@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { beforeEach, expect, it } from 'vitest';
 
-import { createComment } from '../support/comments.ts';
+import { createComment, sendComment } from '../support/comments.ts';
 import { hideContent } from '../support/contents.ts';
 import { sendWhileRowIsLocked } from '../support/locks.ts';
 import { createStaffUser, sendSuspension, sendUndo } from '../support/moderation.ts';
@@ -51,6 +51,12 @@ it('does not deadlock with the deletion of the account', async () => {
   const requests = [author.api.delete('/me'), sendSuspension(staff, author)];
 
   expect(await sendWhileRowIsLocked('users', author.id, requests)).toEqual([204, 404]);
+});
+
+it('refuses a write that waited for the suspension', async () => {
+  const requests = [sendSuspension(staff, commenter), sendComment(commenter, review)];
+
+  expect(await sendWhileRowIsLocked('users', commenter.id, requests)).toEqual([200, 401]);
 });
 
 it('revokes sessions permanently', async () => {

@@ -6,7 +6,7 @@ import { yearSchema } from '../titles/schemas.ts';
 
 export const newTitleSchema = z
   .object({
-    name: nameSchema.refine((name) => /[^\p{C}\s]/u.test(name), 'must have a visible character'),
+    name: nameSchema,
     kind: titleKindSchema,
     year: yearSchema.nullish(),
   })

@@ -46,6 +46,8 @@ export async function mergeTitle(
   // Every other write also locks the user before the catalog and the title.
   await lockTitleUsers(db, sourceId);
   const { name: mergedTitleName } = await lockPendingTitle(db, sourceId);
+  // More users may have written to the title before its lock was granted.
+  await lockTitleUsers(db, sourceId);
   const targetId = await resolveTitleId(db, requestedTargetId);
   if (targetId === sourceId) {
     throw new HttpError(400, 'invalid_request', `titleId=${sourceId} cannot be merged into itself`);

@@ -7,14 +7,14 @@ import {
 
 const IDEMPOTENCY_KEY_RETENTION_DAYS = 180;
 
-/** Serializes a user's writes until the transaction ends. Returns false for a deleted account. */
+/** Serializes a user's writes until the transaction ends. Returns false if deleted or suspended. */
 export async function lockUser(db: Queryable, userId: string): Promise<boolean> {
-  const row = await queryOptionalRow(
+  const row = await queryOptionalRow<{ isActive: boolean }>(
     db,
-    'SELECT id FROM users WHERE id = $1 AND deleted_at IS NULL FOR NO KEY UPDATE',
+    'SELECT suspended_at IS NULL AS "isActive" FROM users WHERE id = $1 AND deleted_at IS NULL FOR NO KEY UPDATE',
     [userId],
   );
-  return row !== null;
+  return row?.isActive ?? false;
 }
 
 /** Returns false if the user has sent `key` before. */

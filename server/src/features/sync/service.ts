@@ -16,7 +16,7 @@ export function runWithUserLock<Result>(
 ): Promise<Result> {
   return runInTransaction(pool, async (transaction) => {
     if (!(await lockUser(transaction, userId))) {
-      throw new HttpError(401, 'unauthenticated', `userId=${userId} is deleted`);
+      throw new HttpError(401, 'unauthenticated', `userId=${userId} is deleted or suspended`);
     }
     return runStatements(transaction);
   });
