@@ -14,9 +14,10 @@ import { UserAvatar } from '@/components/UserAvatar';
 import { useTranslation } from '@/lib/i18n/useTranslation';
 
 import { CaseButtons } from './CaseButtons';
-import { CaseSkeleton } from './CaseSkeleton';
+import { CaseQueueSkeleton } from './CaseSkeletons';
 import { CaseStatus } from './CaseStatus';
 import { casesQueryOptions, type CaseSummary } from './queries';
+import { RowShiftGuard } from './RowShiftGuard';
 
 const AVATAR_SIZE = 26;
 const CHEVRON_SIZE = 16;
@@ -77,26 +78,28 @@ export function CaseQueue() {
   const query = useInfiniteQuery(casesQueryOptions);
 
   return (
-    <PagedList
-      query={query}
-      keyExtractor={({ id }) => id}
-      renderItem={({ item }) => (
-        <View testID="moderation-case" className="gap-2.5 pb-gap pt-4">
-          <CaseStatus moderationCase={item} />
-          <TargetPreview moderationCase={item} />
-          {/* The key resets the pending state when the list recycles this row for another case. */}
-          <CaseButtons key={item.id} moderationCase={item} size="small" />
-        </View>
-      )}
-      ItemSeparatorComponent={Divider}
-      skeleton={<CaseSkeleton caseCount={3} />}
-      emptyView={
-        <EmptyView
-          icon="shield-checkmark-outline"
-          title={t('moderation.cases.emptyTitle')}
-          message={t('moderation.cases.emptyMessage')}
-        />
-      }
-    />
+    <RowShiftGuard rows={query.data}>
+      <PagedList
+        query={query}
+        keyExtractor={({ id }) => id}
+        renderItem={({ item }) => (
+          <View testID="moderation-case" className="gap-2.5 pb-gap pt-4">
+            <CaseStatus moderationCase={item} />
+            <TargetPreview moderationCase={item} />
+            {/* The key resets the pending state when the list recycles this row for another case. */}
+            <CaseButtons key={item.id} moderationCase={item} size="small" />
+          </View>
+        )}
+        ItemSeparatorComponent={Divider}
+        skeleton={<CaseQueueSkeleton />}
+        emptyView={
+          <EmptyView
+            icon="shield-checkmark-outline"
+            title={t('moderation.cases.emptyTitle')}
+            message={t('moderation.cases.emptyMessage')}
+          />
+        }
+      />
+    </RowShiftGuard>
   );
 }

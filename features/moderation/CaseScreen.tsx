@@ -17,7 +17,7 @@ import type { Schemas } from '@/lib/api/types';
 import { useTranslation } from '@/lib/i18n/useTranslation';
 
 import { CaseButtons } from './CaseButtons';
-import { CaseSkeleton } from './CaseSkeleton';
+import { CaseDetailsSkeleton } from './CaseSkeletons';
 import { CaseStatus } from './CaseStatus';
 import { getCaseQueryOptions } from './queries';
 import { StaffGuard } from './StaffGuard';
@@ -92,7 +92,7 @@ function CaseLayout({ caseId }: { caseId: string }) {
       header={<ScreenHeader title={t('moderation.heading')} />}
       footer={openCase && <CaseButtons moderationCase={openCase} size="large" />}
     >
-      <QueryView query={query} skeleton={<CaseSkeleton caseCount={1} />}>
+      <QueryView query={query} skeleton={<CaseDetailsSkeleton />}>
         {(moderationCase) => <CaseDetails moderationCase={moderationCase} />}
       </QueryView>
     </ScreenLayout>

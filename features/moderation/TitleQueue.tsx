@@ -19,6 +19,7 @@ import { useTranslation } from '@/lib/i18n/useTranslation';
 import { approveTitle, mergeTitle } from './actions';
 import { MergeTargetSheet } from './MergeTargetSheet';
 import { pendingTitlesQueryOptions } from './queries';
+import { RowShiftGuard } from './RowShiftGuard';
 import { useDecision } from './useDecision';
 
 function formatTitleName({ name, year }: Schemas['TitleSummary']): string {
@@ -81,33 +82,35 @@ export function TitleQueue() {
   const query = useInfiniteQuery(pendingTitlesQueryOptions);
 
   return (
-    <PagedList
-      query={query}
-      keyExtractor={({ id }) => id}
-      renderItem={({ item }) => (
-        <View testID="pending-title" className="py-2">
-          <TitleRow title={item.title}>
-            <Text variant="metadata">
-              {joinMetadata([
-                t('moderation.titles.submitterCount', { count: item.submitterCount }),
-                format.formatRelativeTime(item.createdAt),
-                item.claimedImdbId,
-              ])}
-            </Text>
-          </TitleRow>
-          {/* The key closes an open sheet when the list recycles this row for another title. */}
-          <TitleButtons key={item.id} title={item.title} />
-        </View>
-      )}
-      ItemSeparatorComponent={Divider}
-      skeleton={<RowListSkeleton />}
-      emptyView={
-        <EmptyView
-          icon="film-outline"
-          title={t('moderation.titles.emptyTitle')}
-          message={t('moderation.titles.emptyMessage')}
-        />
-      }
-    />
+    <RowShiftGuard rows={query.data}>
+      <PagedList
+        query={query}
+        keyExtractor={({ id }) => id}
+        renderItem={({ item }) => (
+          <View testID="pending-title" className="py-2">
+            <TitleRow title={item.title}>
+              <Text variant="metadata">
+                {joinMetadata([
+                  t('moderation.titles.submitterCount', { count: item.submitterCount }),
+                  format.formatRelativeTime(item.createdAt),
+                  item.claimedImdbId,
+                ])}
+              </Text>
+            </TitleRow>
+            {/* The key closes an open sheet when the list recycles this row for another title. */}
+            <TitleButtons key={item.id} title={item.title} />
+          </View>
+        )}
+        ItemSeparatorComponent={Divider}
+        skeleton={<RowListSkeleton />}
+        emptyView={
+          <EmptyView
+            icon="film-outline"
+            title={t('moderation.titles.emptyTitle')}
+            message={t('moderation.titles.emptyMessage')}
+          />
+        }
+      />
+    </RowShiftGuard>
   );
 }
