@@ -8,12 +8,15 @@ import { COLORS } from '@/lib/theme/tokens';
 import { RemoteImage } from './RemoteImage';
 import { Touchable, type TouchableProps } from './Touchable';
 
-const SCRIM_COLORS = [
-  applyOpacity(COLORS.background, 0),
-  applyOpacity(COLORS.background, 0.72),
-  applyOpacity(COLORS.background, 0.92),
-] as const;
-const SCRIM_LOCATIONS = [0.2, 0.58, 1] as const;
+const SCRIM_MIDDLE_COLOR = applyOpacity(COLORS.background, 0.72);
+const UPPER_SCRIM_COLORS = [applyOpacity(COLORS.background, 0), SCRIM_MIDDLE_COLOR] as const;
+const LOWER_SCRIM_COLORS = [SCRIM_MIDDLE_COLOR, applyOpacity(COLORS.background, 0.92)] as const;
+
+// The upper part has a fixed height, so that it ends at the first line however tall the text is.
+const styles = StyleSheet.create({
+  upperScrim: { marginTop: 46, height: 88 },
+  lowerScrim: { flex: 1 },
+});
 
 type ArtworkCardProps = Omit<TouchableProps, 'children' | 'className'> & {
   path: string;
@@ -44,11 +47,10 @@ export function ArtworkCard({
         placeholderColor={placeholderColor}
         className={`absolute ${isTitleBackdrop ? 'bottom-0 left-0 h-[126%] w-[146%]' : 'inset-0'}`}
       />
-      <LinearGradient
-        colors={SCRIM_COLORS}
-        locations={SCRIM_LOCATIONS}
-        style={StyleSheet.absoluteFill}
-      />
+      <View className="absolute inset-0">
+        <LinearGradient colors={UPPER_SCRIM_COLORS} style={styles.upperScrim} />
+        <LinearGradient colors={LOWER_SCRIM_COLORS} style={styles.lowerScrim} />
+      </View>
       <View className="min-h-56 justify-end gap-1 rounded-card border border-divider p-4 pt-28">
         {overline ? (
           <View className="mb-1 self-start rounded-md bg-background/80 px-1.5 py-0.5">

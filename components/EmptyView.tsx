@@ -27,11 +27,11 @@ export function EmptyView({ icon, title, message, action, secondaryAction }: Emp
       ) : (
         <PosterStack titles={[]} />
       )}
-      <View className="w-full max-w-80 gap-2">
+      <View className="w-full items-center gap-2">
         <Text role="heading" variant="section" className="text-center">
           {title}
         </Text>
-        <Text color="foreground-muted" className="text-center">
+        <Text color="foreground-muted" className="max-w-72 text-center">
           {message}
         </Text>
       </View>

@@ -4,15 +4,13 @@ import { Modal, Platform, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { FullWindowOverlay } from 'react-native-screens';
 
-import { useTranslation } from '@/lib/i18n/useTranslation';
-
 import { ToastLayer } from './ToastLayer';
 import { useKeyboardDismissal } from './useKeyboardDismissal';
 
 type ModalLayerProps = {
   children: ReactNode;
   /** Read by screen readers when the layer opens. */
-  label?: string;
+  label: string;
   /** Must unmount the layer. Called on Android's Back, and when another route covers the screen. */
   onClose: () => void;
 };
@@ -41,14 +39,12 @@ function WindowOverlay({ children, onClose }: ModalLayerProps) {
 }
 
 function DialogWindow({ children, label, onClose }: ModalLayerProps) {
-  const { t } = useTranslation();
-
   return (
     <Modal
       transparent
       statusBarTranslucent
       navigationBarTranslucent
-      aria-label={label ?? t('common.dialog')}
+      aria-label={label}
       onRequestClose={onClose}
     >
       {children}

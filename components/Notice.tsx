@@ -5,6 +5,7 @@ import type { LabeledAction } from './LabeledAction';
 import { Text } from './Text';
 import { TextButton } from './TextButton';
 import { useErrorAnnouncement } from './useErrorAnnouncement';
+import { useIsLargeText } from './useIsLargeText';
 
 const TONES = {
   neutral: {
@@ -31,6 +32,7 @@ export function Notice({
   action,
   className = '',
 }: NoticeProps) {
+  const messageClassName = useIsLargeText() ? 'w-full' : 'min-w-40 flex-1';
   useErrorAnnouncement(tone === 'danger' ? message : null);
 
   return (
@@ -42,7 +44,7 @@ export function Notice({
       <Icon name={icon} size={20} color={TONES[tone].color} />
       {/* A long action wraps below the message instead of narrowing it. */}
       <View className="flex-1 flex-row flex-wrap items-center gap-x-2.5 gap-y-2 py-3.5">
-        <Text variant="label" weight="regular" className="min-w-40 flex-1">
+        <Text variant="label" weight="regular" className={messageClassName}>
           {message}
         </Text>
         {action && (

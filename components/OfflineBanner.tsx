@@ -9,8 +9,14 @@ import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
+type OfflineBannerProps = {
+  /** Leaves only the icon to say "offline" beside a pending count. */
+  isCompact?: boolean;
+  className?: string;
+};
+
 /** Renders nothing while online. `ScreenHeader` and `TabHeader` already include it. */
-export function OfflineBanner({ className = '' }: { className?: string }) {
+export function OfflineBanner({ isCompact = false, className = '' }: OfflineBannerProps) {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
   const pendingCount = usePendingMutationCount();
@@ -19,11 +25,12 @@ export function OfflineBanner({ className = '' }: { className?: string }) {
     return null;
   }
 
+  const status = t('common.offlineStatus', { count: pendingCount });
   const pill = (
-    <View className="my-1 min-h-9 flex-row items-center gap-1.5 rounded-full border border-outline bg-surface-raised px-3">
+    <View className="my-1 min-h-9 flex-row items-center gap-1 rounded-full border border-outline bg-surface-raised px-2.5">
       <Icon name="cloud-offline-outline" size={16} />
       <Text variant="metadata" weight="semibold" color="foreground" className="shrink">
-        {t('common.offlineStatus', { count: pendingCount })}
+        {isCompact && pendingCount > 0 ? t('common.pendingCount', { count: pendingCount }) : status}
       </Text>
     </View>
   );
@@ -31,7 +38,9 @@ export function OfflineBanner({ className = '' }: { className?: string }) {
   return (
     <View role="status" aria-live="polite" className={`max-w-full self-center ${className}`}>
       {pendingCount > 0 ? (
-        <Touchable onPress={() => router.push('/sheets/pending-edits')}>{pill}</Touchable>
+        <Touchable aria-label={status} onPress={() => router.push('/sheets/pending-edits')}>
+          {pill}
+        </Touchable>
       ) : (
         pill
       )}

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { useTranslation } from '@/lib/i18n/useTranslation';
 
@@ -7,7 +7,10 @@ import { IconButton } from './IconButton';
 import { navigateBack } from './navigateBack';
 import { OfflineBanner } from './OfflineBanner';
 import { Text } from './Text';
+import { useIsLargeText } from './useIsLargeText';
 
+/** In a narrower window, the offline pill with a pending count wraps between the buttons. */
+const MIN_FULL_PILL_WINDOW_WIDTH = 390;
 const BACK_ICONS = { back: 'chevron-back', close: 'close' } as const;
 
 type ScreenHeaderProps = {
@@ -30,7 +33,9 @@ export function ScreenHeader({
   isOverArtwork = false,
 }: ScreenHeaderProps) {
   const { t } = useTranslation();
-  const isCenterFree = !title && !center;
+  const { width } = useWindowDimensions();
+  const isLargeText = useIsLargeText();
+  const isPillInCenter = !title && !center && !isLargeText;
 
   return (
     <View className="px-gutter">
@@ -49,11 +54,11 @@ export function ScreenHeader({
           ) : (
             center
           )}
-          {isCenterFree && <OfflineBanner />}
+          {isPillInCenter && <OfflineBanner isCompact={width < MIN_FULL_PILL_WINDOW_WIDTH} />}
         </View>
         <View className="min-w-touch flex-row items-center justify-end gap-1">{actions}</View>
       </View>
-      {!isCenterFree && <OfflineBanner className="mb-2" />}
+      {!isPillInCenter && <OfflineBanner className="mb-2" />}
     </View>
   );
 }

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { RemoteImage } from './RemoteImage';
 import { Text } from './Text';
 
+const WORD_PATTERN = /[\p{L}\p{N}]\S*/gu;
 const HUE_COUNT = 360;
 const HASH_MULTIPLIER = 31;
 const FONT_SIZE_RATIO = 0.36;
@@ -14,10 +15,9 @@ type UserAvatarProps = {
 };
 
 function getInitials(displayName: string): string {
-  const [first = '', ...others] = displayName
-    .trim()
-    .split(/\s+/)
-    .map(([firstCharacter]) => firstCharacter);
+  // A name without a letter or a digit, such as an emoji, gives its first character.
+  const words = displayName.match(WORD_PATTERN) ?? [displayName];
+  const [first = '', ...others] = words.map(([firstCharacter]) => firstCharacter);
   return `${first}${others.at(-1) ?? ''}`.toUpperCase();
 }
 

@@ -48,3 +48,11 @@ test('a member whom the owner removes moves to the Removed tab', async ({ page, 
 
   await expect(page.getByRole('button', { name: 'Allow back' })).toBeVisible();
 });
+
+test('a visitor who opens the community editor is offered sign-in', async ({ page }) => {
+  const community = await createCommunity(await createUser());
+
+  await page.goto(`/communities/${community.id}/edit`);
+
+  await expect(page.getByRole('button', { name: 'Sign in' })).toBeVisible();
+});

@@ -52,7 +52,7 @@ test('legal documents', async ({ page, context, messages }) => {
   await saveLoadedScreenshot(page, 'legal-contact-offline');
 
   await context.setOffline(false);
-  await expect(page.getByText(common.offlineStatus.zero)).toHaveCount(0);
+  await expect(page.getByText(common.offlineStatus.zero, { exact: true })).toHaveCount(0);
   await page.getByRole('button', { name: legal.contact.action }).scrollIntoViewIfNeeded();
   await saveLoadedScreenshot(page, 'legal-contact');
 });

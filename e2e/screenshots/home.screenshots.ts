@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 
+import { getDemoUser } from '../support/demoUsers';
 import { test } from '../support/fixtures';
 import { saveLoadedScreenshot, saveScreenshot } from '../support/saveScreenshot';
 import { getServerUrl } from '../support/servers';
@@ -65,7 +66,11 @@ test('home on a new server', async ({ page, context, user: _user, messages }) =>
   await page.getByRole('tabpanel').getByText('@').first().waitFor();
   await saveLoadedScreenshot(page, 'home-following-empty');
 
-  await page.getByText(follows.follow.label, { exact: true }).first().click();
+  // Following the shared demo account would change it for other tests.
+  const followPattern = new RegExp(
+    `^${follows.follow.label} (?!${getDemoUser('member').displayName})`,
+  );
+  await page.getByRole('button', { name: followPattern }).first().click();
   await page.getByText(home.following.ready.title).waitFor();
   await saveLoadedScreenshot(page, 'home-following-ready');
 

@@ -1,6 +1,10 @@
+import { seedNearbyLocation } from '../support/appStorage';
 import { expect, test } from '../support/fixtures';
 import { enterCity } from '../support/nearby';
 import { saveLoadedScreenshot } from '../support/saveScreenshot';
+import { scrollToCenter } from '../support/scrollToCenter';
+
+const PALMAS_COORDINATES = { lat: -10.17, lng: -48.33 };
 
 test('nearby', async ({ page, context, messages: { nearby, common } }) => {
   test.slow();
@@ -56,8 +60,20 @@ test('nearby', async ({ page, context, messages: { nearby, common } }) => {
 
   await getButton(/Brasília/).click();
   await screening.click();
-  await page
-    .getByRole('heading', { name: nearby.titleSection })
-    .evaluate((heading) => heading.scrollIntoView({ block: 'center' }));
+  await scrollToCenter(page.getByRole('heading', { name: nearby.titleSection }));
   await saveLoadedScreenshot(page, 'nearby-title');
+});
+
+test('nearby on a server without listings', async ({ page, context, messages: { nearby } }) => {
+  await seedNearbyLocation(context, PALMAS_COORDINATES);
+  await page.route('**/listings/coverage?*', async (route) => {
+    const response = await route.fetch();
+    await route.fulfill({
+      response,
+      json: { ...(await response.json()), nearestCityWithShowtimes: null },
+    });
+  });
+  await page.goto('/nearby');
+  await expect(page.getByText(nearby.noCoverageMessage)).toBeVisible();
+  await saveLoadedScreenshot(page, 'nearby-no-coverage');
 });

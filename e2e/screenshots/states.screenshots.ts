@@ -1,6 +1,7 @@
 import type { Page, Route } from '@playwright/test';
 
 import { seedNearbyLocation } from '../support/appStorage';
+import { getDemoUser } from '../support/demoUsers';
 import { test } from '../support/fixtures';
 import { blockApi } from '../support/offline';
 import { saveLoadedScreenshot, saveScreenshot } from '../support/saveScreenshot';
@@ -100,7 +101,7 @@ async function loadRouteIds(): Promise<Record<string, string>> {
     private: UNKNOWN_ID,
     title: titleId,
     person: await readFirstId(api.GET('/people', nameSearch)),
-    user: await readFirstId(api.GET('/users', nameSearch)),
+    user: getDemoUser('member').id,
     quiz: await readFirstId(api.GET('/quizzes')),
     list: await readFirstId(api.GET('/public-lists')),
     review: await readFirstId(

@@ -1,6 +1,7 @@
 import { pressButton } from '../support/editor';
 import { expect, test } from '../support/fixtures';
 import { saveLoadedScreenshot, saveScreenshot } from '../support/saveScreenshot';
+import { scrollToCenter } from '../support/scrollToCenter';
 import { findTitle } from '../support/titles';
 import {
   createCorruptClip,
@@ -15,7 +16,7 @@ const PAUSED_FRAME_SECONDS = 17;
 test('video view', async ({ page, messages }) => {
   const heading = page.getByRole('heading', { name: messages.videos.heading });
   await page.goto(`/titles/${(await findTitle('Spirited Away')).id}`);
-  await heading.evaluate((element) => element.scrollIntoView({ block: 'center' }));
+  await scrollToCenter(heading);
   await saveLoadedScreenshot(page, 'video-title-section');
 
   await page.getByText('0:30').nth(1).click();

@@ -1,5 +1,5 @@
 import { useState, type Ref } from 'react';
-import { ActivityIndicator, View, type TextInput } from 'react-native';
+import { ActivityIndicator, useWindowDimensions, View, type TextInput } from 'react-native';
 
 import { CharacterCounter } from '@/components/CharacterCounter';
 import { IconButton } from '@/components/IconButton';
@@ -12,7 +12,7 @@ import { getErrorMessage } from '@/lib/api/getErrorMessage';
 import { playSuccessHaptic } from '@/lib/device/haptics';
 import { useTranslation } from '@/lib/i18n/useTranslation';
 import { countCharacters } from '@/lib/text/countCharacters';
-import { COLORS, SPACING } from '@/lib/theme/tokens';
+import { COLORS, SPACING, TYPE_SCALE } from '@/lib/theme/tokens';
 
 import { sendComment } from './actions';
 import { addCachedComment } from './threadCache';
@@ -22,8 +22,6 @@ import { clearSentDraft, updateDraft, useCommentDraft, type CommentDraft } from 
 const { minLength, maxLength } = LIMITS.commentBody;
 const COUNTER_THRESHOLD = maxLength * 0.8;
 const INPUT_STYLE = { maxHeight: 132 };
-/** A multiline input may keep its height when its text is cleared from code. */
-const EMPTY_INPUT_STYLE = { height: SPACING.touch };
 
 type CommentComposerProps = {
   contentId: string;
@@ -58,6 +56,7 @@ function ReplyTargetBar({ target, onCancel }: { target: Comment; onCancel: () =>
 
 export function CommentComposer({ contentId, inputRef, onSent }: CommentComposerProps) {
   const { t } = useTranslation();
+  const { fontScale } = useWindowDimensions();
   const draft = useCommentDraft(contentId);
   const [failure, setFailure] = useState<{ draftId: string; error: Error } | null>(null);
   const { mutate, isPending } = useOnlineMutation({
@@ -72,6 +71,10 @@ export function CommentComposer({ contentId, inputRef, onSent }: CommentComposer
     },
   });
   const characterCount = countCharacters(draft.body);
+  // A multiline input may keep its height when its text is cleared from code.
+  const emptyInputStyle = {
+    height: SPACING.touch + TYPE_SCALE.rowTitle.lineHeight * (fontScale - 1),
+  };
   const inputLabel = t(draft.replyTarget ? 'comments.replyPlaceholder' : 'comments.placeholder');
 
   return (
@@ -94,7 +97,7 @@ export function CommentComposer({ contentId, inputRef, onSent }: CommentComposer
             placeholder={inputLabel}
             value={draft.body}
             onChangeText={(body) => updateDraft(contentId, { body })}
-            style={draft.body ? INPUT_STYLE : EMPTY_INPUT_STYLE}
+            style={draft.body ? INPUT_STYLE : emptyInputStyle}
           />
         </View>
         {isPending ? (

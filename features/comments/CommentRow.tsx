@@ -43,10 +43,10 @@ export function CommentRow({ comment, isByParentAuthor, onReply, onDelete }: Com
           format.formatRelativeTime(comment.createdAt),
         ])}
       />
-      <View className="pl-[38px]">
+      <View className="pl-[38px] pt-0.5">
         <Text selectable>{comment.body}</Text>
         <HiddenNotice content={comment} className="mt-2" />
-        <View className="-mr-2 flex-row items-center gap-1">
+        <View className="-mr-2 flex-row flex-wrap items-center gap-x-2.5">
           {!comment.isHidden && <LikeButton content={comment} size="small" />}
           {!comment.isHidden && onReply && (
             <Touchable

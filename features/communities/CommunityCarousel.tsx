@@ -5,6 +5,7 @@ import { Divider } from '@/components/Divider';
 import { Skeleton } from '@/components/Skeleton';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
+import { useShouldShowSkeleton } from '@/components/useShouldShowSkeleton';
 import { SPACING } from '@/lib/theme/tokens';
 
 import { CommunityAvatar } from './CommunityAvatar';
@@ -30,7 +31,9 @@ function CarouselSkeleton() {
 }
 
 export function CommunityCarousel({ query }: { query: UseInfiniteQueryResult<Community[]> }) {
-  if (query.isLoading) return <CarouselSkeleton />;
+  const shouldShowSkeleton = useShouldShowSkeleton(query);
+
+  if (shouldShowSkeleton) return <CarouselSkeleton />;
   if (!query.data?.length) return null;
   return (
     <>

@@ -6,6 +6,7 @@ import { navigateBack } from '@/components/navigateBack';
 import { QueryView } from '@/components/QueryView';
 import { ScreenHeader } from '@/components/ScreenHeader';
 import { ScreenLayout } from '@/components/ScreenLayout';
+import { VisitorView } from '@/components/VisitorView';
 import { useSessionUserId } from '@/lib/auth/useSessionUserId';
 import { useTranslation } from '@/lib/i18n/useTranslation';
 
@@ -21,6 +22,25 @@ type CommunityLoaderProps = {
   children: (community: Community) => ReactNode;
 };
 
+function OwnerOnlyView({ isSignedIn }: { isSignedIn: boolean }) {
+  const { t } = useTranslation();
+  const headingProps = {
+    icon: 'lock-closed-outline',
+    title: t('communities.ownerOnly.title'),
+  } as const;
+
+  if (!isSignedIn) {
+    return <VisitorView {...headingProps} message={t('communities.ownerOnly.visitorMessage')} />;
+  }
+  return (
+    <EmptyView
+      {...headingProps}
+      message={t('communities.ownerOnly.message')}
+      action={{ label: t('common.goBack'), onPress: navigateBack }}
+    />
+  );
+}
+
 export function CommunityLoader({
   communityId,
   title,
@@ -28,7 +48,6 @@ export function CommunityLoader({
   isOwnerOnly = false,
   children,
 }: CommunityLoaderProps) {
-  const { t } = useTranslation();
   const userId = useSessionUserId();
   const query = useQuery(getCommunityQueryOptions(communityId));
 
@@ -36,14 +55,7 @@ export function CommunityLoader({
   return (
     <ScreenLayout isScrollable header={<ScreenHeader title={title} />}>
       <QueryView query={query} skeleton={skeleton}>
-        {() => (
-          <EmptyView
-            icon="lock-closed-outline"
-            title={t('communities.ownerOnly.title')}
-            message={t('communities.ownerOnly.message')}
-            action={{ label: t('common.goBack'), onPress: navigateBack }}
-          />
-        )}
+        {() => <OwnerOnlyView isSignedIn={Boolean(userId)} />}
       </QueryView>
     </ScreenLayout>
   );

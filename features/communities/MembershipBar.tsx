@@ -3,6 +3,7 @@ import { useWindowDimensions, View } from 'react-native';
 
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
+import { useIsLargeText } from '@/components/useIsLargeText';
 import { UserAvatar } from '@/components/UserAvatar';
 import { useTranslation } from '@/lib/i18n/useTranslation';
 
@@ -17,12 +18,13 @@ const NARROW_AVATAR_COUNT = 2;
 export function MembershipBar({ community }: { community: Community }) {
   const { t } = useTranslation();
   const isNarrow = useWindowDimensions().width < NARROW_SCREEN_WIDTH;
+  const linkClassName = useIsLargeText() ? 'w-full' : 'flex-1';
   const members = community.previewMembers.slice(0, isNarrow ? NARROW_AVATAR_COUNT : undefined);
 
   return (
-    <View className="flex-row items-center gap-2">
+    <View className="flex-row flex-wrap items-center gap-2">
       <Touchable
-        className="min-h-touch flex-1 flex-row items-center gap-2"
+        className={`min-h-touch flex-row items-center gap-2 ${linkClassName}`}
         onPress={() => router.push(`/communities/${community.id}/members`)}
       >
         <View className="flex-row pl-1">

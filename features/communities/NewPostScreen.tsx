@@ -15,8 +15,8 @@ function JoinNotice({ community }: { community: Community }) {
   if (community.viewerRole) return null;
 
   return (
-    <View className="flex-row items-center gap-gap rounded-panel bg-surface px-3.5 py-2.5">
-      <Text variant="label" weight="regular" className="flex-1">
+    <View className="flex-row flex-wrap items-center gap-x-gap rounded-panel bg-surface px-3.5 py-2.5">
+      <Text variant="label" weight="regular" className="min-w-32 flex-1">
         {t('posts.errors.membership_required')}
       </Text>
       <MembershipButton community={community} />

@@ -49,7 +49,7 @@ export function AuthorByline({ author, subtitle, size = 'large', trailing }: Aut
           <Text
             variant={nameVariant}
             color={author ? 'foreground' : 'foreground-subtle'}
-            numberOfLines={1}
+            numberOfLines={size === 'large' ? 2 : 1}
           >
             {author?.displayName ?? t('contents.deletedUser')}
           </Text>

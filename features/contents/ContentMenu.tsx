@@ -1,6 +1,7 @@
 import type { ComponentProps } from 'react';
 
 import { ActionMenu, type MenuAction } from '@/components/ActionMenu';
+import { joinMetadata } from '@/components/joinMetadata';
 import { useBlockActions } from '@/features/blocking/useBlockActions';
 import { useReportActions } from '@/features/reports/useReportActions';
 import type { Schemas } from '@/lib/api/types';
@@ -42,5 +43,6 @@ export function ContentMenu({
     });
   }
 
-  return <ActionMenu title={t(`contents.types.${type}`)} actions={menuActions} variant={variant} />;
+  const title = joinMetadata([t(`contents.types.${type}`), content.author?.displayName]);
+  return <ActionMenu title={title} actions={menuActions} variant={variant} />;
 }

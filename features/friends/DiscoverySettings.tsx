@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { Divider } from '@/components/Divider';
 import { MenuRow } from '@/components/MenuRow';
 import { QueryView } from '@/components/QueryView';
-import { Skeleton } from '@/components/Skeleton';
+import { RowListSkeleton } from '@/components/RowListSkeleton';
 import { useOnlineMutation } from '@/features/mutations/useOnlineMutation';
 import { useTranslation } from '@/lib/i18n/useTranslation';
 
@@ -25,7 +25,7 @@ export function DiscoverySettings() {
   const [phoneText, setPhoneText] = useState('');
 
   return (
-    <QueryView isInline query={query} skeleton={<Skeleton className="my-2 h-14 rounded-input" />}>
+    <QueryView isInline query={query} skeleton={<RowListSkeleton image={null} rowCount={2} />}>
       {({ isDiscoverable, hasPhoneNumber }) => (
         <View>
           <DiscoverySwitch

@@ -41,7 +41,7 @@ function FollowingFeed({ isSelected }: { isSelected: boolean }) {
       renderItem={({ item }) => <FeedCard item={item} />}
       ItemSeparatorComponent={Divider}
       refreshControl={refreshControl}
-      skeleton={<ReviewListSkeleton />}
+      skeleton={<ReviewListSkeleton variant="feed" />}
       emptyView={
         isEmpty ? (
           <FollowSuggestions state="empty" onPress={() => router.push('/find-friends')} />

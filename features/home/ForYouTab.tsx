@@ -25,7 +25,7 @@ function ForYouSkeleton() {
     <View className="gap-2.5 pt-4">
       <Skeleton className="h-56 rounded-card" />
       <PosterCarouselSkeleton />
-      <ReviewListSkeleton rowCount={2} />
+      <ReviewListSkeleton variant="feed" rowCount={2} />
     </View>
   );
 }

@@ -6,6 +6,8 @@ type FeedItem = Schemas['FeedItem'];
 /** Less than a page, so that loading the next page cannot change the featured article. */
 const FEATURED_CANDIDATE_COUNT = 12;
 const CARDS_PER_SECTION = 4;
+/** Fewer posters would leave the carousel mostly blank. */
+const MIN_TRENDING_TITLE_COUNT = 3;
 
 export type ForYouRow = { key: string } & (
   | { type: 'featuredArticle'; article: Schemas['ArticleSummary'] }
@@ -41,7 +43,7 @@ function getSectionRows({ trendingTitles, collections }: ForYouContent): ForYouR
     type: 'collection',
     collection,
   }));
-  if (trendingTitles.length > 0) {
+  if (trendingTitles.length >= MIN_TRENDING_TITLE_COUNT) {
     rows.unshift({ key: 'trending', type: 'trending', titles: trendingTitles });
   }
   if (rows.length > 0) rows.splice(1, 0, { key: 'articlesLink', type: 'articlesLink' });

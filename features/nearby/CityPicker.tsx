@@ -84,7 +84,7 @@ export function CityPicker({ position, onSelect }: CityPickerProps) {
       />
       <View className="-mx-gutter flex-1">
         <KeyboardAwareScrollView
-          contentContainerStyle={scrollPadding}
+          contentContainerStyle={{ flexGrow: 1, ...scrollPadding }}
           keyboardShouldPersistTaps="handled"
         >
           {searchText === '' ? (

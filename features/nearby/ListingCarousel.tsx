@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { PosterCarousel } from '@/components/PosterCarousel';
 import { PosterCarouselSkeleton } from '@/components/PosterCarouselSkeleton';
 import { SectionTitle } from '@/components/SectionTitle';
+import { useShouldShowSkeleton } from '@/components/useShouldShowSkeleton';
 import { useTranslation } from '@/lib/i18n/useTranslation';
 
 import { useLocationStore } from './locationStore';
@@ -18,8 +19,9 @@ export function useAvailableTitles() {
 
 export function ListingCarousel({ tab }: { tab: NearbyTab }) {
   const { t } = useTranslation();
-  const { data, isLoading } = useAvailableTitles();
-  const entries = (tab === 'theaters' ? data?.inTheaters : data?.onAir) ?? [];
+  const query = useAvailableTitles();
+  const isLoading = useShouldShowSkeleton(query);
+  const entries = (tab === 'theaters' ? query.data?.inTheaters : query.data?.onAir) ?? [];
 
   if (isLoading) {
     return <PosterCarouselSkeleton />;

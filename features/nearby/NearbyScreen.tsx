@@ -11,6 +11,7 @@ import { Skeleton } from '@/components/Skeleton';
 import { TabSelector } from '@/components/TabSelector';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
+import { useShouldShowSkeleton } from '@/components/useShouldShowSkeleton';
 import { useCatalogLabels } from '@/features/titles/useCatalogLabels';
 import { useDeviceAdapters } from '@/lib/device/DeviceAdaptersContext';
 import { useTranslation } from '@/lib/i18n/useTranslation';
@@ -26,8 +27,9 @@ import { useSavedPositionRefresh } from './useDevicePosition';
 function CityButton({ location }: { location: NearbyLocation }) {
   const { t } = useTranslation();
   const { getCountryLabel } = useCatalogLabels();
-  const { data: coverage, isLoading } = useQuery(getCoverageQueryOptions(location));
-  const city = coverage?.city;
+  const coverageQuery = useQuery(getCoverageQueryOptions(location));
+  const isLoading = useShouldShowSkeleton(coverageQuery);
+  const city = coverageQuery.data?.city;
   const label = city
     ? `${city.name}, ${getCountryLabel(city.countryCode)}`
     : t('nearby.chooseCity');
@@ -36,7 +38,7 @@ function CityButton({ location }: { location: NearbyLocation }) {
     <Touchable
       aria-label={label}
       accessibilityHint={t('nearby.chooseCity')}
-      className="-mt-1.5 min-h-touch max-w-full flex-row items-center gap-1 self-start"
+      className="-mt-1.5 min-h-touch max-w-full flex-row items-center gap-1 self-start py-2"
       onPress={() => router.push('/nearby/location')}
     >
       <Icon name={'city' in location ? 'location' : 'navigate'} size={16} color="accent" />

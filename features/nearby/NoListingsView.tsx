@@ -9,13 +9,26 @@ import type { NearbyTab } from './nearbyNavigation';
 
 const ICONS = { theaters: 'film-outline', tv: 'tv-outline' } as const;
 
-type NoListingsViewProps = { tab: NearbyTab; nearestCity?: Schemas['City'] | null };
+type NoListingsViewProps = {
+  tab: NearbyTab;
+  /** Null if no city has listings, and undefined while that is unknown. */
+  nearestCity: Schemas['City'] | null | undefined;
+};
 
 export function NoListingsView({ tab, nearestCity }: NoListingsViewProps) {
   const { t } = useTranslation();
   const headingProps = { icon: ICONS[tab], title: t(`nearby.noListings.${tab}`) };
 
-  if (!nearestCity) {
+  if (nearestCity === null) {
+    return (
+      <EmptyView
+        {...headingProps}
+        message={t('nearby.noCoverageMessage')}
+        action={{ label: t('nearby.noCoverageAction'), onPress: () => router.push('/browse') }}
+      />
+    );
+  }
+  if (nearestCity === undefined) {
     return (
       <EmptyView
         {...headingProps}

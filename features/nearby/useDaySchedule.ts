@@ -1,5 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 
+import { useShouldShowSkeleton } from '@/components/useShouldShowSkeleton';
+
 import { groupShowtimes } from './groupShowtimes';
 import { getLocalDate } from './localTimes';
 import type { NearbyLocation } from './locationStore';
@@ -10,6 +12,7 @@ import { useCurrentTime } from './useCurrentTime';
 export function useDaySchedule(location: NearbyLocation, requestedDate: string | undefined) {
   const now = useCurrentTime();
   const coverageQuery = useQuery(getCoverageQueryOptions(location));
+  const isLoadingDates = useShouldShowSkeleton(coverageQuery);
   const { showtimeDates = [], utcOffsetMinutes = 0 } = coverageQuery.data ?? {};
   const today = getLocalDate(now, utcOffsetMinutes);
   const dates = showtimeDates.filter((date) => date >= today);
@@ -22,7 +25,7 @@ export function useDaySchedule(location: NearbyLocation, requestedDate: string |
   return {
     query,
     dates,
-    isLoadingDates: coverageQuery.isLoading,
+    isLoadingDates,
     today,
     selectedDate: date ?? query.data?.date ?? dates[0],
     theaters: query.data ? groupShowtimes(query.data, now) : [],

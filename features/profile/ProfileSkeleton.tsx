@@ -5,6 +5,8 @@ import { ReviewListSkeleton } from '@/features/reviews/ReviewSkeletons';
 
 import { AVATAR_SIZE } from './ProfileHeader';
 
+const COLUMN_COUNT = 3;
+
 export function ProfileSkeleton() {
   return (
     <View className="gap-4">
@@ -16,10 +18,14 @@ export function ProfileSkeleton() {
         </View>
       </View>
       <Skeleton className="h-4 w-4/5 rounded-md" />
-      <Skeleton className="h-touch rounded-input" />
+      <View className="flex-row gap-10">
+        {Array.from({ length: COLUMN_COUNT }, (_, index) => (
+          <Skeleton key={index} className="h-10 w-14 rounded-md" />
+        ))}
+      </View>
       <Skeleton className="h-9 rounded-full" />
       <Skeleton className="h-6 w-3/5 rounded-md" />
-      <ReviewListSkeleton />
+      <ReviewListSkeleton variant="profile" />
     </View>
   );
 }

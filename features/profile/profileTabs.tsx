@@ -46,7 +46,7 @@ const REVIEWS_TAB: ProfileTab<Schemas['ReviewSummary']> = {
   queryKeyPrefix: reviewKeys.lists,
   fetchPage: (request) => unwrapResponse(api.GET('/reviews', request)),
   renderCard: (review) => <ReviewCard review={review} variant="profile" />,
-  skeleton: <ReviewListSkeleton />,
+  skeleton: <ReviewListSkeleton variant="profile" />,
   createContent: () => router.navigate('/explore'),
 };
 

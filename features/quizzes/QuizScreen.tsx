@@ -68,11 +68,13 @@ export function QuizScreen({ quizId }: { quizId: string }) {
       <ArtworkLayout
         title={quiz?.title}
         backdrop={
-          <ArtworkBackdrop
-            path={quiz?.coverUrl}
-            placeholderColor={quiz?.dominantColor}
-            height={BACKDROP_HEIGHT}
-          />
+          quiz && (
+            <ArtworkBackdrop
+              path={quiz.coverUrl}
+              placeholderColor={quiz.dominantColor}
+              height={BACKDROP_HEIGHT}
+            />
+          )
         }
       >
         <QueryView query={quizQuery} skeleton={<QuizSkeleton />}>

@@ -7,6 +7,7 @@ import { QueryView } from '@/components/QueryView';
 import { Skeleton } from '@/components/Skeleton';
 import { useRefreshControl } from '@/components/useRefreshControl';
 import { useScrollPadding } from '@/components/useScrollPadding';
+import { useShouldShowSkeleton } from '@/components/useShouldShowSkeleton';
 import { useTabPressScroll } from '@/features/feed/useTabPressScroll';
 import { useTranslation } from '@/lib/i18n/useTranslation';
 
@@ -26,6 +27,7 @@ export function TrendsTab({ isSelected }: { isSelected: boolean }) {
   const query = useQuery(getTrendsQueryOptions(pastWeekOf));
   const refreshControl = useRefreshControl(() => query.refetch({ throwOnError: true }));
 
+  const isHeadingLoading = useShouldShowSkeleton(latestQuery);
   const weeks = latestQuery.data?.weeks ?? [];
   const weekOf = pastWeekOf ?? weeks[0];
   const previousWeekOf = weeks.find((week) => weekOf !== undefined && week < weekOf);
@@ -42,7 +44,7 @@ export function TrendsTab({ isSelected }: { isSelected: boolean }) {
         contentContainerStyle={{ flexGrow: 1, ...scrollPadding }}
         refreshControl={refreshControl}
       >
-        {latestQuery.isLoading && <Skeleton className="mb-3 mt-5 h-12 w-4/5 rounded-md" />}
+        {isHeadingLoading && <Skeleton className="mb-3 mt-5 h-12 w-4/5 rounded-md" />}
         {weekOf !== undefined && (
           <WeekHeading weeks={weeks} weekOf={weekOf} onSelect={selectWeek} />
         )}

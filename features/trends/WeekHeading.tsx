@@ -25,7 +25,7 @@ export function WeekHeading({ weeks, weekOf, onSelect }: WeekHeadingProps) {
     <View className="pb-2 pt-1">
       <Touchable
         accessibilityHint={t('trends.chooseWeek')}
-        className="min-h-touch max-w-full flex-row items-center gap-1.5 self-start"
+        className="min-h-touch max-w-full flex-row items-center gap-1.5 self-start py-gap"
         onPress={() => setIsPickerOpen(true)}
       >
         <Text variant="overline" className="shrink">

@@ -1,18 +1,14 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { PosterCarousel } from '@/components/PosterCarousel';
 import { Text } from '@/components/Text';
 import { AuthorByline } from '@/features/contents/AuthorByline';
 import { HiddenNotice } from '@/features/contents/HiddenNotice';
-import { LinkedTitleCard } from '@/features/contents/LinkedTitleCard';
+import { LinkedTitles } from '@/features/contents/LinkedTitles';
 import { FollowButton } from '@/features/follows/FollowButton';
 import { useFormatter } from '@/lib/i18n/useFormatter';
 
 import type { Video } from './queries';
-
-/** Above this count, a carousel replaces the cards, which would move the comments off screen. */
-const MAX_TITLE_CARD_COUNT = 2;
 
 type VideoDetailsProps = {
   video: Video;
@@ -38,11 +34,7 @@ export function VideoDetails({ video, actions }: VideoDetailsProps) {
         </Text>
       )}
       {actions}
-      {titles.length > MAX_TITLE_CARD_COUNT ? (
-        <PosterCarousel titles={titles} />
-      ) : (
-        titles.map((title) => <LinkedTitleCard key={title.id} title={title} />)
-      )}
+      <LinkedTitles titles={titles} />
     </View>
   );
 }

@@ -75,6 +75,7 @@ export const communities = {
   ownerOnly: {
     title: 'Only the owner can do this',
     message: 'This community is run by another member.',
+    visitorMessage: 'If this community is yours, sign in to manage it.',
   },
   visitor: {
     title: 'Find your people',

@@ -43,6 +43,8 @@ export const nearby = {
   nearestCity: 'The nearest city with listings is %{city}.',
   showCity: 'Show %{city}',
   tryAnotherCity: 'Check back later or try another city.',
+  noCoverageMessage: 'We don’t have listings for any city right now. Check back later.',
+  noCoverageAction: 'Browse titles',
   dayOverTitle: 'No more showtimes on this day',
   dayOverMessage: 'Pick another day to see what’s playing.',
   titleSection: 'Playing near you',

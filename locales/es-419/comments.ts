@@ -23,7 +23,7 @@ export const comments: Translation<typeof source> = {
     one: 'Ver 1 respuesta más',
     other: 'Ver %{count} respuestas más',
   },
-  placeholder: 'Agrega un comentario',
+  placeholder: 'Comenta algo',
   replyPlaceholder: 'Escribe una respuesta',
   send: 'Enviar',
   sending: 'Enviando',

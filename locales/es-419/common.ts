@@ -5,7 +5,6 @@ export const common: Translation<typeof source> = {
   back: 'Atrás',
   close: 'Cerrar',
   closeSheetHint: 'Cierra este panel',
-  dialog: 'Cuadro de diálogo',
   cancel: 'Cancelar',
   done: 'Listo',
   save: 'Guardar',
@@ -30,6 +29,7 @@ export const common: Translation<typeof source> = {
     one: 'Sin conexión · %{count}\u00a0pendiente',
     other: 'Sin conexión · %{count}\u00a0pendientes',
   },
+  pendingCount: { zero: 'Nada pendiente', one: '%{count} pendiente', other: '%{count} pendientes' },
   offlineTitle: 'Necesitas conexión',
   offlineMessage:
     'Esto aún no está guardado en tu teléfono. Se cargará en cuanto vuelvas a conectarte.',

@@ -79,6 +79,7 @@ export const communities: Translation<typeof source> = {
   ownerOnly: {
     title: 'Solo para quien la administra',
     message: 'Otra persona administra esta comunidad.',
+    visitorMessage: 'Si esta comunidad es tuya, inicia sesión para administrarla.',
   },
   visitor: {
     title: 'Encuentra a tu gente',

@@ -3,7 +3,7 @@ import type { Translation } from '../Translation';
 
 export const contents: Translation<typeof source> = {
   deletedUser: 'usuario eliminado',
-  hiddenNotice: 'Este contenido se ocultó porque fue reportado. Solo tú puedes verlo.',
+  hiddenNotice: 'Esto se ocultó tras ser reportado. Solo tú puedes verlo.',
   types: {
     review: 'Reseña',
     article: 'Artículo',

@@ -21,7 +21,7 @@ export const home: Translation<typeof source> = {
       action: 'Buscar amigos',
     },
     ready: {
-      title: 'Ya tienes qué leer',
+      title: 'Ya tienes algo para leer',
       message: 'Sigue a más personas o mira lo que ya han publicado.',
       action: 'Ver publicaciones',
     },

@@ -28,7 +28,7 @@ export const notifications: Translation<typeof source> = {
   settings: {
     heading: 'Configuración de notificaciones',
     activity: 'Actividad',
-    hint: 'Se aplica en la app y en las notificaciones push.',
+    hint: 'En la app y en las notificaciones push.',
     like: { label: 'Me gusta', description: 'En todo lo que publicas' },
     comment: {
       label: 'Comentarios',

@@ -52,8 +52,8 @@ export const quizzes: Translation<typeof source> = {
   leaderboard: 'Clasificación',
   playerCount: {
     zero: 'Desempata el menor tiempo',
-    one: '1 participante · Desempata el tiempo',
-    other: '%{count} participantes · Desempata el tiempo',
+    one: '1 participante · El tiempo desempata',
+    other: '%{count} participantes · El tiempo desempata',
   },
   ownBest: 'Tu récord',
   emptyLeaderboardTitle: 'Aún no hay puntajes',

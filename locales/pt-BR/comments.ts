@@ -15,7 +15,7 @@ export const comments: Translation<typeof source> = {
     one: 'Ver mais 1 resposta',
     other: 'Ver mais %{count} respostas',
   },
-  placeholder: 'Faça um comentário',
+  placeholder: 'Comente algo',
   replyPlaceholder: 'Escreva uma resposta',
   send: 'Enviar',
   sending: 'Enviando',

@@ -5,7 +5,6 @@ export const common: Translation<typeof source> = {
   back: 'Voltar',
   close: 'Fechar',
   closeSheetHint: 'Fecha este painel',
-  dialog: 'Caixa de diálogo',
   cancel: 'Cancelar',
   done: 'Concluir',
   save: 'Salvar',
@@ -30,6 +29,7 @@ export const common: Translation<typeof source> = {
     one: 'Sem conexão · %{count}\u00a0pendente',
     other: 'Sem conexão · %{count}\u00a0pendentes',
   },
+  pendingCount: { zero: 'Nada pendente', one: '%{count} pendente', other: '%{count} pendentes' },
   offlineTitle: 'Você precisa de conexão',
   offlineMessage:
     'Isto ainda não está salvo no seu celular. Vai carregar assim que a conexão voltar.',

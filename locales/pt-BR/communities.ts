@@ -79,6 +79,7 @@ export const communities: Translation<typeof source> = {
   ownerOnly: {
     title: 'Só para quem administra',
     message: 'Outra pessoa administra esta comunidade.',
+    visitorMessage: 'Se esta comunidade é sua, entre para administrá-la.',
   },
   visitor: {
     title: 'Encontre sua turma',

@@ -12,6 +12,11 @@ const title = createTitleSummary({ name: 'Coco' });
 
 const WEEKS = ['2027-01-04', '2026-12-28'];
 
+function createUnmovedEntry(rank: number) {
+  const id = `title-${rank}`;
+  return { titleId: id, title: createTitleSummary({ id }), rank, previousRank: rank, blurb: '' };
+}
+
 function mockTrends() {
   mockApiRoute('GET /trends', ({ query: { weekOf = WEEKS[0] } }) => ({
     weeks: WEEKS,
@@ -20,6 +25,8 @@ function mockTrends() {
       onAirShows: [],
       entries: [
         { titleId: title.id, title, rank: 1, previousRank: 4, blurb: `Blurb of ${weekOf}` },
+        createUnmovedEntry(2),
+        createUnmovedEntry(3),
       ],
     },
   }));

@@ -16,11 +16,14 @@ function createReviewItems(itemCount: number): FeedItem[] {
   }));
 }
 
-function buildRowKeys(items: FeedItem[], { hasNextPage = true } = {}): string[] {
+function buildRowKeys(
+  items: FeedItem[],
+  { hasNextPage = true, trendingTitles = [title, title, title] } = {},
+): string[] {
   const rows = buildForYouRows({
     items,
     hasNextPage,
-    trendingTitles: [title],
+    trendingTitles,
     collections: [{ key: 'popular', titles: [title] }],
     fallbackTitle: title,
   });
@@ -54,4 +57,10 @@ it('appends the unused sections after the last page', () => {
   const keys = buildRowKeys(createReviewItems(1), { hasNextPage: false });
 
   expect(keys).toEqual([title.id, 'trending', 'review-0', 'articlesLink', 'popular']);
+});
+
+it('leaves out a trending carousel that two titles cannot fill', () => {
+  const keys = buildRowKeys(createReviewItems(1), { trendingTitles: [title, title] });
+
+  expect(keys).not.toContain('trending');
 });

@@ -87,3 +87,12 @@ it('switches to the nearest covered city', async () => {
 
   expect(useLocationStore.getState().location).toEqual({ city: '1' });
 });
+
+it('offers the catalog when no city has listings', async () => {
+  mockApiRoute('GET /listings/coverage', { ...COVERAGE, nearestCityWithShowtimes: null });
+  saveLocation({ city: '1' });
+
+  await renderScreen(<NearbyRoute />);
+
+  expect(await screen.findByText('Browse titles')).toBeOnTheScreen();
+});
