@@ -2,6 +2,7 @@ import { findDemoArticle } from './support/articles';
 import { createDraft, fetchDraft, pickImage, pressButton } from './support/editor';
 import { expect, test } from './support/fixtures';
 import { readListItems } from './support/lists';
+import { blockApi } from './support/offline';
 import { getServerUrl } from './support/servers';
 
 test('opens an image full screen for a visitor', async ({ page }) => {
@@ -27,12 +28,12 @@ test('adds a title to Want to Watch from its card', async ({ page, user }) => {
     .toMatchObject([{ title: { name: 'Parasite' } }]);
 });
 
-test('shows an opened article after a restart without the server', async ({ page, context }) => {
+test('shows an opened article after a restart without the server', async ({ page }) => {
   const article = await findDemoArticle('Parasite');
   await page.goto(`/articles/${article.id}`);
   await page.waitForFunction(() => JSON.stringify(localStorage).includes('The descent'));
 
-  await context.route(`${getServerUrl('E2E_API_URL')}/**`, (route) => route.abort());
+  await blockApi(page);
   await page.reload();
 
   await expect(page.getByRole('heading', { name: 'The descent' })).toBeVisible();

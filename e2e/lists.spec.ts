@@ -1,5 +1,5 @@
 import { expect, test } from './support/fixtures';
-import { addListItem, readListItems, tapScore } from './support/lists';
+import { addListItem, rateTitle, readListItems, tapScore } from './support/lists';
 import { findTitle } from './support/titles';
 
 const LONG_PRESS_MS = 700;
@@ -35,10 +35,7 @@ test('updates the average before the server responds', async ({ page, user }) =>
 
 test('restores an unwatched title with its rating and dates on Undo', async ({ page, user }) => {
   const title = await findTitle('Coco');
-  await user.api.PUT('/ratings/{titleId}', {
-    params: { path: { titleId: title.id } },
-    body: { score: 4.5 },
-  });
+  await rateTitle(user, title.id, 4.5);
   const [item] = await readListItems(user, user.watchedListId);
   await page.goto('/lists/watched');
   await page.getByRole('button', { name: 'Coco' }).click({ delay: LONG_PRESS_MS });

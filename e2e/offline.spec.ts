@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import type { Page } from '@playwright/test';
 
 import { expect, test } from './support/fixtures';
-import { addListItem, readListItems, tapScore } from './support/lists';
+import { addListItem, rateTitle, readListItems, tapScore } from './support/lists';
 import { blockApi, countStorageKeys, waitForEmptyQueue } from './support/offline';
 import { findTitle } from './support/titles';
 
@@ -60,10 +60,7 @@ test('does not apply an edit again after its response is lost', async ({ page, u
     async (route) => {
       await route.fetch();
       // A second application of the first edit would overwrite this one from another device.
-      await user.api.PUT('/ratings/{titleId}', {
-        params: { path: { titleId: title.id } },
-        body: { score: 2 },
-      });
+      await rateTitle(user, title.id, 2);
       await route.abort();
     },
     { times: 1 },

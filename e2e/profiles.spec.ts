@@ -1,5 +1,6 @@
 import path from 'node:path';
 
+import { chooseFile } from './support/chooseFile';
 import { expect, test } from './support/fixtures';
 import { REPOSITORY_DIRECTORY } from './support/servers';
 import { signInWithEmail } from './support/signIn';
@@ -42,9 +43,8 @@ test('an edited bio and city show on the profile', async ({ page, user }) => {
 
 test('a cropped photo becomes the avatar', async ({ page, user }) => {
   const photoPath = path.join(REPOSITORY_DIRECTORY, 'assets/icon.png');
-  page.once('filechooser', (chooser) => void chooser.setFiles(photoPath));
   await page.goto('/settings/profile');
-  await page.getByRole('button', { name: 'Add a photo' }).click();
+  await chooseFile(page, page.getByRole('button', { name: 'Add a photo' }), photoPath);
   await page.getByRole('button', { name: 'Use photo' }).click();
   await expect(page.getByRole('button', { name: 'Remove photo' })).toBeVisible();
 

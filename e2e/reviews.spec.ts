@@ -1,5 +1,5 @@
 import { expect, test } from './support/fixtures';
-import { readListItems, tapScore } from './support/lists';
+import { rateTitle, readListItems, tapScore } from './support/lists';
 import { publishReview, REVIEW_BODY } from './support/reviews';
 import { findTitle } from './support/titles';
 import { readBody } from './support/users';
@@ -9,10 +9,7 @@ test('disables Publish and shows a length hint for a 10-character review', async
   user,
 }) => {
   const title = await findTitle('Rocky');
-  await user.api.PUT('/ratings/{titleId}', {
-    params: { path: { titleId: title.id } },
-    body: { score: 4 },
-  });
+  await rateTitle(user, title.id, 4);
   await page.goto(`/titles/${title.id}`);
   await page.getByRole('button', { name: 'Write review' }).click();
 

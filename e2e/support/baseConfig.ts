@@ -1,7 +1,7 @@
 import { existsSync } from 'node:fs';
 import path from 'node:path';
 
-import { defineConfig } from '@playwright/test';
+import { defineConfig, type LaunchOptions } from '@playwright/test';
 
 /** The headless shell opens a page with much less CPU than the full browser. */
 const CHROMIUM_COMMANDS = [
@@ -20,6 +20,11 @@ function findChromiumPath(): string | undefined {
   return process.env.CHROMIUM_PATH ?? candidatePaths.find(existsSync);
 }
 
+export function createLaunchOptions(extraArguments: string[] = []): LaunchOptions {
+  // Software compositing needs less CPU than an emulated GPU.
+  return { executablePath: findChromiumPath(), args: ['--disable-gpu', ...extraArguments] };
+}
+
 export const baseConfig = defineConfig({
   globalSetup: path.join(__dirname, 'globalSetup.ts'),
   fullyParallel: true,
@@ -36,7 +41,6 @@ export const baseConfig = defineConfig({
     actionTimeout: 30_000,
     screenshot: 'only-on-failure',
     contextOptions: { reducedMotion: 'reduce' },
-    // Software compositing needs less CPU than an emulated GPU.
-    launchOptions: { executablePath: findChromiumPath(), args: ['--disable-gpu'] },
+    launchOptions: createLaunchOptions(),
   },
 });

@@ -5,6 +5,7 @@ import { expect, type Locator, type Page } from '@playwright/test';
 
 import type { Schemas } from '@/lib/api/types';
 
+import { chooseFile } from './chooseFile';
 import { REPOSITORY_DIRECTORY } from './servers';
 import { readBody, type TestUser } from './users';
 
@@ -83,9 +84,7 @@ export function pressButton(page: Page, name: string): Promise<void> {
 }
 
 export async function pickImage(page: Page, button: Locator): Promise<void> {
-  const fileChooser = page.waitForEvent('filechooser');
-  await button.click();
-  await (await fileChooser).setFiles(IMAGE_PATH);
+  await chooseFile(page, button, IMAGE_PATH);
 }
 
 export async function pasteIntoBody(

@@ -1,5 +1,7 @@
 import type { Page } from '@playwright/test';
 
+import { chooseFile } from './chooseFile';
+
 export interface PickedFile {
   name: string;
   buffer: Buffer;
@@ -11,7 +13,6 @@ export function createCsvFile(name: string, lines: string[]): PickedFile {
 
 /** Presses the button named `buttonName` and answers the document picker with `file`. */
 export async function pickFile(page: Page, buttonName: string, file: PickedFile): Promise<void> {
-  const fileChooser = page.waitForEvent('filechooser');
-  await page.getByRole('button', { name: buttonName }).click();
-  await (await fileChooser).setFiles({ ...file, mimeType: 'application/octet-stream' });
+  const button = page.getByRole('button', { name: buttonName });
+  await chooseFile(page, button, { ...file, mimeType: 'application/octet-stream' });
 }

@@ -11,6 +11,10 @@ export async function addListItem(user: TestUser, id: string, titleId: string): 
   });
 }
 
+export async function rateTitle(user: TestUser, titleId: string, score: number): Promise<void> {
+  await user.api.PUT('/ratings/{titleId}', { params: { path: { titleId } }, body: { score } });
+}
+
 export async function readListItems(user: TestUser, id: string) {
   const page = await readBody(user.api.GET('/lists/{id}/items', { params: { path: { id } } }));
   return page.items;

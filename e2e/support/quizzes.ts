@@ -17,7 +17,10 @@ export function getFirstEnabledOption(page: Page): Locator {
 
 export async function answerQuestions(page: Page, questionCount: number): Promise<void> {
   for (let index = 0; index < questionCount; index += 1) {
-    await getFirstEnabledOption(page).click();
-    await expect(getFirstEnabledOption(page)).toBeHidden();
+    const option = getFirstEnabledOption(page);
+    const optionText = (await option.textContent()) ?? '';
+    await option.click();
+    // The text tells this option from the next question's, in case the feedback has already ended.
+    await expect(option.filter({ hasText: optionText })).toBeHidden();
   }
 }

@@ -1,3 +1,4 @@
+import { rateTitle } from './lists';
 import { readBody, type TestUser } from './users';
 
 /** Gives 4 stars to `titleCount` dramas. */
@@ -6,9 +7,6 @@ export async function rateDramas(user: TestUser, titleCount: number): Promise<vo
   const dramas = items.filter((title) => title.genres.includes('drama'));
   // The least popular ones, because other tests assert on the averages of well-known titles.
   for (const title of dramas.slice(-titleCount)) {
-    await user.api.PUT('/ratings/{titleId}', {
-      params: { path: { titleId: title.id } },
-      body: { score: 4 },
-    });
+    await rateTitle(user, title.id, 4);
   }
 }

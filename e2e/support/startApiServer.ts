@@ -1,62 +1,37 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
-import { createServer } from 'node:net';
 import path from 'node:path';
-import { setTimeout } from 'node:timers/promises';
+import { createInterface } from 'node:readline';
 
-import { listenOnFreePort, REPOSITORY_DIRECTORY, type RunningServer } from './servers';
+import { REPOSITORY_DIRECTORY, type RunningServer } from './servers';
 
-const STARTUP_TIMEOUT_MS = 300_000;
-const HEALTH_POLL_INTERVAL_MS = 250;
-
-async function findFreePort(): Promise<number> {
-  const server = createServer();
-  const port = await listenOnFreePort(server);
-  await once(server.close(), 'close');
-  return port;
-}
-
-async function isHealthy(url: string): Promise<boolean> {
-  const response = await fetch(`${url}/health`).catch(() => undefined);
-  return response?.ok ?? false;
-}
+/** The dev server prints this line once it listens. */
+const ADDRESS_LINE_PATTERN = /^Platea API: (.+)$/;
 
 /** Starts the dev server with demo data in a temporary database, which it drops when stopped. */
 export async function startApiServer(): Promise<RunningServer> {
-  const port = await findFreePort();
-  const url = `http://localhost:${port}`;
-  const serverProcess = spawn('npm', ['run', '--silent', 'dev:temporary'], {
+  const serverProcess = spawn(process.execPath, ['--import', 'tsx', 'dev/temporaryMain.ts'], {
     cwd: path.join(REPOSITORY_DIRECTORY, 'server'),
-    env: { ...process.env, PORT: String(port) },
+    env: { ...process.env, PORT: '0' },
     stdio: ['ignore', 'pipe', 'inherit'],
-    // npm does not forward signals through its shell, so they are sent to a process group.
-    detached: true,
   });
-  serverProcess.stdout.resume();
-  // `close` fires once every process of the group has released stdout.
-  const closeEvent = once(serverProcess, 'close');
+  const exitEvent = once(serverProcess, 'exit');
+  // Playwright skips the teardown when another step of the setup fails.
+  process.once('exit', () => serverProcess.kill());
 
-  function terminateProcessGroup() {
-    process.off('exit', terminateProcessGroup);
-    if (serverProcess.pid !== undefined && serverProcess.exitCode === null) {
-      process.kill(-serverProcess.pid, 'SIGTERM');
-    }
-  }
-  process.on('exit', terminateProcessGroup);
-
-  const deadline = Date.now() + STARTUP_TIMEOUT_MS;
-  while (!(await isHealthy(url))) {
-    if (serverProcess.exitCode !== null || Date.now() > deadline) {
-      throw new Error(`The API at url=${url} did not start (exitCode=${serverProcess.exitCode})`);
-    }
-    await setTimeout(HEALTH_POLL_INTERVAL_MS);
-  }
+  const url = await new Promise<string>((resolve, reject) => {
+    createInterface(serverProcess.stdout).on('line', (line) => {
+      const address = ADDRESS_LINE_PATTERN.exec(line)?.[1];
+      if (address) resolve(address);
+    });
+    serverProcess.once('exit', (code) => reject(new Error(`The API exited with code=${code}`)));
+  });
 
   return {
     url,
     async stopServer() {
-      terminateProcessGroup();
-      await closeEvent;
+      serverProcess.kill();
+      await exitEvent;
     },
   };
 }

@@ -5,7 +5,7 @@ import { promisify } from 'node:util';
 
 import { test, type Page } from '@playwright/test';
 
-import { pressButton } from './editor';
+import { chooseFile } from './chooseFile';
 import { getServerUrl, REPOSITORY_DIRECTORY } from './servers';
 
 const SAMPLE_CLIP_PATH = path.join(
@@ -42,9 +42,7 @@ export async function pickClip(
   clipPath: string,
   buttonName = 'Choose from gallery',
 ): Promise<void> {
-  const fileChooser = page.waitForEvent('filechooser');
-  await pressButton(page, buttonName);
-  await (await fileChooser).setFiles(clipPath);
+  await chooseFile(page, page.getByRole('button', { name: buttonName, exact: true }), clipPath);
 }
 
 /** Drops every upload request after the first `requestCount`. Returns the function that stops it. */
