@@ -10,7 +10,7 @@ function pressButton(page: Page, name: string | RegExp): Promise<void> {
 }
 
 test('communities of an owner', async ({ page, messages, signInAsDemoUser }) => {
-  const { common, communities, posts } = messages;
+  const { common, posts } = messages;
   await signInAsDemoUser('member');
   await page.goto('/communities', { waitUntil: 'networkidle' });
   await saveLoadedScreenshot(page, 'communities');
