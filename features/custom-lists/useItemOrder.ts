@@ -2,12 +2,11 @@ import { startTransition, useCallback, useLayoutEffect, useOptimistic, useRef } 
 import { AccessibilityInfo } from 'react-native';
 import { reorderItems, type ReorderableListReorderEvent } from 'react-native-reorderable-list';
 
-import { showToast } from '@/components/showToast';
 import { reorderListMutation } from '@/features/lists/mutations';
+import { saveEdit } from '@/features/mutations/saveEdit';
 import type { Schemas } from '@/lib/api/types';
 import { playToggleHaptic } from '@/lib/device/haptics';
 import { translate } from '@/lib/i18n/translate';
-import { enqueueMutation } from '@/lib/offline/mutationQueue';
 
 /** A dropped row must render at its new index at once, while the queue is still storing the order. */
 export function useItemOrder(listId: string, items: Schemas['ListItem'][]) {
@@ -30,9 +29,7 @@ export function useItemOrder(listId: string, items: Schemas['ListItem'][]) {
       );
       startTransition(async () => {
         setOrderedItems(movedItems);
-        await enqueueMutation(reorderListMutation, { listId, titleIds }).catch(() =>
-          showToast({ message: translate('sync.saveFailed') }),
-        );
+        await saveEdit(reorderListMutation, { listId, titleIds });
       });
     },
     [listId, setOrderedItems],

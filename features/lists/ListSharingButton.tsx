@@ -4,13 +4,13 @@ import { Button } from '@/components/Button';
 import { useTranslation } from '@/lib/i18n/useTranslation';
 
 import { ListSharingSheet } from './ListSharingSheet';
-import { useOwnLists } from './useOwnLists';
+import { useOwnList } from './useOwnLists';
 
 /** Shows whether one of the user's lists is public, and opens the sheet that shares it. */
 export function ListSharingButton({ listId }: { listId: string }) {
   const { t } = useTranslation();
   const [isOpen, setIsOpen] = useState(false);
-  const list = useOwnLists().data?.find(({ id }) => id === listId);
+  const list = useOwnList(listId);
   if (!list) return null;
 
   const visibilityLabel = t(list.isPublic ? 'lists.public' : 'lists.private');

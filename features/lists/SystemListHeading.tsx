@@ -9,7 +9,7 @@ import { useTranslation } from '@/lib/i18n/useTranslation';
 
 import { ListSharingButton } from './ListSharingButton';
 import type { SystemTemplate } from './systemLists';
-import { useOwnLists } from './useOwnLists';
+import { useOwnList } from './useOwnLists';
 
 interface SystemListHeadingProps {
   listId: string;
@@ -29,7 +29,7 @@ export const SystemListHeading = memo(function SystemListHeading({
   items,
 }: SystemListHeadingProps) {
   const { t } = useTranslation();
-  const list = useOwnLists().data?.find(({ id }) => id === listId);
+  const list = useOwnList(listId);
   const thisYearCount = countWatchedThisYear(items ?? []);
   const subtitle = joinMetadata([
     items ? t('lists.titleCount', { count: items.length }) : t('common.loading'),

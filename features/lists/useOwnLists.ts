@@ -42,6 +42,10 @@ export function useOwnLists(): QueryState<Schemas['List'][]> {
   return { data, error, refetch };
 }
 
+export function useOwnList(listId: string): Schemas['List'] | undefined {
+  return useOwnLists().data?.find((list) => list.id === listId);
+}
+
 /**
  * Returns every item of one of the user's lists with pending edits applied. With `isCacheOnly` it
  * sends no request, and has no data unless the items are cached.
