@@ -19,12 +19,17 @@ const PRECOMPILED_PATH_PATTERNS = [
   '/node_modules/react-native/Libraries/Renderer/implementations/',
 ];
 
-function createBabelOptions(platform) {
-  return {
+const SCRIPT_PATTERN = '\\.[jt]sx?$';
+
+function createScriptTransform(platform) {
+  const { transform } = require(`jest-expo/${platform}/jest-preset`);
+  const [transformerName, { caller }] = transform[SCRIPT_PATTERN];
+  const babelOptions = {
     configFile: require.resolve('./tests/babel.config.js'),
-    // The preset's caller names no engine, which makes Babel compile classes and more down to ES5.
-    caller: { name: 'metro', bundler: 'jest', platform, engine: 'hermes' },
+    // Without an engine, Babel also compiles the syntax that the app's Hermes runs natively.
+    caller: { ...caller, engine: 'hermes' },
   };
+  return [transformerName, babelOptions];
 }
 
 function createProject(platform, testMatch) {
@@ -39,7 +44,7 @@ function createProject(platform, testMatch) {
     fakeTimers: { doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'] },
     clearMocks: true,
     moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
-    transform: { '\\.[jt]sx?$': ['babel-jest', createBabelOptions(platform)] },
+    transform: { [SCRIPT_PATTERN]: createScriptTransform(platform) },
     transformIgnorePatterns: [
       ...transformIgnorePatterns.map((pattern) =>
         pattern.replace('(?!(', `(?!(${ESM_PACKAGES.join('|')}|`),
