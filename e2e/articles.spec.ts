@@ -17,11 +17,11 @@ test('opens an image full screen for a visitor', async ({ page }) => {
   );
 });
 
-test('adds a title to Want to Watch from its card', async ({ page, user }) => {
+test('adds a title to Want to Watch from its card in the body', async ({ page, user }) => {
   const article = await findDemoArticle('Parasite');
   await page.goto(`/articles/${article.id}`);
 
-  await page.getByRole('checkbox', { name: 'Want to watch · Parasite' }).click();
+  await page.getByRole('checkbox', { name: 'Want to watch · Parasite' }).first().click();
 
   await expect
     .poll(() => readListItems(user, user.watchlistId))

@@ -7,7 +7,7 @@ import { readBody } from '../support/users';
 test('browse', async ({ page, messages }) => {
   await page.goto('/explore');
   await scrollToCenter(page.getByText(messages.explore.countries));
-  await saveScreenshot(page, 'explore-sections');
+  await saveLoadedScreenshot(page, 'explore-sections');
 
   await page.getByRole('button', { name: messages.common.seeAll }).nth(1).click();
   await page.getByText('2002').first().waitFor();

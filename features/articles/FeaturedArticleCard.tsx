@@ -1,5 +1,3 @@
-import { View } from 'react-native';
-
 import { ArtworkCard } from '@/components/ArtworkCard';
 import { Text } from '@/components/Text';
 import type { Schemas } from '@/lib/api/types';

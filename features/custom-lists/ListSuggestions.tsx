@@ -2,8 +2,10 @@ import { useQuery } from '@tanstack/react-query';
 import { View } from 'react-native';
 
 import { Button } from '@/components/Button';
+import { IconButton } from '@/components/IconButton';
 import { PosterCarousel } from '@/components/PosterCarousel';
 import { SectionTitle } from '@/components/SectionTitle';
+import { useIsLargeText } from '@/components/useIsLargeText';
 import { sortListItems } from '@/features/lists/sortListItems';
 import { useOwnListItems } from '@/features/lists/useOwnLists';
 import { useCatalogLabels } from '@/features/titles/useCatalogLabels';
@@ -28,6 +30,27 @@ interface SuggestionCarouselProps extends ListProps {
   titles: Schemas['TitleSummary'][];
 }
 
+/** Large text leaves room only for the icon under a poster. */
+function AddButton({ name, onPress }: { name: string; onPress: () => void }) {
+  const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
+  const description = t('customLists.suggestions.addTitle', { name });
+
+  if (isLargeText) {
+    return <IconButton icon="add" label={description} className="self-center" onPress={onPress} />;
+  }
+  return (
+    <Button
+      size="small"
+      variant="secondary"
+      icon="add"
+      label={t('customLists.suggestions.add')}
+      aria-label={description}
+      onPress={onPress}
+    />
+  );
+}
+
 function SuggestionCarousel({ list, items, reason, titles }: SuggestionCarouselProps) {
   const { t } = useTranslation();
   const listedTitleIds = new Set(items.map((item) => item.titleId));
@@ -44,16 +67,7 @@ function SuggestionCarousel({ list, items, reason, titles }: SuggestionCarouselP
       <SectionTitle title={t('customLists.suggestions.heading')} subtitle={reason} />
       <PosterCarousel
         titles={unlistedTitles}
-        renderCaption={(title) => (
-          <Button
-            size="small"
-            variant="secondary"
-            icon="add"
-            label={t('customLists.suggestions.add')}
-            aria-label={t('customLists.suggestions.addTitle', { name: title.name })}
-            onPress={() => addTitle(title)}
-          />
-        )}
+        renderCaption={(title) => <AddButton name={title.name} onPress={() => addTitle(title)} />}
       />
     </View>
   );

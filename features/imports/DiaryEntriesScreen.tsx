@@ -1,6 +1,7 @@
 import { useInfiniteQuery } from '@tanstack/react-query';
 
 import { Button } from '@/components/Button';
+import { IconButton } from '@/components/IconButton';
 import { PagedList } from '@/components/PagedList';
 import { PageHeading } from '@/components/PageHeading';
 import { RowListSkeleton } from '@/components/RowListSkeleton';
@@ -33,12 +34,10 @@ function EntryRow({ importId, entry: { position, title, watchedOn } }: EntryRowP
       title={title}
       subtitle={watchedOn ? formatCalendarDate(watchedOn) : undefined}
       trailing={
-        <Button
-          variant="secondary"
-          size="small"
-          label={t('imports.diary.add')}
-          aria-label={t('imports.diary.addTitle', { name: title.name })}
-          isLoading={acceptance.isPending && acceptance.variables === position}
+        <IconButton
+          icon="add"
+          label={t('imports.diary.addTitle', { name: title.name })}
+          disabled={acceptance.isPending && acceptance.variables === position}
           onPress={() => acceptance.mutate(position)}
         />
       }

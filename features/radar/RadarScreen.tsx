@@ -50,7 +50,6 @@ function RadarContent({ radar }: { radar: OwnRadar }) {
 }
 
 export function RadarScreen() {
-  const { t } = useTranslation();
   const user = useCurrentUser();
   const radarQuery = useRadar();
   // Held here, so that the sheet can finish closing when a rating replaces `RateMoreView`.

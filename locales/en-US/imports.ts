@@ -107,7 +107,6 @@ export const imports = {
     hint: 'Choose what to add to Watched',
     heading: 'Only in your diary',
     subtitle: 'You logged these on Letterboxd, but they aren’t marked as watched there.',
-    add: 'Add',
     addTitle: 'Add %{name} to Watched',
     addAll: 'Add all to Watched',
   },

@@ -111,7 +111,6 @@ export const imports: Translation<typeof source> = {
     hint: 'Elige qué agregar a Vistos',
     heading: 'Solo en tu diario',
     subtitle: 'Las registraste en Letterboxd, pero ahí no están marcadas como vistas.',
-    add: 'Agregar',
     addTitle: 'Agregar %{name} a Vistos',
     addAll: 'Agregar todo a Vistos',
   },

@@ -107,13 +107,12 @@ export const imports: Translation<typeof source> = {
       one: '1 filme só no seu diário',
       other: '%{count} filmes só no seu diário',
     },
-    hint: 'Escolha o que incluir em Já vi',
+    hint: 'Escolha o que adicionar a Já vi',
     heading: 'Só no seu diário',
     subtitle:
       'Você registrou estes filmes no Letterboxd, mas lá eles não estão marcados como vistos.',
-    add: 'Incluir',
-    addTitle: 'Incluir %{name} em Já vi',
-    addAll: 'Incluir todos em Já vi',
+    addTitle: 'Adicionar %{name} a Já vi',
+    addAll: 'Adicionar todos a Já vi',
   },
   dateOrder: {
     heading: 'Dia ou mês primeiro?',
