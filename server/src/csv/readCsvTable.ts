@@ -31,7 +31,7 @@ interface CsvRecord {
 /** Lowercases and keeps only letters and digits: `Título Original` becomes `titulooriginal`. */
 export function normalizeKeyword(text: string): string {
   return text
-    .normalize('NFD')
+    .normalize('NFKD')
     .toLowerCase()
     .replace(/[^\p{L}\p{N}]/gu, '');
 }

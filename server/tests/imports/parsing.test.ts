@@ -101,6 +101,7 @@ describe('an IMDb CSV', () => {
 
   it.each([
     ['tvEpisode', 'episode'],
+    ['ｔｖＥｐｉｓｏｄｅ', 'episode'],
     ['Episódio de TV', 'episode'],
     ['Miniserie de TV', 'show'],
     ['Série de TV', 'show'],
