@@ -61,8 +61,11 @@ it('answers 404 to a like on a post whose community is being deleted', async () 
   expect(await sendWhileRowIsLocked('posts', post.id, requests)).toEqual([204, 404]);
 });
 
-it('refuses a profile edit that waited for the deletion of the account', async () => {
-  const requests = [author.api.delete('/me'), author.api.patch('/me').send({ bio: 'Still here' })];
+it.each([
+  ['a profile edit', () => author.api.patch('/me').send({ bio: 'Still here' })],
+  ['a block', () => author.api.put(`/users/${reader.id}/block`)],
+])('refuses %s that waited for the deletion of the account', async (_name, sendWrite) => {
+  const requests = [author.api.delete('/me'), sendWrite()];
 
   expect(await sendWhileRowIsLocked('users', author.id, requests)).toEqual([204, 401]);
 });

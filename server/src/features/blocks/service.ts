@@ -15,6 +15,9 @@ export async function blockUser(pool: Pool, key: BlockKey): Promise<void> {
   }
   await runInTransaction(pool, async (transaction) => {
     const existingUserIds = await lockBlockUsers(transaction, key);
+    if (!existingUserIds.includes(blockerId)) {
+      throw new HttpError(401, 'unauthenticated', `userId=${blockerId} is deleted`);
+    }
     if (!existingUserIds.includes(blockedId)) {
       throw new HttpError(404, 'not_found', `userId=${blockedId} does not exist`);
     }
