@@ -4,6 +4,7 @@ import { beforeAll, beforeEach, describe, expect, it } from 'vitest';
 
 import { publishArticle, saveArticleDraft, VALID_BODY_HTML } from '../support/articles.ts';
 import { createComment, createReply, likeContent } from '../support/comments.ts';
+import { hideContent } from '../support/contents.ts';
 import { clearRating, createList, getListItems, putListItem, rateTitle } from '../support/lists.ts';
 import { sendWhileRowIsLocked } from '../support/locks.ts';
 import { createStaffUser, listModerationItems, sendUndo } from '../support/moderation.ts';
@@ -170,6 +171,18 @@ describe('merging', () => {
     await sendMerge().expect(200);
 
     expect(await getReview(visitor, newerReview)).toMatchObject({ likeCount: 1, commentCount: 2 });
+  });
+
+  it('leaves no comment count on a hidden review that its author later replaces', async () => {
+    const hiddenReview = await publishReview(user, target);
+    await createComment(staff, hiddenReview);
+    await hideContent(hiddenReview);
+    const keptReview = await publishReview(user, source);
+
+    await sendMerge().expect(200);
+    await user.api.delete(`/reviews/${keptReview.id}`).expect(204);
+
+    expect((await publishReview(user, target)).commentCount).toBe(0);
   });
 
   it('joins the notes of a list that holds both titles', async () => {

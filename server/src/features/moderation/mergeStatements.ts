@@ -28,10 +28,7 @@ const RATING_AND_REVIEW_STATEMENTS = [
    SELECT kept_id, user_id, created_at FROM likes JOIN (${REVIEW_PAIRS}) AS pairs ON content_id = removed_id
    ON CONFLICT DO NOTHING`,
   `UPDATE comments SET parent_id = kept_id FROM (${REVIEW_PAIRS}) AS pairs WHERE parent_id = removed_id`,
-  `UPDATE contents
-      SET comment_count = comment_count + (SELECT comment_count FROM contents WHERE id = removed_id)
-     FROM (${REVIEW_PAIRS}) AS pairs
-    WHERE id = kept_id`,
+  `SELECT recount_comments(ARRAY[kept_id, removed_id]) FROM (${REVIEW_PAIRS}) AS pairs`,
   `WITH removed AS (
      DELETE FROM reviews USING (${REVIEW_PAIRS}) AS pairs WHERE id = removed_id RETURNING id
    )
