@@ -27,6 +27,9 @@ export function createTextSchema({ minLength = 0, maxLength }: LengthLimits): z.
     .refine((text) => !text.includes('\0'), 'must not contain NUL')
     .refine((text) => countCodePoints(text) >= minLength, `is shorter than minLength=${minLength}`)
     .refine((text) => countCodePoints(text) <= maxLength, `is longer than maxLength=${maxLength}`)
-    .refine((text) => minLength === 0 || !INVISIBLE_TEXT_PATTERN.test(text), 'must have a visible character')
+    .refine(
+      (text) => minLength === 0 || !INVISIBLE_TEXT_PATTERN.test(text),
+      'must have a visible character',
+    )
     .meta({ minLength, maxLength });
 }

@@ -107,13 +107,16 @@ describe('PATCH /me', () => {
     expect(body.displayName).toBe(expected);
   });
 
-  it.each(['   ', 'a'.repeat(51), 'a\0b', '\u200b \u3164'])('refuses the display name %j', async (displayName) => {
-    const user = await createUser();
+  it.each(['   ', 'a'.repeat(51), 'a\0b', '\u200b \u3164'])(
+    'refuses the display name %j',
+    async (displayName) => {
+      const user = await createUser();
 
-    const { status } = await user.api.patch('/me').send({ displayName });
+      const { status } = await user.api.patch('/me').send({ displayName });
 
-    expect(status).toBe(400);
-  });
+      expect(status).toBe(400);
+    },
+  );
 });
 
 describe('GET /handles/:handle', () => {
