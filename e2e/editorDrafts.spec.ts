@@ -68,14 +68,14 @@ test('publishing offline says so and keeps the draft', async ({ page, user, cont
   await pressButton(page, 'Continue');
   await pressButton(page, 'Publish');
 
-  await expect(page.getByText("You're offline. Check your connection")).toBeVisible();
+  await expect(page.getByText('You’re offline. Check your connection')).toBeVisible();
   await context.setOffline(false);
   await expectStoredBody(user, id, `<p>${OPENING_TEXT} Offline</p>`);
 });
 
 test('a body becomes publishable between 99 and 100 characters', async ({ page, user }) => {
   const id = await openDraft(page, user, { bodyHtml: createBodyHtml(99) });
-  await expect(page.getByText('Write 1 more character to publish')).toBeVisible();
+  await expect(page.getByText('Write 1 more character')).toBeVisible();
   await expect(publishDraft(user, id)).rejects.toThrow('article_too_short');
 
   await page.keyboard.insertText('🍿');

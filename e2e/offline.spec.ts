@@ -37,7 +37,7 @@ test('shows a pending rating after a restart without a connection', async ({ pag
   await page.goto('/lists/watched');
 
   await expect(page.getByRole('button', { name: 'Coco' })).toBeVisible();
-  await expect(page.getByRole('button', { name: "You're offline · 1 pending" })).toBeVisible();
+  await expect(page.getByRole('button', { name: 'You’re offline · 1 pending' })).toBeVisible();
 });
 
 test('sends a pending rating after a restart', async ({ page, user }) => {

@@ -51,7 +51,7 @@ test('a quiz does not start offline', async ({ page, context, user: _user }) => 
 
   await page.getByRole('button', { name: 'Play' }).click();
 
-  await expect(page.getByText("You're offline. Check your connection")).toBeVisible();
+  await expect(page.getByText('You’re offline. Check your connection')).toBeVisible();
 });
 
 test('going back while Play is pending does not open the attempt', async ({

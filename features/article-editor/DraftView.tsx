@@ -1,10 +1,7 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 
 import { QueryView } from '@/components/QueryView';
-import { ScreenHeader } from '@/components/ScreenHeader';
 import { ScreenLayout } from '@/components/ScreenLayout';
-import { Skeleton } from '@/components/Skeleton';
 import { isUnavailableError } from '@/lib/api/ApiError';
 import type { CurrentUser } from '@/lib/auth/session';
 import { useCurrentUser } from '@/lib/auth/useCurrentUser';
@@ -15,24 +12,18 @@ import { WritingVisitorView } from './WritingVisitorView';
 
 interface DraftViewProps {
   articleId: string;
+  /** The header of every state without a draft. */
+  fallbackHeader: ReactNode;
+  skeleton: ReactNode;
   /** Renders the whole screen, header included. */
   children: (draft: Draft, author: CurrentUser) => ReactNode;
-}
-
-function DraftSkeleton() {
-  return (
-    <View className="gap-gap pt-gap">
-      <Skeleton className="mb-gap h-8 w-4/5 rounded-lg" />
-      <Skeleton className="h-4 rounded" />
-      <Skeleton className="h-4 rounded" />
-      <Skeleton className="h-4 w-3/5 rounded" />
-    </View>
-  );
 }
 
 function AuthorDraftView({
   articleId,
   author,
+  fallbackHeader,
+  skeleton,
   children,
 }: DraftViewProps & { author: CurrentUser }) {
   const draftQuery = useDraft(articleId);
@@ -40,8 +31,8 @@ function AuthorDraftView({
     return children(draftQuery.data, author);
   }
   return (
-    <ScreenLayout header={<ScreenHeader backIcon="close" />}>
-      <QueryView query={draftQuery} skeleton={<DraftSkeleton />}>
+    <ScreenLayout header={fallbackHeader}>
+      <QueryView query={draftQuery} skeleton={skeleton}>
         {() => null}
       </QueryView>
     </ScreenLayout>
@@ -53,7 +44,7 @@ export function DraftView(props: DraftViewProps) {
   const user = useCurrentUser();
   if (user) return <AuthorDraftView key={props.articleId} author={user} {...props} />;
   return (
-    <ScreenLayout header={<ScreenHeader backIcon="close" />}>
+    <ScreenLayout header={props.fallbackHeader}>
       <WritingVisitorView />
     </ScreenLayout>
   );

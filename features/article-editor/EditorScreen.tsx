@@ -19,6 +19,7 @@ import { useTranslation } from '@/lib/i18n/useTranslation';
 
 import type { Draft } from './draft';
 import { DraftNotice } from './DraftNotice';
+import { EditorSkeleton } from './DraftSkeletons';
 import { DraftView } from './DraftView';
 import { EditorPage, type EditorPageHandle } from './EditorPage';
 import { EditorToolbar } from './EditorToolbar';
@@ -167,5 +168,13 @@ function Editor({ storedDraft }: { storedDraft: Draft }) {
 }
 
 export function EditorScreen({ articleId }: { articleId: string }) {
-  return <DraftView articleId={articleId}>{(draft) => <Editor storedDraft={draft} />}</DraftView>;
+  return (
+    <DraftView
+      articleId={articleId}
+      fallbackHeader={<ScreenHeader backIcon="close" />}
+      skeleton={<EditorSkeleton />}
+    >
+      {(draft) => <Editor storedDraft={draft} />}
+    </DraftView>
+  );
 }

@@ -1,23 +1,23 @@
 import { router } from 'expo-router';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { useIsLargeText } from '@/components/useIsLargeText';
+import { useIsNarrowWindow } from '@/components/useIsNarrowWindow';
 import { UserAvatar } from '@/components/UserAvatar';
 import { useTranslation } from '@/lib/i18n/useTranslation';
 
 import { MembershipButton } from './MembershipButton';
 import type { Community } from './queries';
 
-/** Below this width, a third avatar would wrap the member count. */
-const NARROW_SCREEN_WIDTH = 360;
+/** In a narrow window, a third avatar would wrap the member count. */
 const NARROW_AVATAR_COUNT = 2;
 
 /** The link to the member list, beside the viewer's own membership. */
 export function MembershipBar({ community }: { community: Community }) {
   const { t } = useTranslation();
-  const isNarrow = useWindowDimensions().width < NARROW_SCREEN_WIDTH;
+  const isNarrow = useIsNarrowWindow();
   const linkClassName = useIsLargeText() ? 'w-full' : 'flex-1';
   const members = community.previewMembers.slice(0, isNarrow ? NARROW_AVATAR_COUNT : undefined);
 

@@ -5,9 +5,9 @@ import { Card } from '@/components/Card';
 import { joinMetadata } from '@/components/joinMetadata';
 import { PagedList } from '@/components/PagedList';
 import { PageHeading } from '@/components/PageHeading';
-import { RowListSkeleton } from '@/components/RowListSkeleton';
 import { ScreenHeader } from '@/components/ScreenHeader';
 import { ScreenLayout } from '@/components/ScreenLayout';
+import { Skeleton } from '@/components/Skeleton';
 import { Text } from '@/components/Text';
 import { TextButton } from '@/components/TextButton';
 import { TitleRow } from '@/components/TitleRow';
@@ -58,6 +58,15 @@ function EntryCard({ importId, entry: { position, name, year, candidates } }: En
   );
 }
 
+function EntryCardsSkeleton() {
+  return (
+    <>
+      <Skeleton className="mt-gap h-52 rounded-card" />
+      <Skeleton className="mt-gap h-52 rounded-card" />
+    </>
+  );
+}
+
 export function AmbiguousEntriesScreen({ importId }: { importId: string }) {
   const { t } = useTranslation();
   const query = useInfiniteQuery(getAmbiguousEntriesQueryOptions(importId));
@@ -74,7 +83,7 @@ export function AmbiguousEntriesScreen({ importId }: { importId: string }) {
         }
         keyExtractor={(entry) => String(entry.position)}
         renderItem={({ item }) => <EntryCard importId={importId} entry={item} />}
-        skeleton={<RowListSkeleton />}
+        skeleton={<EntryCardsSkeleton />}
         emptyView={<NothingPendingView />}
       />
     </ScreenLayout>

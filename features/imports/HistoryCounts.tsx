@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { Card } from '@/components/Card';
 import { Icon } from '@/components/Icon';
 import { Text } from '@/components/Text';
+import { useIsNarrowWindow } from '@/components/useIsNarrowWindow';
 import type { Schemas } from '@/lib/api/types';
 import { useFormatter } from '@/lib/i18n/useFormatter';
 import { useTranslation } from '@/lib/i18n/useTranslation';
@@ -14,13 +15,14 @@ const TILES = [
   { field: 'listCount', icon: 'albums', color: 'violet' },
   { field: 'reviewCount', icon: 'create', color: 'coral' },
 ] as const;
-/** These share the first row. The others take only the width of their text. */
+/** These share the first row. The others fit in the second, except in a narrow window. */
 const WIDE_TILE_COUNT = 2;
 
 /** One tile for each kind of record that the upload contains. */
 export function HistoryCounts({ preview }: { preview: Schemas['ImportPreview'] }) {
   const { t } = useTranslation();
   const { formatNumber } = useFormatter();
+  const wideTileCount = useIsNarrowWindow() ? TILES.length : WIDE_TILE_COUNT;
 
   return (
     <View className="flex-row flex-wrap gap-2">
@@ -28,7 +30,7 @@ export function HistoryCounts({ preview }: { preview: Schemas['ImportPreview'] }
         <Card
           key={field}
           tint={color}
-          className={`max-w-full grow ${index < WIDE_TILE_COUNT ? 'min-w-[45%]' : ''}`}
+          className={`max-w-full grow ${index < wideTileCount ? 'min-w-[48.5%]' : ''}`}
         >
           <View accessible>
             <View className="flex-row flex-wrap items-center gap-2">

@@ -7,6 +7,7 @@ import { joinMetadata } from '@/components/joinMetadata';
 import { PosterStack } from '@/components/PosterStack';
 import { Text } from '@/components/Text';
 import { useIsLargeText } from '@/components/useIsLargeText';
+import { useIsNarrowWindow } from '@/components/useIsNarrowWindow';
 import { SYSTEM_LISTS, type SystemTemplate } from '@/features/lists/systemLists';
 import type { Schemas } from '@/lib/api/types';
 import { useTranslation } from '@/lib/i18n/useTranslation';
@@ -21,6 +22,7 @@ interface SystemListTileProps {
 export function SystemListTile({ list, template }: SystemListTileProps) {
   const { t } = useTranslation();
   const isLargeText = useIsLargeText();
+  const isNarrow = useIsNarrowWindow();
   const { href, icon, color } = SYSTEM_LISTS[template];
   const { itemCount, previewTitles } = useListPreview(list);
   const name = t(`lists.${template}.name`);
@@ -38,8 +40,8 @@ export function SystemListTile({ list, template }: SystemListTileProps) {
     >
       <PosterStack titles={previewTitles} />
       <View className="flex-row items-center gap-1.5 pb-0.5">
-        <Icon name={icon} size={17} color={color} />
-        <Text variant="rowTitle" className="shrink">
+        {!isNarrow && <Icon name={icon} size={17} color={color} />}
+        <Text variant={isNarrow ? 'label' : 'rowTitle'} className="shrink">
           {name}
         </Text>
       </View>

@@ -14,8 +14,7 @@ import { useOwnList } from './useOwnLists';
 interface SystemListHeadingProps {
   listId: string;
   template: SystemTemplate;
-  /** Undefined while the list loads. */
-  items?: Schemas['ListItem'][];
+  items: Schemas['ListItem'][];
 }
 
 function countWatchedThisYear(items: Schemas['ListItem'][]): number {
@@ -30,9 +29,9 @@ export const SystemListHeading = memo(function SystemListHeading({
 }: SystemListHeadingProps) {
   const { t } = useTranslation();
   const list = useOwnList(listId);
-  const thisYearCount = countWatchedThisYear(items ?? []);
+  const thisYearCount = countWatchedThisYear(items);
   const subtitle = joinMetadata([
-    items ? t('lists.titleCount', { count: items.length }) : t('common.loading'),
+    t('lists.titleCount', { count: items.length }),
     thisYearCount > 0 ? t('lists.thisYearCount', { count: thisYearCount }) : null,
   ]);
 

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import { ChipRowSkeleton } from '@/components/ChipRowSkeleton';
 import { IconButton } from '@/components/IconButton';
+import { PageHeadingSkeleton } from '@/components/PageHeadingSkeleton';
 import { PosterGridSkeleton } from '@/components/PosterGridSkeleton';
 import { QueryView } from '@/components/QueryView';
 import { RowListSkeleton } from '@/components/RowListSkeleton';
@@ -15,7 +16,6 @@ import { useTranslation } from '@/lib/i18n/useTranslation';
 import { updateListPreferences, useListPreferencesStore } from './listPreferences';
 import { ListsVisitorView } from './ListsVisitorView';
 import { SystemListContent } from './SystemListContent';
-import { SystemListHeading } from './SystemListHeading';
 import { SYSTEM_LISTS, type SystemTemplate } from './systemLists';
 import { useOwnListItems } from './useOwnLists';
 
@@ -58,7 +58,7 @@ export function SystemListScreen({ template }: { template: SystemTemplate }) {
   const skeleton = (
     <>
       <View className="pb-2.5">
-        <SystemListHeading listId={listId} template={template} />
+        <PageHeadingSkeleton title={t(`lists.${template}.name`)} />
         <ChipRowSkeleton />
       </View>
       {isGrid ? <PosterGridSkeleton /> : <RowListSkeleton />}

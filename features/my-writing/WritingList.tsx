@@ -1,7 +1,6 @@
 import { Divider } from '@/components/Divider';
 import { EmptyView } from '@/components/EmptyView';
 import { PagedList } from '@/components/PagedList';
-import { RowListSkeleton } from '@/components/RowListSkeleton';
 import { openNewArticle } from '@/features/article-editor/editorNavigation';
 import type { ListStatus } from '@/features/article-editor/queries';
 import { ReviewDraftRow } from '@/features/reviews/ReviewDraftRow';
@@ -10,6 +9,7 @@ import { useTranslation } from '@/lib/i18n/useTranslation';
 
 import { OwnArticleRow } from './OwnArticleRow';
 import { useOwnArticles } from './useOwnArticles';
+import { WritingListSkeleton } from './WritingListSkeleton';
 
 function getUpdateTime({ updatedAt }: { updatedAt: string | null }): number {
   return updatedAt ? Date.parse(updatedAt) : 0;
@@ -37,7 +37,7 @@ export function WritingList({ status }: { status: ListStatus }) {
           <OwnArticleRow article={item} />
         )
       }
-      skeleton={<RowListSkeleton />}
+      skeleton={<WritingListSkeleton />}
       emptyView={
         <EmptyView
           icon="create-outline"

@@ -88,6 +88,7 @@ export function TastePickerScreen() {
   const starterTitlesQuery = useQuery(starterTitlesQueryOptions);
   const titleSearch = useTitleSearch(searchText);
   const isSearching = searchText.trim() !== '';
+  const gridHeader = isSearching ? null : <StarterGridHeader />;
 
   function loadMoreResults() {
     if (isSearching && titleSearch.hasNextPage) void titleSearch.fetchNextPage();
@@ -117,7 +118,12 @@ export function TastePickerScreen() {
       </View>
       <QueryView
         query={isSearching ? titleSearch : starterTitlesQuery}
-        skeleton={<PosterGridSkeleton />}
+        skeleton={
+          <>
+            {gridHeader}
+            <PosterGridSkeleton />
+          </>
+        }
       >
         {(titles) => (
           <PosterGrid
@@ -127,7 +133,7 @@ export function TastePickerScreen() {
             getTitle={(title) => title}
             onPressItem={selectTitle}
             renderCaption={(title) => <ScoreCaption titleId={title.id} />}
-            ListHeaderComponent={isSearching ? null : <StarterGridHeader />}
+            ListHeaderComponent={gridHeader}
             ListFooterComponent={
               isSearching ? (
                 <AddTitlePrompt

@@ -2,6 +2,7 @@ import { View } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { useIsLargeText } from '@/components/useIsLargeText';
+import { useIsNarrowWindow } from '@/components/useIsNarrowWindow';
 import type { Schemas } from '@/lib/api/types';
 import { playToggleHaptic } from '@/lib/device/haptics';
 import { useTranslation } from '@/lib/i18n/useTranslation';
@@ -13,6 +14,7 @@ export function WatchToggles({ title }: { title: Schemas['TitleSummary'] }) {
   const { t } = useTranslation();
   const { watchedItem, watchlistItem } = useTitleState(title.id);
   const isStacked = useIsLargeText();
+  const buttonSize = useIsNarrowWindow() ? 'small' : 'large';
 
   function toggleWatched() {
     playToggleHaptic();
@@ -34,6 +36,7 @@ export function WatchToggles({ title }: { title: Schemas['TitleSummary'] }) {
         label={t('ratings.watched')}
         icon={watchedItem ? 'checkmark-circle' : 'checkmark-circle-outline'}
         variant={watchedItem ? 'success' : 'secondary'}
+        size={buttonSize}
         className={isStacked ? '' : 'flex-1'}
         onPress={toggleWatched}
       />
@@ -43,6 +46,7 @@ export function WatchToggles({ title }: { title: Schemas['TitleSummary'] }) {
         label={t('ratings.wantToWatch')}
         icon={watchlistItem ? 'bookmark' : 'bookmark-outline'}
         variant={watchlistItem ? 'info' : 'secondary'}
+        size={buttonSize}
         className={isStacked ? '' : 'min-w-[156px] flex-1'}
         onPress={toggleWatchlist}
       />

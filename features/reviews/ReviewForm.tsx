@@ -1,15 +1,18 @@
-import { View } from 'react-native';
+import { Keyboard, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { Button } from '@/components/Button';
 import { CharacterCounter } from '@/components/CharacterCounter';
 import { FormField } from '@/components/FormField';
 import { FormLayout } from '@/components/FormLayout';
+import { IconButton } from '@/components/IconButton';
 import { joinMetadata } from '@/components/joinMetadata';
 import { Notice } from '@/components/Notice';
 import { PosterImage } from '@/components/PosterImage';
 import { ScreenHeader } from '@/components/ScreenHeader';
 import { SwitchRow } from '@/components/SwitchRow';
 import { Text } from '@/components/Text';
+import { useIsLargeText } from '@/components/useIsLargeText';
 import { SaveIndicator } from '@/features/drafts/SaveIndicator';
 import { FailedEditsNotice } from '@/features/mutations/FailedEditsNotice';
 import { LIMITS } from '@/lib/api/generated/limits';
@@ -51,20 +54,32 @@ function FormHeading({ source: { title, publishedReview } }: { source: EditorSou
 function FormFooter({ editor }: EditorProps) {
   const { t } = useTranslation();
   const { fields, hasDraft, publication, saveDraftAndClose } = editor;
+  const isLargeText = useIsLargeText();
+  const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
   const validation = validateReview(fields);
+  const counter = (
+    <CharacterCounter count={countCharacters(fields.body)} maxCount={LIMITS.reviewBody.maxLength} />
+  );
 
   function submitReview() {
     if (validation.status === 'ready') publication.mutate(validation.content);
+  }
+
+  // At large text sizes, the hint and the stacked buttons would fill the space above the keyboard.
+  if (isLargeText && isKeyboardVisible) {
+    return (
+      <View className="flex-row items-center justify-between">
+        {counter}
+        <IconButton icon="checkmark" label={t('common.done')} onPress={() => Keyboard.dismiss()} />
+      </View>
+    );
   }
 
   return (
     <View className="gap-2.5">
       <View className="flex-row gap-gap">
         <PublishHint validation={validation} />
-        <CharacterCounter
-          count={countCharacters(fields.body)}
-          maxCount={LIMITS.reviewBody.maxLength}
-        />
+        {counter}
       </View>
       <View className="flex-row flex-wrap gap-2.5">
         <Button

@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 
+import { RowListSkeleton } from '@/components/RowListSkeleton';
 import { Skeleton } from '@/components/Skeleton';
 
 export function ReviewTextSkeleton() {
@@ -48,9 +49,12 @@ export function ReviewScreenSkeleton() {
 export function ReviewEditorSkeleton() {
   return (
     <View className="gap-gutter py-gap">
-      <Skeleton className="h-20 rounded-panel" />
-      <Skeleton className="h-16 w-60 self-center rounded-panel" />
-      <Skeleton className="h-56 rounded-input" />
+      <RowListSkeleton rowCount={1} />
+      <Skeleton className="mb-4 h-10 w-56 self-center rounded-full" />
+      <View className="gap-2.5">
+        <Skeleton className="h-4 w-20 rounded" />
+        <Skeleton className="h-52 rounded-input" />
+      </View>
     </View>
   );
 }

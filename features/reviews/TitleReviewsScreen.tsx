@@ -6,9 +6,12 @@ import { IconButton } from '@/components/IconButton';
 import { joinMetadata } from '@/components/joinMetadata';
 import { PagedList } from '@/components/PagedList';
 import { PageHeading } from '@/components/PageHeading';
+import { PageHeadingSkeleton } from '@/components/PageHeadingSkeleton';
 import { ScreenHeader } from '@/components/ScreenHeader';
 import { ScreenLayout } from '@/components/ScreenLayout';
+import { Skeleton } from '@/components/Skeleton';
 import { TitlePoster } from '@/components/TitlePoster';
+import { useShouldShowSkeleton } from '@/components/useShouldShowSkeleton';
 import { useTitleSummary } from '@/features/titles/useTitleSummary';
 import type { Schemas } from '@/lib/api/types';
 import { useTranslation } from '@/lib/i18n/useTranslation';
@@ -26,9 +29,32 @@ function WriteReviewButton({ title }: { title: Schemas['TitleSummary'] }) {
   return <IconButton variant="accent" {...useWriteReviewAction(title)} />;
 }
 
+function ReviewsHeading({ titleId }: { titleId: string }) {
+  const { t } = useTranslation();
+  const { data: title, error } = useTitleSummary(titleId);
+  const isLoading = useShouldShowSkeleton({ isLoading: !title && !error });
+
+  return (
+    <View className="flex-row gap-3.5 pb-1.5 pt-2">
+      {isLoading && <Skeleton className="h-[66px] w-11 rounded-poster-small" />}
+      {title && <TitlePoster title={title} width={POSTER_WIDTH} />}
+      <View className="flex-1">
+        {isLoading ? (
+          <PageHeadingSkeleton title={t('reviews.heading')} />
+        ) : (
+          <PageHeading
+            title={t('reviews.heading')}
+            subtitle={title && joinMetadata([title.name, title.year])}
+          />
+        )}
+      </View>
+    </View>
+  );
+}
+
 export function TitleReviewsScreen({ titleId }: { titleId: string }) {
   const { t } = useTranslation();
-  const { data: title, error: titleError } = useTitleSummary(titleId);
+  const { data: title } = useTitleSummary(titleId);
   const { reviewsQuery, reviews } = useTitleReviews(titleId);
 
   return (
@@ -41,15 +67,7 @@ export function TitleReviewsScreen({ titleId }: { titleId: string }) {
         ItemSeparatorComponent={Divider}
         ListHeaderComponent={
           <>
-            <View className={`flex-row gap-3.5 pt-2 ${!title && titleError ? '' : 'min-h-20'}`}>
-              {title && <TitlePoster title={title} width={POSTER_WIDTH} />}
-              <View className="flex-1">
-                <PageHeading
-                  title={t('reviews.heading')}
-                  subtitle={title && joinMetadata([title.name, title.year])}
-                />
-              </View>
-            </View>
+            <ReviewsHeading titleId={titleId} />
             {reviewsQuery.data?.length !== 0 && <ReviewSortTabs />}
           </>
         }

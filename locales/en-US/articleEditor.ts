@@ -35,16 +35,16 @@ export const articleEditor = {
     previous: 'Previous tools',
   },
   hints: {
-    titleTooShort: 'Add a title of %{minLength} or more characters',
+    titleTooShort: 'Title: at least %{minLength} characters',
     titleTooLong: {
       zero: 'The title is %{count} characters too long',
       one: 'The title is %{count} character too long',
       other: 'The title is %{count} characters too long',
     },
     bodyTooShort: {
-      zero: 'Write %{count} more characters to publish',
-      one: 'Write %{count} more character to publish',
-      other: 'Write %{count} more characters to publish',
+      zero: 'Write %{count} more characters',
+      one: 'Write %{count} more character',
+      other: 'Write %{count} more characters',
     },
     bodyTooLong: {
       zero: 'Cut %{count} characters to publish',

@@ -22,9 +22,9 @@ export const common = {
   linkFailed: 'That link couldn’t be opened.',
   playbackFailed: 'This video couldn’t play. Check your connection.',
   offlineStatus: {
-    zero: "You're offline",
-    one: "You're offline · %{count} pending",
-    other: "You're offline · %{count} pending",
+    zero: 'You’re offline',
+    one: 'You’re offline · %{count} pending',
+    other: 'You’re offline · %{count} pending',
   },
   pendingCount: { zero: 'Nothing pending', one: '%{count} pending', other: '%{count} pending' },
   offlineTitle: 'This needs a connection',

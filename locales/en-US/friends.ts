@@ -6,7 +6,7 @@ export const friends = {
     recheck: 'Check again',
     openSettings: 'Open phone settings',
     matches: 'You may know',
-    matchesHint: 'Suggested from your contacts',
+    matchesHint: 'From your contacts',
     idle: {
       title: 'See who’s already here',
       message:

@@ -4,7 +4,7 @@ export const moderation = {
   settingsDescription: 'Reports, added titles and suspensions',
   staffOnly: {
     title: 'For moderators only',
-    message: 'Reviewing reports takes a Platea staff account.',
+    message: 'Reviewing reports requires a Platea staff account.',
   },
   cases: {
     tab: 'Reports',

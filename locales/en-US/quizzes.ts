@@ -55,7 +55,7 @@ export const quizzes = {
   ownBest: 'Your best',
   emptyLeaderboardTitle: 'No scores yet',
   emptyLeaderboardMessage: 'Finish a round and first place is yours.',
-  visitorTitle: 'Put your knowledge to the test',
+  visitorTitle: 'Test your knowledge',
   visitorMessage: 'Sign in to play and climb the leaderboards.',
   errors: {
     question_not_started: 'That question hasn’t started yet.',

@@ -13,7 +13,7 @@ export const ratings = {
     optional: 'Optional',
     today: 'Today',
     yesterday: 'Yesterday',
-    otherDay: 'Another day',
+    otherDay: 'Pick a day',
     remove: 'No date',
   },
 } as const;

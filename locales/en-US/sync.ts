@@ -22,7 +22,7 @@ export const sync = {
   keepTypedText: 'Keep it',
   saveFailed: 'That change wasn’t saved. Free up space on your phone and try again.',
   errors: {
-    network_error: "You're offline. Check your connection and try again.",
+    network_error: 'You’re offline. Check your connection and try again.',
     request_timeout: 'That took too long. Check your connection and try again.',
     unknown_error: 'Something went wrong. Please try again.',
     internal_error: 'Something went wrong on our end. Please try again.',

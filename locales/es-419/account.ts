@@ -13,7 +13,7 @@ export const account: Translation<typeof source> = {
     },
     removed: {
       title: 'Qué se elimina',
-      profile: 'Tu perfil, tu correo, tus me gusta y a quién sigues',
+      profile: 'Tu perfil, tu correo, tus Me gusta y a quién sigues',
       history: 'Tus calificaciones, listas y puntajes de trivia',
       content: 'Tus reseñas, artículos, borradores, publicaciones, fotos y videos',
     },

@@ -7,7 +7,7 @@ export const blocking: Translation<typeof source> = {
     title: '¿Bloquear a %{name}?',
     effects: {
       visibility: 'No verás su perfil ni lo que publique, y esa persona tampoco verá lo tuyo.',
-      interaction: 'Dejarán de seguirse y no podrán comentarse ni darse me gusta.',
+      interaction: 'Dejarán de seguirse y no podrán comentarse ni darse Me gusta.',
       notification: 'No le avisaremos. Puedes quitar el bloqueo en Configuración.',
     },
     exceptions:

@@ -17,7 +17,7 @@ export const dataExport: Translation<typeof source> = {
   },
   account: {
     title: 'Perfil y actividad',
-    description: 'Seguidores, me gusta, comunidades, trivias, bloqueos, reportes y configuración.',
+    description: 'Seguidores, Me gusta, comunidades, trivias, bloqueos, reportes y configuración.',
   },
   media: {
     title: 'Incluir fotos y videos',

@@ -9,7 +9,7 @@ export const explore: Translation<typeof source> = {
   anyCountry: 'Todos los países',
   sorts: {
     popular: 'Más populares',
-    'top-rated': 'Mejor calificación',
+    'top-rated': 'Mejor calificados',
     newest: 'Más recientes',
   },
   emptyTitle: 'Sin coincidencias',

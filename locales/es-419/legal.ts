@@ -78,11 +78,11 @@ export const legal: Translation<typeof source> = {
     sections: {
       stored: {
         title: 'Qué guardamos',
-        body: 'Tu correo, idioma, perfil y configuración. Tus calificaciones, listas, borradores, archivos subidos y todo lo que publicas. A quién sigues y tus me gusta, bloqueos, comunidades, reportes, notificaciones, respuestas de trivia e historial importado.\nLos usamos para mantener tu cuenta, sugerir títulos y personas, y calcular promedios y tendencias. Quitamos la ubicación y otros metadatos de fotos y videos antes de que alguien los vea. Un archivo de importación se borra cuando empieza a importarse o, si no, a los 30 días.',
+        body: 'Tu correo, idioma, perfil y configuración. Tus calificaciones, listas, borradores, archivos subidos y todo lo que publicas. A quién sigues y tus Me gusta, bloqueos, comunidades, reportes, notificaciones, respuestas de trivia e historial importado.\nLos usamos para mantener tu cuenta, sugerir títulos y personas, y calcular promedios y tendencias. Quitamos la ubicación y otros metadatos de fotos y videos antes de que alguien los vea. Un archivo de importación se borra cuando empieza a importarse o, si no, a los 30 días.',
       },
       visibility: {
         title: 'Quién lo ve',
-        body: 'Cualquiera puede ver tu perfil, a quién sigues, tus comunidades, tus mejores puntajes de trivia y lo que publicas. Quien recibe tu me gusta lo ve. Tus calificaciones solo aparecen en tus reseñas, y en Vistos si haces pública esa lista.\nOtros miembros nunca ven tu correo, tus borradores ni tus bloqueos. El equipo de moderación puede leer lo que fue reportado, aunque después lo hagas privado.',
+        body: 'Cualquiera puede ver tu perfil, a quién sigues, tus comunidades, tus mejores puntajes de trivia y lo que publicas. Quien recibe tu Me gusta lo ve. Tus calificaciones solo aparecen en tus reseñas, y en Vistos si haces pública esa lista.\nOtros miembros nunca ven tu correo, tus borradores ni tus bloqueos. El equipo de moderación puede leer lo que fue reportado, aunque después lo hagas privado.',
       },
       location: {
         title: 'Ubicación',

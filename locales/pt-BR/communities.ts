@@ -71,7 +71,7 @@ export const communities: Translation<typeof source> = {
     namePlaceholder: 'Noir de domingo',
     nameRequired: 'Dê um nome à sua comunidade.',
     description: 'Descrição',
-    descriptionPlaceholder: 'Sobre o que é a comunidade e para quem?',
+    descriptionPlaceholder: 'Qual é o assunto e para quem ela é?',
     tooLong: 'Use no máximo %{maxLength} caracteres.',
     cover: 'Capa',
     coverHint: 'Sem uma capa, criamos uma com os títulos das primeiras publicações.',

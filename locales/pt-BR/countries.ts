@@ -41,7 +41,7 @@ export const countries: Translation<typeof source> = {
   BZ: 'Belize',
   CA: 'Canadá',
   CC: 'Ilhas Cocos (Keeling)',
-  CD: 'Congo - Kinshasa',
+  CD: 'República Democrática do Congo',
   CF: 'República Centro-Africana',
   CG: 'República do Congo',
   CH: 'Suíça',

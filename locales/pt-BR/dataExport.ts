@@ -8,7 +8,7 @@ export const dataExport: Translation<typeof source> = {
   library: {
     title: 'Avaliações e listas',
     description:
-      'Com datas, ordem e notas, também em CSV para o Letterboxd ou outra conta do Platea.',
+      'Com datas, ordem e anotações, também em CSV para o Letterboxd ou outra conta do Platea.',
   },
   writing: {
     title: 'O que você escreveu',

@@ -9,7 +9,7 @@ export const explore: Translation<typeof source> = {
   anyCountry: 'Todos os países',
   sorts: {
     popular: 'Mais populares',
-    'top-rated': 'Melhor avaliação',
+    'top-rated': 'Mais bem avaliados',
     newest: 'Mais recentes',
   },
   emptyTitle: 'Nenhum resultado',

@@ -6,7 +6,7 @@ export const radar: Translation<typeof source> = {
   subtitle: 'Sua média por gênero, em %{count} avaliações',
   rowTitle: 'Seu radar',
   rowHint: 'Sua média por gênero',
-  chart: 'Gráfico de radar da sua nota média por gênero',
+  chart: 'Gráfico de radar da sua avaliação média por gênero',
   axis: {
     zero: '%{genre}: nenhuma avaliação',
     one: '%{genre}: %{score} de 5, em 1 avaliação',

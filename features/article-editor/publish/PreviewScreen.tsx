@@ -1,7 +1,9 @@
 import { ArtworkLayout } from '@/components/ArtworkLayout';
 import { Notice } from '@/components/Notice';
+import { ScreenHeader } from '@/components/ScreenHeader';
 import { ArticleBackdrop } from '@/features/articles/ArticleBackdrop';
 import { ArticleContent } from '@/features/articles/ArticleContent';
+import { ArticleSkeleton } from '@/features/articles/ArticleSkeletons';
 import { useTranslation } from '@/lib/i18n/useTranslation';
 
 import { DraftView } from '../DraftView';
@@ -11,7 +13,11 @@ export function PreviewScreen({ articleId }: { articleId: string }) {
   const { t } = useTranslation();
 
   return (
-    <DraftView articleId={articleId}>
+    <DraftView
+      articleId={articleId}
+      fallbackHeader={<ScreenHeader />}
+      skeleton={<ArticleSkeleton hasHeader />}
+    >
       {(draft, author) => (
         <ArtworkLayout
           title={t('articleEditor.publish.preview')}

@@ -16,6 +16,7 @@ import { useTranslation } from '@/lib/i18n/useTranslation';
 
 import type { Draft } from '../draft';
 import { DraftNotice } from '../DraftNotice';
+import { PublishFormSkeleton } from '../DraftSkeletons';
 import { DraftView } from '../DraftView';
 import { getLengthProblem } from '../getLengthProblem';
 import { getListStatus } from '../queries';
@@ -113,7 +114,15 @@ function PublishForm({ storedDraft }: { storedDraft: Draft }) {
 }
 
 export function PublishScreen({ articleId }: { articleId: string }) {
+  const { t } = useTranslation();
+
   return (
-    <DraftView articleId={articleId}>{(draft) => <PublishForm storedDraft={draft} />}</DraftView>
+    <DraftView
+      articleId={articleId}
+      fallbackHeader={<ScreenHeader title={t('articleEditor.publish.heading')} />}
+      skeleton={<PublishFormSkeleton />}
+    >
+      {(draft) => <PublishForm storedDraft={draft} />}
+    </DraftView>
   );
 }

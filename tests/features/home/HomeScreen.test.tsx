@@ -71,7 +71,7 @@ it('keeps the carousels under the offline pill', async () => {
 
   await setIsOnline(false);
 
-  expect(screen.getByText("You're offline")).toBeOnTheScreen();
+  expect(screen.getByText('You’re offline')).toBeOnTheScreen();
   expect(screen.getByText('Popular on Platea')).toBeOnTheScreen();
 });
 

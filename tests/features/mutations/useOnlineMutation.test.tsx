@@ -84,7 +84,7 @@ it('says that the user is offline', async () => {
 
   await pressSave();
 
-  expect(await screen.findByText(/You're offline/)).toBeOnTheScreen();
+  expect(await screen.findByText(/You’re offline/)).toBeOnTheScreen();
 });
 
 it('translates an error code', async () => {

@@ -80,7 +80,7 @@ describe('settings and push', () => {
     await renderSettings();
 
     fireEvent(screen.getByLabelText('Likes'), 'valueChange', false);
-    await screen.findByText(/You're offline/);
+    await screen.findByText(/You’re offline/);
     await advanceTime(1);
 
     // `toBeChecked` does not recognize Android's native switch, which calls its value `on`.

@@ -53,7 +53,7 @@ it('times out when the deadline passes while timers are paused', async () => {
 it('resends the same option after a lost connection', async () => {
   mockApiRoute(ANSWER_ROUTE, throwNetworkError);
   await pressButton('Lucas');
-  await screen.findByText(/You're offline/);
+  await screen.findByText(/You’re offline/);
   mockApiRoute(ANSWER_ROUTE, ANSWERED_ATTEMPT);
 
   await pressButton('Retry');
@@ -66,7 +66,7 @@ it('continues on Retry when the next question did not load', async () => {
   mockApiRoute(START_ROUTE, throwNetworkError);
   await pressButton('Lucas');
   await advanceTime(FEEDBACK_DURATION_MS);
-  await screen.findByText(/You're offline/);
+  await screen.findByText(/You’re offline/);
   mockApiRoute(START_ROUTE, { ...QUESTION, remainingMs: 15_000 });
 
   await pressButton('Retry');

@@ -109,7 +109,7 @@ it('restores the rating and watch date on Undo', async () => {
 it('saves a late-evening selection as that calendar date', async () => {
   await renderOfflineSheet();
   await pressControl('button', /Date watched/);
-  await pressControl('button', 'Another day');
+  await pressControl('button', 'Pick a day');
 
   fireEvent(screen.getByTestId('date-picker'), 'change', new Date('2026-03-05T23:30:00'));
 

@@ -1,4 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { Dimensions, Keyboard } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { AUTOSAVE_DELAY_MS } from '@/features/drafts/useAutosave';
 import { ReviewEditorScreen } from '@/features/reviews/ReviewEditorScreen';
@@ -112,4 +114,40 @@ it("keeps text that lost to another device's edit as a failed change", async () 
   expect(mutationQueueStore.getState().failedMutations).toMatchObject([
     { payload: { changes: { body: VALID_BODY } } },
   ]);
+});
+
+describe('with the keyboard open on a small phone', () => {
+  const initialWindow = Dimensions.get('window');
+
+  function renderEditorAtFontScale(fontScale: number) {
+    Dimensions.set({ window: { ...initialWindow, width: 320, fontScale } });
+    jest.mocked(useKeyboardState).mockReturnValue(true);
+    return renderEditor();
+  }
+
+  afterAll(() => {
+    Dimensions.set({ window: initialWindow });
+    jest.mocked(useKeyboardState).mockReturnValue(false);
+  });
+
+  it('shows Publish at the default text size', async () => {
+    await renderEditorAtFontScale(1);
+
+    expect(getPublishButton()).toBeOnTheScreen();
+  });
+
+  it('hides Publish at a large text size', async () => {
+    await renderEditorAtFontScale(2);
+
+    expect(screen.queryByRole('button', { name: 'Publish' })).not.toBeOnTheScreen();
+  });
+
+  it('dismisses the keyboard with Done at a large text size', async () => {
+    const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss');
+    await renderEditorAtFontScale(2);
+
+    fireEvent.press(screen.getByRole('button', { name: 'Done' }));
+
+    expect(dismissKeyboard).toHaveBeenCalledTimes(1);
+  });
 });
