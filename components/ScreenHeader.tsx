@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import { useTranslation } from '@/lib/i18n/useTranslation';
 
@@ -9,8 +9,6 @@ import { OfflineBanner } from './OfflineBanner';
 import { Text } from './Text';
 import { useIsLargeText } from './useIsLargeText';
 
-/** In a narrower window, the offline pill with a pending count wraps between the buttons. */
-const MIN_FULL_PILL_WINDOW_WIDTH = 390;
 const BACK_ICONS = { back: 'chevron-back', close: 'close' } as const;
 
 type ScreenHeaderProps = {
@@ -33,7 +31,6 @@ export function ScreenHeader({
   isOverArtwork = false,
 }: ScreenHeaderProps) {
   const { t } = useTranslation();
-  const { width } = useWindowDimensions();
   const isLargeText = useIsLargeText();
   const isPillInCenter = !title && !center && !isLargeText;
 
@@ -54,7 +51,7 @@ export function ScreenHeader({
           ) : (
             center
           )}
-          {isPillInCenter && <OfflineBanner isCompact={width < MIN_FULL_PILL_WINDOW_WIDTH} />}
+          {isPillInCenter && <OfflineBanner />}
         </View>
         <View className="min-w-touch flex-row items-center justify-end gap-1">{actions}</View>
       </View>

@@ -38,7 +38,7 @@ function PickedTitle({ title, onPickAgain }: PickedTitleProps) {
           {title.name}
         </Text>
         <Text variant="metadata" className="text-center">
-          {joinMetadata([title.year, ...title.genres.map(getGenreLabel)])}
+          {joinMetadata([title.year, title.genres.map(getGenreLabel).join(', ')])}
         </Text>
         <AverageRating average={title.avgRating} />
       </View>

@@ -1,10 +1,12 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 
+import { ButtonRow } from '@/components/ButtonRow';
 import { joinMetadata } from '@/components/joinMetadata';
 import { PosterImage } from '@/components/PosterImage';
 import { QueryView } from '@/components/QueryView';
 import { RatingInput } from '@/components/RatingInput';
+import { RowListSkeleton } from '@/components/RowListSkeleton';
 import { Sheet } from '@/components/Sheet';
 import { Skeleton } from '@/components/Skeleton';
 import { Text } from '@/components/Text';
@@ -79,11 +81,14 @@ function ScoreField({ title }: TitleProps) {
 
 function RatingSheetSkeleton() {
   return (
-    <View className="gap-gutter">
-      <Skeleton className="h-20 rounded-panel" />
-      <Skeleton className="h-16 w-64 self-center rounded-panel" />
-      <Skeleton className="h-button rounded-full" />
-      <Skeleton className="h-touch rounded-panel" />
+    <View className="gap-gap">
+      <RowListSkeleton rowCount={1} />
+      <Skeleton className="mb-4 h-10 w-64 self-center rounded-full" />
+      <ButtonRow>
+        <Skeleton className="h-button rounded-full" />
+        <Skeleton className="h-button rounded-full" />
+      </ButtonRow>
+      <RowListSkeleton image={null} rowCount={3} />
     </View>
   );
 }

@@ -31,8 +31,7 @@ export const common: Translation<typeof source> = {
   },
   pendingCount: { zero: 'Nada pendiente', one: '%{count} pendiente', other: '%{count} pendientes' },
   offlineTitle: 'Necesitas conexión',
-  offlineMessage:
-    'Esto aún no está guardado en tu teléfono. Se cargará en cuanto vuelvas a conectarte.',
+  offlineMessage: 'Aún no está guardado en tu teléfono. Se cargará cuando te conectes.',
   unavailableTitle: 'Esto no está disponible',
   unavailableMessage: 'Puede que se haya eliminado, esté oculto o ahora sea privado.',
   discard: {

@@ -11,7 +11,7 @@ export const customLists: Translation<typeof source> = {
     ranked: {
       name: 'Ranking',
       summary: 'Un top 10, o del tamaño que quieras',
-      example: 'Mi top 10 de siempre',
+      example: 'Mi top 10 de todos los tiempos',
     },
     themed: {
       name: 'Temática',
@@ -89,7 +89,7 @@ export const customLists: Translation<typeof source> = {
     other: 'Y %{count} títulos más',
   },
   membership: {
-    action: 'Agregar a una lista',
+    action: 'Agregar a lista',
     listCount: {
       zero: 'En ninguna lista',
       one: 'En %{count} lista',

@@ -3,7 +3,7 @@ import type { Translation } from '../Translation';
 
 export const dataExport: Translation<typeof source> = {
   heading: 'Exporta tus datos',
-  subtitle: 'Todo lo que tienes en Platea, en un ZIP que es tuyo.',
+  subtitle: 'Todo lo que tienes en Platea, en un solo ZIP.',
   visitorMessage:
     'Inicia sesión para descargar tus calificaciones, tus listas y todo lo que has escrito.',
   library: {

@@ -8,7 +8,7 @@ export const friends: Translation<typeof source> = {
     check: 'Buscar en mis contactos',
     recheck: 'Actualizar',
     openSettings: 'Abrir configuración',
-    matches: 'Quizá conozcas',
+    matches: 'Quizá los conozcas',
     matchesHint: 'Según tus contactos',
     idle: {
       title: 'Mira quién ya está aquí',

@@ -38,7 +38,7 @@ export const imports: Translation<typeof source> = {
     parsing: 'Leyendo tu archivo',
     preview: 'Listo para importar',
     importing: 'Importando',
-    completed: 'Importación lista',
+    completed: 'Importación completa',
     failed: 'Requiere tu atención',
   },
   counts: {

@@ -9,7 +9,7 @@ export const nearby: Translation<typeof source> = {
     'Platea usa tu ubicación aproximada para encontrar cines y la TV de esta noche. Nunca se guarda en nuestros servidores.',
   useLocation: 'Usar mi ubicación',
   chooseCity: 'Elegir una ciudad',
-  openSettings: 'Permitir la ubicación en Configuración',
+  openSettings: 'Permitir en Configuración',
   positionFailures: {
     denied: 'El acceso a la ubicación está desactivado. Escribe tu ciudad para ver la cartelera.',
     unavailable: 'No pudimos encontrar tu ubicación. Escribe tu ciudad o vuelve a intentarlo.',

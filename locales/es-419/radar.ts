@@ -3,7 +3,7 @@ import type { Translation } from '../Translation';
 
 export const radar: Translation<typeof source> = {
   heading: 'Radar de calificaciones',
-  subtitle: 'Tu promedio por género, según %{count} calificaciones',
+  subtitle: 'Tu promedio por género · %{count}\u00a0calificaciones',
   rowTitle: 'Tu radar',
   rowHint: 'Tu promedio por género',
   chart: 'Gráfico de radar de tu calificación promedio por género',

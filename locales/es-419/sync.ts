@@ -28,7 +28,7 @@ export const sync: Translation<typeof source> = {
     network_error: 'Estás sin conexión. Revisa tu red e inténtalo de nuevo.',
     request_timeout: 'Tardó demasiado. Revisa tu conexión e inténtalo de nuevo.',
     unknown_error: 'Algo salió mal. Inténtalo de nuevo.',
-    internal_error: 'Algo falló de nuestro lado. Inténtalo de nuevo.',
+    internal_error: 'Algo falló de nuestro lado. Inténtalo de\u00a0nuevo.',
     service_unavailable: 'Platea no está disponible ahora. Inténtalo en unos minutos.',
     invalid_request: 'Algunos datos no son válidos.',
     unauthenticated: 'Inicia sesión para continuar.',

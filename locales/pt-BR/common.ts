@@ -31,8 +31,7 @@ export const common: Translation<typeof source> = {
   },
   pendingCount: { zero: 'Nada pendente', one: '%{count} pendente', other: '%{count} pendentes' },
   offlineTitle: 'Você precisa de conexão',
-  offlineMessage:
-    'Isto ainda não está salvo no seu celular. Vai carregar assim que a conexão voltar.',
+  offlineMessage: 'Ainda não está salvo no seu celular. Vai carregar quando a conexão voltar.',
   unavailableTitle: 'Isto não está disponível',
   unavailableMessage: 'Pode ter sido excluído, ocultado ou tornado privado.',
   discard: {

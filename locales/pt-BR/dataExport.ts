@@ -3,7 +3,7 @@ import type { Translation } from '../Translation';
 
 export const dataExport: Translation<typeof source> = {
   heading: 'Exporte seus dados',
-  subtitle: 'Tudo o que você tem no Platea, em um ZIP que é seu.',
+  subtitle: 'Tudo o que você tem no Platea, em um só ZIP.',
   visitorMessage: 'Entre para baixar suas avaliações, suas listas e tudo o que você escreveu.',
   library: {
     title: 'Avaliações e listas',

@@ -12,7 +12,7 @@ export const imports: Translation<typeof source> = {
   nothingPendingMessage: 'Não há mais nada para conferir aqui.',
   start: {
     introduction:
-      'Anos de avaliações, listas e resenhas sem digitar nada de novo. Antes, você vê uma prévia.',
+      'Anos de avaliações, listas e resenhas sem redigitar nada. Antes, você vê uma prévia.',
     letterboxd: {
       open: 'No site do Letterboxd, abra Settings e depois Data.',
       download: 'Toque em “Export your data” e salve o ZIP.',
@@ -115,9 +115,9 @@ export const imports: Translation<typeof source> = {
     addAll: 'Adicionar todos a Já vi',
   },
   dateOrder: {
-    heading: 'Dia ou mês primeiro?',
-    'day-first': 'Dia primeiro (31/12)',
-    'month-first': 'Mês primeiro (12/31)',
+    heading: 'Primeiro o dia ou o mês?',
+    'day-first': 'Primeiro o dia (31/12)',
+    'month-first': 'Primeiro o mês (12/31)',
   },
   failureHeading: 'Não conseguimos importar este arquivo',
   failures: {

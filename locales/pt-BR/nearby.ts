@@ -9,7 +9,7 @@ export const nearby: Translation<typeof source> = {
     'O Platea usa sua localização aproximada para encontrar cinemas e a programação da TV. Ela nunca fica salva nos nossos servidores.',
   useLocation: 'Usar minha localização',
   chooseCity: 'Escolher uma cidade',
-  openSettings: 'Permitir a localização nas Configurações',
+  openSettings: 'Permitir nas Configurações',
   positionFailures: {
     denied: 'O acesso à localização está desativado. Digite sua cidade para ver a programação.',
     unavailable: 'Não encontramos sua localização. Digite sua cidade ou tente de novo.',

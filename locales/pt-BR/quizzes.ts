@@ -42,7 +42,7 @@ export const quizzes: Translation<typeof source> = {
     perfect: 'Gabaritou!',
     great: 'Aplausos de pé',
     good: 'Mandou bem',
-    low: 'Mais uma tomada?',
+    low: 'Mais um take?',
   },
   ownScore: 'Você fez %{score} pontos',
   correctCount: 'Acertou %{correctCount} de %{questionCount}',

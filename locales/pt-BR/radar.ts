@@ -23,8 +23,8 @@ export const radar: Translation<typeof source> = {
   },
   popular: {
     heading: 'Populares nos seus gêneros',
-    oneGenre: 'O que você ainda não viu em %{first}',
-    twoGenres: 'O que você ainda não viu em %{first} e %{second}',
+    oneGenre: 'O que falta ver em %{first}',
+    twoGenres: 'O que falta ver em %{first} e %{second}',
   },
   reason: 'Você dá %{score} a\u00A0%{genre}',
   noSuggestionsTitle: 'Você já viu tudo',
@@ -50,6 +50,6 @@ export const radar: Translation<typeof source> = {
   emptyGenreMessage: 'Os títulos que você avaliar vão aparecer aqui.',
   shareHeading: 'Meu radar de avaliações',
   shareSubtitle: 'Minha média por gênero, em %{count} avaliações',
-  visitorTitle: 'Veja o desenho do seu gosto',
+  visitorTitle: 'Veja o mapa do seu gosto',
   visitorMessage: 'Entre para ver suas avaliações por gênero e receber sugestões.',
 };

@@ -18,7 +18,7 @@ export const reviews: Translation<typeof source> = {
     tapToRate: 'Toque ou deslize para avaliar',
     replacesRating: 'Substitui sua avaliação de %{score}',
     spoiler: 'Contém spoilers',
-    spoilerHint: 'Seu texto só aparece depois de um toque.',
+    spoilerHint: 'O texto só aparece com um toque.',
     minLength: 'No mínimo %{count} caracteres',
     tooShort: {
       zero: 'Pronta para publicar',

@@ -241,6 +241,7 @@ describe('blurbs', () => {
     [{ previousRank: 11 }, 'Up 3 spots, with 1,214 new ratings averaging 4.0.'],
     [{ rank: 1, previousRank: 1 }, 'Still on top, with 1,214 new ratings averaging 4.0.'],
     [{ rank: 4, previousRank: 10, bestEarlierRank: 2 }, 'Back in the top five.'],
+    [{ rank: 4, previousRank: null, bestEarlierRank: 2 }, '1,214 new ratings, averaging 4.0.'],
     [{ isMostReviewed: true }, 'The most reviewed title on the chart, with 9 new reviews.'],
     [{ ratingCount: 0, averageScore: null }, 'Watched by 1,300 members this week.'],
   ])('words %o as "%s"', (overrides, expected) => {

@@ -33,7 +33,7 @@ export const BLURB_WORDING: Record<Locale, BlurbWording> = {
       `Sube ${gain} puestos, con ${count} calificaciones nuevas y un promedio de ${average}.`,
     stillFirst: (count, average) =>
       `Sigue en la cima, con ${count} calificaciones nuevas y un promedio de ${average}.`,
-    backInTopFive: 'Vuelve a los cinco primeros puestos.',
+    backInTopFive: 'Vuelve al top 5.',
     mostReviewed: (count) => `El título más reseñado del ranking, con ${count} reseñas nuevas.`,
     ratings: (count, average) => `${count} calificaciones nuevas, con un promedio de ${average}.`,
     reviews: (count) => `Recibió ${count} reseñas esta semana.`,
@@ -47,7 +47,7 @@ export const BLURB_WORDING: Record<Locale, BlurbWording> = {
       `Subiu ${gain} posições, com ${count} novas avaliações e média ${average}.`,
     stillFirst: (count, average) =>
       `Segue no topo, com ${count} novas avaliações e média ${average}.`,
-    backInTopFive: 'De volta às cinco primeiras posições.',
+    backInTopFive: 'De volta ao top 5.',
     mostReviewed: (count) => `O título mais resenhado do ranking, com ${count} novas resenhas.`,
     ratings: (count, average) => `${count} novas avaliações, com média ${average}.`,
     reviews: (count) => `Ganhou ${count} resenhas nesta semana.`,

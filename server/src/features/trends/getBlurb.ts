@@ -21,10 +21,12 @@ function describeStanding(figures: TrendFigures, locale: Locale): string | null 
   if (figures.isMostReviewed && reviewCount > 1) {
     return wording.mostReviewed(reviewCount.toLocaleString(locale));
   }
+  // The app labels an entry without `previousRank` as new, which `backInTopFive` would contradict.
+  if (previousRank === null) return null;
   if (rank > 1 && isTopRank(rank) && !isTopRank(previousRank) && isTopRank(bestEarlierRank)) {
     return wording.backInTopFive;
   }
-  if (previousRank === null || averageScore === null) return null;
+  if (averageScore === null) return null;
 
   const ratingCount = figures.ratingCount.toLocaleString(locale);
   const average = formatScore(averageScore, locale);
