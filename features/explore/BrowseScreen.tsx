@@ -1,5 +1,6 @@
 import { useInfiniteQuery } from '@tanstack/react-query';
 import { useState } from 'react';
+import { View } from 'react-native';
 
 import { EmptyView } from '@/components/EmptyView';
 import { IconButton } from '@/components/IconButton';
@@ -38,7 +39,12 @@ function BrowseGrid({ filters, onClearFilters }: BrowseGridProps) {
   const query = useInfiniteQuery(getBrowseQueryOptions(filters));
   const pagedListProps = usePagedListProps({
     query,
-    skeleton: <PosterGridSkeleton />,
+    // The padding of a `PosterGrid` cell, which the list's empty component does not receive.
+    skeleton: (
+      <View className="px-1.5">
+        <PosterGridSkeleton />
+      </View>
+    ),
     emptyView: (
       <EmptyView
         title={t('explore.emptyTitle')}

@@ -28,7 +28,7 @@ export const sync: Translation<typeof source> = {
     network_error: 'Você está sem conexão. Verifique sua rede e tente de novo.',
     request_timeout: 'Demorou demais. Verifique a conexão e tente de novo.',
     unknown_error: 'Algo deu errado. Tente de novo.',
-    internal_error: 'Algo deu errado do nosso lado. Tente de novo.',
+    internal_error: 'Algo deu errado do nosso lado. Tente\u00a0de\u00a0novo.',
     service_unavailable: 'O Platea está fora do ar agora. Tente de novo em alguns minutos.',
     invalid_request: 'Alguns dados não são válidos.',
     unauthenticated: 'Entre para continuar.',
