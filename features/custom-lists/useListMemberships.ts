@@ -2,6 +2,7 @@ import { useQueries, useQuery } from '@tanstack/react-query';
 
 import type { QueryState } from '@/components/QueryView';
 import { applyPendingMutations, isItemMutation } from '@/features/lists/applyPendingMutations';
+import { setRatingMutation } from '@/features/lists/mutations';
 import {
   getContainingListIdsQueryOptions,
   getOwnItemsQueryOptions,
@@ -25,7 +26,8 @@ export interface ListMembership {
 export function useListMemberships(titleId: string): QueryState<ListMembership[]> {
   const user = useCurrentUser();
   const listsQuery = useOwnLists();
-  const mutations = usePendingMutations();
+  // A rating changes no custom list, and would render this hook's query of each list.
+  const mutations = usePendingMutations(({ kind }) => kind !== setRatingMutation.kind);
   const lists = listsQuery.data?.filter((list) => !list.isSystem) ?? [];
 
   // A list beyond the prefetch budget is loaded only if it contains the title or is being edited.
