@@ -25,7 +25,7 @@ export function AddToListAction({ title }: TitleProps) {
   return (
     <IconAction
       icon="albums-outline"
-      label={t('customLists.membership.action')}
+      label={t('customLists.membership.shortAction')}
       onPress={() => openAddToListSheet(title)}
     />
   );

@@ -87,6 +87,7 @@ export const customLists = {
   },
   membership: {
     action: 'Add to list',
+    shortAction: 'Add to list',
     listCount: {
       zero: 'In no lists',
       one: 'In %{count} list',

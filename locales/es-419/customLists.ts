@@ -89,7 +89,8 @@ export const customLists: Translation<typeof source> = {
     other: 'Y %{count} títulos más',
   },
   membership: {
-    action: 'Agregar a lista',
+    action: 'Agregar a una lista',
+    shortAction: 'Agregar a lista',
     listCount: {
       zero: 'En ninguna lista',
       one: 'En %{count} lista',

@@ -91,6 +91,7 @@ export const customLists: Translation<typeof source> = {
   },
   membership: {
     action: 'Adicionar à lista',
+    shortAction: 'Adicionar à lista',
     listCount: {
       zero: 'Em nenhuma lista',
       one: 'Em %{count} lista',
