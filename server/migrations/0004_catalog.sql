@@ -91,7 +91,7 @@ CREATE TABLE credits (
   character_name text,
   PRIMARY KEY (title_id, position)
 );
-CREATE INDEX ON credits (person_id);
+CREATE INDEX ON credits (person_id) INCLUDE (role);
 
 CREATE TABLE awards (
   title_id uuid NOT NULL REFERENCES titles ON DELETE CASCADE,
