@@ -1,7 +1,11 @@
+const { availableParallelism } = require('node:os');
+
 const { transformIgnorePatterns } = require('jest-expo/jest-preset');
 
 // West of UTC, where a calendar date parsed as UTC shows the previous day.
 process.env.TZ = 'America/Sao_Paulo';
+
+const MAX_WORKER_COUNT = 4;
 
 const ESM_PACKAGES = [
   'htmlparser2',
@@ -56,7 +60,8 @@ function createProject(platform, testMatch) {
 
 module.exports = {
   testTimeout: 60_000,
-  maxWorkers: 2,
+  // Jest's default leaves one of two cores idle.
+  maxWorkers: Math.min(availableParallelism(), MAX_WORKER_COUNT),
   // Jest reports a leak if a worker takes over 500 ms to exit, as one with a larger heap does.
   workerIdleMemoryLimit: '600MB',
   // Tests that render (.tsx) run on both platforms. Logic (.ts) is the same on both and runs once.
